@@ -1,0 +1,3 @@
+export interface UuidGenerator {
+  createUuid(): string
+}
