@@ -22,6 +22,15 @@ function selectRows(database: Database, sql: string, parameters: SqlValue[]): Sq
   }
 }
 
+function isSchemaReadable(database: Database): boolean {
+  try {
+    database.exec("SELECT count(*) FROM sqlite_schema")
+    return true
+  } catch {
+    return false
+  }
+}
+
 /** Real SQLite in memory. Only committed data outlives a connection. */
 export class InMemorySqlDriver implements SqlDriver {
   /** The database file as of the last close. Assign it to open a prepared or damaged database. */
@@ -83,8 +92,10 @@ export class InMemorySqlDriver implements SqlDriver {
 
   private closeDatabase(): void {
     if (!this.openDatabase) return
-    // `export` closes the underlying handle first, which rolls back an open transaction.
-    this.fileBytes = this.openDatabase.export()
+    // SAVEPOINT starts a transaction when none is open, so ROLLBACK is valid in both cases.
+    this.openDatabase.exec("SAVEPOINT before_close; ROLLBACK")
+    // sql.js cannot export a damaged database, whose bytes are unchanged anyway.
+    if (isSchemaReadable(this.openDatabase)) this.fileBytes = this.openDatabase.export()
     this.openDatabase.close()
     this.openDatabase = null
   }
