@@ -1,0 +1,2 @@
+// Metro compiles stylesheets. Under Jest, `className` has no effect.
+export {}

@@ -1,0 +1,9 @@
+import { configure } from "@testing-library/react-native"
+
+configure({ asyncUtilTimeout: 10_000 })
+
+// Database reads and list measurements resolve outside `act`, and tests await their results with
+// `findBy` queries. React documents this flag for such tests; `act` sets it while it runs.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
