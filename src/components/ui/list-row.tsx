@@ -1,0 +1,96 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import type { ReactElement, ReactNode } from "react"
+import { Pressable, View } from "react-native"
+import { twMerge } from "tailwind-merge"
+
+import { Icon, type IconComponent } from "@/components/ui/icon"
+import { Switch } from "@/components/ui/switch"
+import { Text, type Tone } from "@/components/ui/text"
+
+export interface ListRowProps {
+  label: string
+  sublabel?: string | null
+  icon?: IconComponent
+  /** Colours the icon and the label. */
+  tone?: Tone
+  value?: string | null
+  /** Content after the value, such as a badge. */
+  trailing?: ReactNode
+  /** Makes the row a button. */
+  onPress?: () => void
+  hasChevron?: boolean
+  isChecked?: boolean
+  /** Makes the row a switch. */
+  onCheckedChange?: (isChecked: boolean) => void
+  disabled?: boolean
+  className?: string
+}
+
+export function ListRow({
+  label,
+  sublabel,
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  hasChevron = true,
+  isChecked = false,
+  onCheckedChange,
+  disabled,
+  className,
+}: ListRowProps): ReactElement {
+  const rowClassName = twMerge("min-h-14 flex-row items-center gap-3 px-4 py-2.5", className)
+  const content = (
+    <>
+      {icon && <Icon icon={icon} tone={tone ?? "muted"} />}
+      <View className="flex-1 gap-0.5">
+        <Text tone={tone} className="font-medium">
+          {label}
+        </Text>
+        {sublabel ? (
+          <Text variant="secondary" tone="muted">
+            {sublabel}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text tone="muted" isTabular className="max-w-[55%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  )
+
+  if (onCheckedChange) {
+    return (
+      <Switch
+        label={label}
+        hint={sublabel ?? undefined}
+        isChecked={isChecked}
+        disabled={disabled}
+        className={rowClassName}
+        onCheckedChange={onCheckedChange}
+      >
+        {content}
+      </Switch>
+    )
+  }
+
+  if (!onPress) return <View className={rowClassName}>{content}</View>
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={[value, sublabel].filter(Boolean).join(", ")}
+      disabled={disabled}
+      className={twMerge(rowClassName, "active:bg-muted", disabled && "opacity-40")}
+      onPress={() => onPress()}
+    >
+      {content}
+      {hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
+    </Pressable>
+  )
+}

@@ -1,0 +1,82 @@
+import { Portal, PortalHost } from "@rn-primitives/portal"
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+} from "react"
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native"
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated"
+
+const FADE_DURATION_MS = 120
+
+const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null)
+
+export interface OverlayHostProps {
+  children: ReactNode
+}
+
+/** Draws open overlays above `children`, and hides `children` from screen readers meanwhile. */
+export function OverlayHost({ children }: OverlayHostProps): ReactElement {
+  const [overlayCount, setOverlayCount] = useState(0)
+  return (
+    <SetOverlayCountContext value={setOverlayCount}>
+      <View collapsable={false} className="flex-1">
+        <View collapsable={false} aria-hidden={overlayCount > 0} className="flex-1">
+          {children}
+        </View>
+        <PortalHost />
+      </View>
+    </SetOverlayCountContext>
+  )
+}
+
+export interface OverlayProps {
+  /** Called for Android's Back button and VoiceOver's escape gesture. */
+  onDismiss?: () => void
+  children: ReactNode
+}
+
+/** A modal layer in the app's own view tree. A native modal would cover the lock screen. */
+export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
+  const portalName = useId()
+  const setOverlayCount = use(SetOverlayCountContext)
+  if (!setOverlayCount) throw new Error("Overlay must be rendered inside UiProvider")
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss?.()
+    return true
+  })
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    setOverlayCount((count) => count + 1)
+    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress)
+    return () => {
+      subscription.remove()
+      setOverlayCount((count) => count - 1)
+    }
+  }, [setOverlayCount])
+
+  return (
+    <Portal name={portalName}>
+      <Animated.View
+        // PortalHost renders the open portals as an array.
+        key={portalName}
+        accessibilityViewIsModal
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onDismiss}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  )
+}

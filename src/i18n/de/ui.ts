@@ -1,0 +1,29 @@
+import type { ui as english } from "@/i18n/en/ui"
+
+export const ui: typeof english = {
+  addDays: "+{{dayCount}} Tage",
+  back: "Zurück",
+  calendar: "Kalender",
+  cancel: "Abbrechen",
+  choose: "Auswählen",
+  chooseDate: "Datum wählen",
+  clearField: "{{label}} leeren",
+  clearSearch: "Suche leeren",
+  close: "Schließen",
+  confirmation: "Bestätigung",
+  createFailed: "Speichern fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.",
+  createOption: "„{{name}}“ anlegen",
+  dismiss: "Ausblenden",
+  done: "Fertig",
+  loadErrorMessage:
+    "Es wurde nichts geändert. Versuchen Sie es erneut oder starten Sie die App neu.",
+  loadErrorTitle: "Laden fehlgeschlagen",
+  loading: "Wird geladen",
+  noMatches: "Keine Treffer",
+  noOptions: "Noch nichts zur Auswahl",
+  retry: "Erneut versuchen",
+  search: "Suchen",
+  searchOrCreate: "Suchen oder anlegen",
+  toggleSign: "Vorzeichen wechseln",
+  typeToConfirm: "Geben Sie zur Bestätigung „{{text}}“ ein",
+}
