@@ -2,7 +2,8 @@ import type { ComponentType } from "react"
 
 import type { JpegFile } from "@/device/image-processor"
 
-export type PdfRasterizerFailure = "encrypted" | "damaged" | "timeout" | "unavailable"
+/** A `blank` page is either empty or has content that cannot be decoded. */
+export type PdfRasterizerFailure = "encrypted" | "damaged" | "blank" | "timeout" | "unavailable"
 
 export class PdfRasterizerError extends Error {
   readonly reason: PdfRasterizerFailure
@@ -13,7 +14,7 @@ export class PdfRasterizerError extends Error {
   }
 }
 
-/** Holds one document at a time. Both methods reject with `PdfRasterizerError`. */
+/** Holds one document and runs one call at a time. Both methods reject with `PdfRasterizerError`. */
 export interface PdfRasterizer {
   /** An invisible view that must be mounted during every call. Unmounting closes the document. */
   HostView: ComponentType

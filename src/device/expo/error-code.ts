@@ -1,0 +1,4 @@
+/** Expo modules reject with a `code` derived from the name of the native exception class. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && "code" in error && error.code === code
+}

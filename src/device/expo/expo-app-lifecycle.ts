@@ -1,0 +1,18 @@
+import { AppState, type AppStateStatus } from "react-native"
+
+import type { AppLifecycle, LifecycleState } from "@/device/app-lifecycle"
+
+function convertStatus(status: AppStateStatus): LifecycleState {
+  return status === "active" || status === "background" ? status : "inactive"
+}
+
+export const expoAppLifecycle: AppLifecycle = {
+  getState: () => convertStatus(AppState.currentState),
+
+  subscribeToState(listener) {
+    const subscription = AppState.addEventListener("change", (status) => {
+      listener(convertStatus(status))
+    })
+    return () => subscription.remove()
+  },
+}

@@ -1,0 +1,23 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from "expo-screen-capture"
+import { Platform } from "react-native"
+
+import type { ScreenPrivacy } from "@/device/screen-privacy"
+
+const MAX_BLUR_INTENSITY = 1
+
+export const expoScreenPrivacy: ScreenPrivacy = {
+  setProtectionEnabled(isEnabled) {
+    // Android has one flag for the app switcher and for screenshots.
+    if (Platform.OS === "android") {
+      return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync()
+    }
+    return isEnabled
+      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : disableAppSwitcherProtectionAsync()
+  },
+}
