@@ -1,0 +1,69 @@
+/** Tables whose rows `drafts.record_id` or `attachments.owner_id` can refer to. */
+const OWNER_TABLE_NAMES = [
+  "trades",
+  "companies",
+  "contacts",
+  "invoices",
+  "cost_items",
+  "defects",
+  "drawings",
+  "diary_entries",
+  "schedule_phases",
+]
+
+/** A foreign key refers to one table only, so these two columns cascade through triggers. */
+function buildCascadeTriggerSql(tableName: string): string {
+  return `
+CREATE TRIGGER cascade_${tableName}_delete AFTER DELETE ON ${tableName}
+BEGIN
+  DELETE FROM attachments WHERE owner_id = old.id;
+  DELETE FROM drafts WHERE record_id = old.id;
+END;`
+}
+
+export const ATTACHMENT_TABLES_SQL = `
+CREATE TABLE drafts (
+  key TEXT PRIMARY KEY,
+  form_name TEXT NOT NULL,
+  project_id TEXT REFERENCES projects (id) ON DELETE CASCADE,
+  record_id TEXT,
+  base_values TEXT NOT NULL,
+  edited_values TEXT NOT NULL,
+  removed_attachment_ids TEXT NOT NULL
+) STRICT;
+CREATE INDEX drafts_by_record ON drafts (record_id);
+
+CREATE TABLE attachments (
+  id TEXT PRIMARY KEY,
+  project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+  owner_type TEXT NOT NULL
+    CHECK (owner_type IN ('invoice', 'cost', 'defect', 'diary', 'drawing', 'project')),
+  owner_id TEXT,
+  draft_key TEXT REFERENCES drafts (key) ON DELETE CASCADE,
+  defect_event_id TEXT REFERENCES defect_events (id) ON DELETE CASCADE,
+  kind TEXT NOT NULL CHECK (kind IN ('photo', 'receipt', 'document')),
+  sort_index INTEGER NOT NULL,
+  title TEXT,
+  original_file_name TEXT,
+  mime_type TEXT NOT NULL,
+  file_uri TEXT NOT NULL UNIQUE,
+  size_bytes INTEGER NOT NULL CHECK (size_bytes >= 0),
+  crc32 INTEGER NOT NULL,
+  thumbnail_uri TEXT UNIQUE,
+  thumbnail_size_bytes INTEGER,
+  thumbnail_crc32 INTEGER,
+  width_pixels INTEGER,
+  height_pixels INTEGER,
+  taken_at TEXT,
+  created_at TEXT NOT NULL,
+  search_text TEXT NOT NULL,
+  markup TEXT NOT NULL,
+  CHECK ((owner_id IS NULL) = (owner_type = 'project' OR draft_key IS NOT NULL))
+) STRICT;
+CREATE INDEX attachments_by_project ON attachments (project_id, sort_index);
+CREATE INDEX attachments_by_owner ON attachments (owner_id, sort_index);
+CREATE INDEX attachments_by_draft ON attachments (draft_key) WHERE draft_key IS NOT NULL;
+CREATE INDEX attachments_by_defect_event ON attachments (defect_event_id)
+  WHERE defect_event_id IS NOT NULL;
+${OWNER_TABLE_NAMES.map(buildCascadeTriggerSql).join("\n")}
+`

@@ -1,0 +1,6 @@
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm"
+
+/** Like Drizzle's `inArray`, but binds one JSON parameter, so `values` may have any length. */
+export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`
+}

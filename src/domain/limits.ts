@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 120
+export const MAX_LONG_TEXT_LENGTH = 20_000
+export const MAX_AMOUNT_CENTS = 100_000_000_000
+export const MAX_VAT_BP = 10_000
+export const MAX_DISCOUNT_BP = 2_000
+export const MAX_VAT_ADJUSTMENT_CENTS = 100
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024
+export const MAX_ATTACHMENT_BYTES = 200 * BYTES_PER_MEGABYTE

@@ -1,0 +1,28 @@
+import type { Project } from "@/domain/entities/project"
+
+export const PROJECT_TABS = [
+  "overview",
+  "finances",
+  "defects",
+  "diary",
+  "companies",
+  "schedule",
+  "documents",
+] as const
+
+export type ProjectTab = (typeof PROJECT_TABS)[number]
+
+/** A request to select a tab. Each navigation passes a new object, even for the same values. */
+export interface ProjectTabRequest {
+  tab: ProjectTab
+  /** The tab clears its filters, then scrolls to this record and highlights it. */
+  recordId?: string
+  /** The name of one of the tab's own filters, such as "overdue". */
+  filter?: string
+}
+
+export interface ProjectTabProps {
+  project: Project
+  /** The latest request for this tab. A new request remounts the tab, so it is initial state. */
+  request: ProjectTabRequest | null
+}

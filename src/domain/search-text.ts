@@ -1,0 +1,52 @@
+/** Separates fields. Normalization turns line breaks into spaces, so no term can contain it. */
+const FIELD_SEPARATOR = "\n"
+
+const UMLAUT_DIGRAPHS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" }
+
+/** Letters that Unicode decomposition does not reduce to ASCII. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  þ: "th",
+  ı: "i",
+  ς: "σ",
+}
+
+function normalizeText(text: string): string {
+  return text
+    .replace(/[‘’‚‹›´`]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}]/gu, "")
+    .replace(/[ßæœøłđðþıς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[\p{Pd}−]/gu, "-")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim()
+}
+
+/** Returns "tur" and "tuer" for "Tür", and one spelling for a text without umlauts. */
+function listSpellings(text: string): string[] {
+  const digraphText = text
+    .normalize("NFC")
+    .toLowerCase()
+    .replace(/[äöüøå]/g, (letter) => UMLAUT_DIGRAPHS[letter] ?? letter)
+  const spellings = new Set([normalizeText(text), normalizeText(digraphText)])
+  return [...spellings].filter((spelling) => spelling !== "")
+}
+
+/** Builds the value of a `search_text` column. */
+export function buildSearchText(fields: string[]): string {
+  return fields.flatMap(listSpellings).join(FIELD_SEPARATOR)
+}
+
+/** A record matches when its search text contains any of the returned terms. */
+export function buildSearchTerms(query: string): string[] {
+  // A double space makes phone keyboards append ". ".
+  return listSpellings(query.replace(/\.\s+$/, ""))
+}

@@ -1,0 +1,47 @@
+import type { UseQueryResult } from "@tanstack/react-query"
+import { useId } from "react"
+
+import type { Executor } from "@/database/database"
+import { listDraftAttachments } from "@/database/repositories/attachment-repository"
+import { findDraft } from "@/database/repositories/draft-repository"
+import { buildDraftKey, hasChangedValues, restoreDraftValues } from "@/domain/drafts"
+import type { DraftIdentity, FormValues } from "@/domain/entities/draft"
+import { useDatabaseQuery } from "@/hooks/use-database-query"
+
+/** What a form starts from. */
+export interface FormSession<Values extends FormValues> {
+  identity: DraftIdentity
+  /** The record as form values, or the defaults of a new record. */
+  savedValues: Values
+  /** Null when there is no draft, or the draft changes nothing. */
+  restoredDraft: { values: Values; removedAttachmentIds: string[] } | null
+}
+
+/** Loads a form's saved values and its draft once per mount, never from the cache. */
+export function useFormSessionQuery<Values extends FormValues>(
+  identity: DraftIdentity,
+  loadSavedValues: (executor: Executor) => Values | Promise<Values>,
+): UseQueryResult<FormSession<Values>> {
+  const draftKey = buildDraftKey(identity)
+
+  async function loadSession(executor: Executor): Promise<FormSession<Values>> {
+    const savedValues = await loadSavedValues(executor)
+    const draft = await findDraft(executor, draftKey)
+    if (draft === null) return { identity, savedValues, restoredDraft: null }
+
+    const values = restoreDraftValues(savedValues, draft)
+    const { removedAttachmentIds } = draft
+    const addedAttachments = await listDraftAttachments(executor, draftKey)
+    const hasEdits =
+      hasChangedValues(draft.baseValues, draft.editedValues) &&
+      hasChangedValues(savedValues, values)
+    const hasContent = hasEdits || removedAttachmentIds.length + addedAttachments.length > 0
+    const restoredDraft = hasContent ? { values, removedAttachmentIds } : null
+    return { identity, savedValues, restoredDraft }
+  }
+
+  return useDatabaseQuery(["formSession", draftKey, useId()], loadSession, {
+    staleTime: "static",
+    gcTime: 0,
+  })
+}

@@ -1,0 +1,27 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+
+import type { Executor } from "@/database/database"
+import type { QueryKey } from "@/hooks/query-keys"
+import { useIsVisible } from "@/hooks/use-is-visible"
+import { useServiceContext } from "@/hooks/use-service-context"
+
+export type DatabaseQueryOptions<Data> = { enabled?: boolean } & Pick<
+  UseQueryOptions<Data>,
+  "placeholderData" | "gcTime" | "staleTime"
+>
+
+/** Reads from the database. A hidden screen keeps its data and refetches when it is visible again. */
+export function useDatabaseQuery<Data>(
+  queryKey: QueryKey,
+  readData: (executor: Executor) => Promise<Data>,
+  { enabled = true, ...options }: DatabaseQueryOptions<Data> = {},
+): UseQueryResult<Data> {
+  const { database } = useServiceContext()
+  const isVisible = useIsVisible()
+  return useQuery<Data>({
+    ...options,
+    queryKey,
+    queryFn: () => database.runRead(readData),
+    enabled: enabled && isVisible,
+  })
+}

@@ -1,0 +1,8 @@
+import { createContext, use } from "react"
+
+export const VisibilityContext = createContext(true)
+
+/** False inside a screen that another one covers, and inside a project tab that is not selected. */
+export function useIsVisible(): boolean {
+  return use(VisibilityContext)
+}

@@ -1,0 +1,3 @@
+import type { capture as english } from "@/i18n/en/capture"
+
+export const capture: typeof english = {}

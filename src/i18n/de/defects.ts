@@ -1,0 +1,3 @@
+import type { defects as english } from "@/i18n/en/defects"
+
+export const defects: typeof english = {}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { ProjectTabRequest } from "@/domain/project-tabs"
+
+export type DrawerParams = {
+  ProjectList: undefined
+  Deadlines: undefined
+  Search: undefined
+  Settings: undefined
+}
+
+/** A form route without its record's id creates a new record. */
+export type StackParams = {
+  Home: NavigatorScreenParams<DrawerParams> | undefined
+  Project: { projectId: string; tabRequest?: ProjectTabRequest }
+  ProjectForm: { projectId?: string }
+  Trades: { projectId: string }
+  InvoiceDetail: { projectId: string; invoiceId: string }
+  InvoiceForm: { projectId: string; invoiceId?: string }
+  CostForm: { projectId: string; costItemId?: string }
+  DefectDetail: { projectId: string; defectId: string }
+  DefectForm: { projectId: string; defectId?: string }
+  Drawing: { projectId: string; drawingId: string; defectId?: string }
+  DiaryDetail: { projectId: string; diaryEntryId: string }
+  DiaryForm: { projectId: string; diaryEntryId?: string }
+  DiarySignature: { projectId: string; diaryEntryId: string }
+  CompanyDetail: { projectId: string; companyId: string }
+  CompanyForm: { projectId: string; companyId?: string }
+  ContactForm: { projectId: string; companyId: string; contactId?: string }
+  PhaseForm: { projectId: string; phaseId?: string }
+  PhotoViewer: { attachmentIds: string[]; initialAttachmentId: string }
+  PhotoMarkup: { attachmentId: string }
+  DocumentViewer: { attachmentId: string }
+  SenderForm: undefined
+  Storage: undefined
+}
+
+declare global {
+  /** The props of a stack screen. Global, because screens must not import the navigation layer. */
+  type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

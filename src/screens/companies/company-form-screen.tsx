@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function CompanyFormScreen(_props: StackScreenProps<"CompanyForm">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function ContactFormScreen(_props: StackScreenProps<"ContactForm">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function DefectDetailScreen(_props: StackScreenProps<"DefectDetail">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function DefectFormScreen(_props: StackScreenProps<"DefectForm">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function DiaryDetailScreen(_props: StackScreenProps<"DiaryDetail">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function DiaryFormScreen(_props: StackScreenProps<"DiaryForm">): ReactNode {
+  return null
+}

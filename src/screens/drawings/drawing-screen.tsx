@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function DrawingScreen(_props: StackScreenProps<"Drawing">): ReactNode {
+  return null
+}

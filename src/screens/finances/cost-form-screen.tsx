@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function CostFormScreen(_props: StackScreenProps<"CostForm">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function InvoiceFormScreen(_props: StackScreenProps<"InvoiceForm">): ReactNode {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function PhaseFormScreen(_props: StackScreenProps<"PhaseForm">): ReactNode {
+  return null
+}
