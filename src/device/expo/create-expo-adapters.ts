@@ -19,13 +19,14 @@ import { createExpoPdfRenderer } from "@/device/expo/expo-pdf-renderer"
 import { expoPhotoPicker } from "@/device/expo/expo-photo-picker"
 import { expoScreenPrivacy } from "@/device/expo/expo-screen-privacy"
 import { createExpoSqlDriver } from "@/device/expo/expo-sql-driver"
+import { systemClock } from "@/device/expo/system-clock"
 
 export function createExpoAdapters(): DeviceAdapters {
   const fileStore = createExpoFileStore()
   return {
     appLifecycle: expoAppLifecycle,
     authenticator: expoAuthenticator,
-    clock: { getCurrentTime: () => new Date(), getMonotonicMs: () => performance.now() },
+    clock: systemClock,
     contactPicker: expoContactPicker,
     datePicker: expoDatePicker,
     directoryExporter: Platform.OS === "android" ? expoDirectoryExporter : null,

@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
-import { parseISO } from "date-fns/parseISO"
 import type { ReactElement } from "react"
 import { Platform } from "react-native"
 
 import type { CalendarViewProps, DatePicker } from "@/device/date-picker"
-import { formatISO } from "date-fns/formatISO"
+import { getCalendarDate, parseCalendarDate } from "@/domain/calendar-date"
 
 function CalendarView({
   date,
@@ -16,10 +15,10 @@ function CalendarView({
     <DateTimePicker
       mode="date"
       display="inline"
-      value={parseISO(date)}
+      value={parseCalendarDate(date)}
       locale={locale}
       accessibilityLabel={accessibilityLabel}
-      onValueChange={(_event, value) => onDateChange(formatISO(value, { representation: "date" }))}
+      onValueChange={(_event, value) => onDateChange(getCalendarDate(value))}
     />
   )
 }
@@ -28,8 +27,8 @@ function pickDate(initialDate: string): Promise<string | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode: "date",
-      value: parseISO(initialDate),
-      onValueChange: (_event, value) => resolve(formatISO(value, { representation: "date" })),
+      value: parseCalendarDate(initialDate),
+      onValueChange: (_event, value) => resolve(getCalendarDate(value)),
       onDismiss: () => resolve(null),
       onError: reject,
     })
