@@ -1,9 +1,7 @@
-import { useMutation } from "@tanstack/react-query"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { type ReactElement, useState } from "react"
 import type { FieldValues } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { ZodError } from "zod"
 
 import { FieldButton } from "@/components/form/field-button"
 import { FieldFrame } from "@/components/form/field-frame"
@@ -11,7 +9,16 @@ import type { FieldProps } from "@/components/form/field-props"
 import { useField } from "@/components/form/use-field"
 import type { Option } from "@/components/ui/option"
 import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
+import { createRequiredNameField } from "@/domain/form-fields"
 import { useErrorTranslator } from "@/hooks/use-error-translator"
+
+const optionNameField = createRequiredNameField("ui.errors.nameRequired")
+
+export interface CreateOptionRequest {
+  name: string
+  /** Selects the new option and closes the sheet. */
+  onCreated: (value: string) => void
+}
 
 export interface PickerFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,
@@ -22,8 +29,8 @@ export interface PickerFieldProps<TValues extends FieldValues, TOutput> extends 
   emptyMessage?: string
   /** Allows the empty value "". */
   isClearable?: boolean
-  /** Stores a new option and returns its value. A thrown `ZodError` is shown in the sheet. */
-  onCreate?: (name: string) => Promise<string>
+  /** Lets the user create an option from the search text. */
+  onCreate?: (request: CreateOptionRequest) => void
 }
 
 export function PickerField<TValues extends FieldValues, TOutput>(
@@ -34,24 +41,15 @@ export function PickerField<TValues extends FieldValues, TOutput>(
   const translateError = useErrorTranslator()
   const field = useField(props)
   const [isOpen, setIsOpen] = useState(false)
-  const createMutation = useMutation({
-    mutationFn: onCreate,
-    onSuccess: (value) => {
-      field.setValue(value)
-      setIsOpen(false)
-    },
-  })
 
-  function openSheet(): void {
-    createMutation.reset()
-    setIsOpen(true)
+  function validateName(name: string): string | undefined {
+    const errorKey = optionNameField.safeParse(name).error?.issues[0]?.message
+    return errorKey && translateError(errorKey)
   }
 
-  function getCreateErrorMessage(): string | undefined {
-    const { error } = createMutation
-    if (!error) return undefined
-    const errorKey = error instanceof ZodError ? error.issues[0]?.message : undefined
-    return errorKey ? translateError(errorKey) : t("ui.createFailed")
+  function handleCreated(value: string): void {
+    field.setValue(value)
+    setIsOpen(false)
   }
 
   return (
@@ -62,7 +60,7 @@ export function PickerField<TValues extends FieldValues, TOutput>(
         placeholder={placeholder ?? t("ui.choose")}
         icon={ChevronDown}
         isInvalid={field.isInvalid}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         onClear={isClearable ? () => field.setValue("") : undefined}
       />
       <OptionPickerSheet
@@ -73,9 +71,9 @@ export function PickerField<TValues extends FieldValues, TOutput>(
         emptyMessage={emptyMessage}
         creation={
           onCreate && {
-            onCreate: createMutation.mutate,
-            isPending: createMutation.isPending,
-            errorMessage: getCreateErrorMessage(),
+            validateName,
+            onCreate: (name) =>
+              onCreate({ name: optionNameField.parse(name), onCreated: handleCreated }),
           }
         }
         onSelect={field.setValue}

@@ -20,8 +20,8 @@ const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8
 export interface OptionCreation {
   /** Receives the trimmed search text. The caller selects the new option and closes the sheet. */
   onCreate: (name: string) => void
-  isPending: boolean
-  errorMessage?: string
+  /** Returns the message to show in place of the create row, or undefined for a valid name. */
+  validateName: (name: string) => string | undefined
 }
 
 export interface OptionPickerSheetProps<TValue extends string> extends Pick<
@@ -80,6 +80,7 @@ function OptionList<TValue extends string>({
   const isNewName =
     query !== "" &&
     !matchingOptions.some((option) => option.label.toLowerCase() === query.toLowerCase())
+  const nameErrorMessage = isNewName ? creation?.validateName(query) : undefined
 
   function handleSelect(selectedValue: TValue): void {
     playSelectionHaptic()
@@ -98,16 +99,15 @@ function OptionList<TValue extends string>({
           onChangeText={setSearchText}
         />
       )}
-      {creation?.errorMessage ? (
-        <Banner tone="destructive" message={creation.errorMessage} className="mx-4 mb-2" />
+      {nameErrorMessage ? (
+        <Banner tone="destructive" message={nameErrorMessage} className="mx-4 mb-2" />
       ) : null}
-      {creation && isNewName && (
+      {creation && isNewName && !nameErrorMessage && (
         <ListRow
           icon={Plus}
           tone="default"
           label={t("ui.createOption", { name: query })}
           hasChevron={false}
-          disabled={creation.isPending}
           onPress={() => creation.onCreate(query)}
         />
       )}

@@ -5,7 +5,6 @@ import {
   type ReactElement,
   type ReactNode,
   type SetStateAction,
-  use,
   useEffect,
   useEffectEvent,
   useId,
@@ -13,6 +12,8 @@ import {
 } from "react"
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native"
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated"
+
+import { useRequiredContext } from "@/hooks/use-required-context"
 
 const FADE_DURATION_MS = 120
 
@@ -46,8 +47,7 @@ export interface OverlayProps {
 /** A modal layer in the app's own view tree. A native modal would cover the lock screen. */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const portalName = useId()
-  const setOverlayCount = use(SetOverlayCountContext)
-  if (!setOverlayCount) throw new Error("Overlay must be rendered inside UiProvider")
+  const setOverlayCount = useRequiredContext(SetOverlayCountContext, "SetOverlayCountContext")
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss?.()

@@ -4,7 +4,6 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  use,
   useEffect,
   useMemo,
   useState,
@@ -18,6 +17,7 @@ import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button"
 import { playSuccessHaptic } from "@/components/ui/haptics"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { useRequiredContext } from "@/hooks/use-required-context"
 
 export type ToastKind = "info" | "success" | "error"
 
@@ -36,9 +36,7 @@ const DURATION_MS_BY_KIND: Record<ToastKind, number> = { info: 4000, success: 25
 const ToastContext = createContext<ToastControls | null>(null)
 
 export function useToast(): ToastControls {
-  const controls = use(ToastContext)
-  if (!controls) throw new Error("useToast must be called inside UiProvider")
-  return controls
+  return useRequiredContext(ToastContext, "ToastContext")
 }
 
 export interface ToastProviderProps {

@@ -1,8 +1,6 @@
-import { and, count, eq, getTableColumns, lt, max, min, type SQL, sql } from "drizzle-orm"
+import { eq } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
-import type { RowRange, RowSource } from "@/database/row-source"
-import { companies, trades } from "@/database/schema/companies"
 import { schedulePhases } from "@/database/schema/schedule"
 import type { SchedulePhase } from "@/domain/entities/schedule-phase"
 

@@ -1,3 +1,57 @@
 import type { companies as english } from "@/i18n/en/companies"
 
-export const companies: typeof english = {}
+export const companies: typeof english = {
+  company: "Firma",
+  add: "Firma hinzufügen",
+  newTitle: "Neue Firma",
+  editTitle: "Firma bearbeiten",
+  name: "Firmenname",
+  address: "Adresse",
+  note: "Notiz",
+  details: "Angaben",
+  noTrade: "Ohne Gewerk",
+  openAmount: "Offener Betrag",
+  openDefects: "Offene Mängel",
+  openAmountBadge: "{{amount}} offen",
+  creditBadge: "{{amount}} Guthaben",
+  openDefectCount_one: "{{count}} offener Mangel",
+  openDefectCount_other: "{{count}} offene Mängel",
+  emptyTitle: "Noch keine Firmen",
+  emptyMessage:
+    "Erfassen Sie die Firmen dieser Baustelle, um ihre Ansprechpartner sofort zu erreichen.",
+  pickerEmpty: "Noch keine Firmen. Geben Sie einen Namen ein, um die erste anzulegen.",
+  delete: "Firma löschen",
+  deleteTitle: "„{{name}}“ löschen?",
+  deleteMessage:
+    "Die Ansprechpartner werden mit gelöscht. Rechnungen, Mängel und Bauphasen bleiben ohne Firma erhalten.",
+  contact: {
+    contact: "Ansprechpartner",
+    contacts: "Ansprechpartner",
+    add: "Ansprechpartner hinzufügen",
+    newTitle: "Neuer Ansprechpartner",
+    editTitle: "Ansprechpartner ändern",
+    name: "Name",
+    role: "Funktion",
+    rolePlaceholder: "Polier, Büro, Inhaberin …",
+    phone: "Telefon",
+    email: "E-Mail",
+    call: "{{name}} anrufen",
+    sendEmail: "E-Mail an {{name}}",
+    callFailed: "Der Anruf wurde nicht gestartet. Die Nummer lautet {{phone}}.",
+    emailFailed: "Es ließ sich keine E-Mail-App öffnen. Die Adresse lautet {{email}}.",
+    pickFromAddressBook: "Aus Adressbuch wählen",
+    addressBookDenied:
+      "Baufolio hat keinen Zugriff auf Ihre Kontakte. Erlauben Sie ihn in den Systemeinstellungen oder geben Sie die Daten unten ein.",
+    addressBookFailed: "Der Kontakt konnte nicht gelesen werden. Geben Sie die Daten unten ein.",
+    pickerEmpty: "Diese Firma hat noch keine Ansprechpartner. Geben Sie einen Namen ein.",
+    pickerNeedsCompany: "Wählen Sie zuerst eine Firma, um hier einen Ansprechpartner anzulegen.",
+    delete: "Ansprechpartner löschen",
+    deleteTitle: "„{{name}}“ löschen?",
+    deleteMessage: "Zugeordnete Mängel bleiben ohne Ansprechpartner erhalten.",
+  },
+  errors: {
+    nameRequired: "Geben Sie den Namen der Firma ein.",
+    contactNameRequired: "Geben Sie den Namen des Ansprechpartners ein.",
+    phoneInvalid: "Geben Sie eine Telefonnummer ein, etwa +49 171 1234567.",
+  },
+}

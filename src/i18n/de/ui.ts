@@ -11,7 +11,6 @@ export const ui: typeof english = {
   clearSearch: "Suche leeren",
   close: "Schließen",
   confirmation: "Bestätigung",
-  createFailed: "Speichern fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.",
   createOption: "„{{name}}“ anlegen",
   dismiss: "Ausblenden",
   done: "Fertig",
@@ -26,4 +25,5 @@ export const ui: typeof english = {
   searchOrCreate: "Suchen oder anlegen",
   toggleSign: "Vorzeichen wechseln",
   typeToConfirm: "Geben Sie zur Bestätigung „{{text}}“ ein",
+  errors: { nameRequired: "Geben Sie einen Namen ein." },
 }

@@ -1,1 +1,25 @@
-export const trades = {}
+export const trades = {
+  title: "Trades",
+  trade: "Trade",
+  add: "Add trade",
+  newTitle: "New trade",
+  editTitle: "Edit trade",
+  name: "Name",
+  namePlaceholder: "Electrical, roofing, plumbing…",
+  budget: "Budget (gross)",
+  budgetHint: "Optional. The overview compares it with the trade's invoices and costs.",
+  noBudget: "No budget",
+  totalBudget: "Total budget",
+  manage: "Trades and budgets",
+  emptyTitle: "No trades yet",
+  emptyMessage: "Trades group your companies, invoices and defects, and each can have a budget.",
+  pickerEmpty: "No trades yet. Type a name to create the first one.",
+  delete: "Delete trade",
+  deleteTitle: "Delete “{{name}}”?",
+  deleteMessage:
+    "Its budget is deleted too. Companies, invoices, costs, defects and phases are kept, without a trade.",
+  errors: {
+    nameRequired: "Enter the name of the trade.",
+    nameTaken: "This trade already exists. Enter a different name.",
+  },
+}

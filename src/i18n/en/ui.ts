@@ -9,7 +9,6 @@ export const ui = {
   clearSearch: "Clear search",
   close: "Close",
   confirmation: "Confirmation",
-  createFailed: "This could not be saved. Free up space and try again.",
   createOption: "Create “{{name}}”",
   dismiss: "Dismiss",
   done: "Done",
@@ -23,4 +22,5 @@ export const ui = {
   searchOrCreate: "Search or create",
   toggleSign: "Switch between plus and minus",
   typeToConfirm: "Type “{{text}}” to confirm",
+  errors: { nameRequired: "Enter a name." },
 }

@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo } from "react"
+import { type FieldPathByValue, type FieldValues, useController } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { RecordPickerField } from "@/components/companies/record-picker-field"
+import type { FieldProps } from "@/components/form/field-props"
+import { saveCompany } from "@/database/repositories/company-repository"
+import type { Company } from "@/domain/entities/company"
+import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
+import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+
+export interface CompanyPickerFieldProps<TValues extends FieldValues, TOutput> extends Omit<
+  FieldProps<TValues, TOutput>,
+  "label" | "onValueChange"
+> {
+  projectId: string
+  label?: string
+  /** The form's trade field. A picked company fills it, and a new company takes its value. */
+  tradeName?: FieldPathByValue<TValues, string>
+  /** Receives null when the field is cleared or the company was created in the picker. */
+  onCompanyChange?: (company: Company | null) => void
+}
+
+export function CompanyPickerField<TValues extends FieldValues, TOutput>({
+  projectId,
+  label,
+  tradeName,
+  onCompanyChange,
+  ...props
+}: CompanyPickerFieldProps<TValues, TOutput>): ReactElement {
+  const { t } = useTranslation()
+  const { data: companies, isSuccess, isFetching } = useCompaniesQuery(projectId)
+  const { data: trades } = useTradesQuery(projectId)
+  // A hook cannot be conditional, so without `tradeName` it binds the company field and is unused.
+  const tradeController = useController({ control: props.control, name: tradeName ?? props.name })
+  const tradeField = tradeName === undefined ? undefined : tradeController.field
+
+  const options = useMemo(() => {
+    const tradeNamesById = new Map(trades?.map((trade) => [trade.id, trade.name]))
+    return (companies ?? []).map((company) => ({
+      value: company.id,
+      label: company.name,
+      sublabel: company.tradeId && tradeNamesById.get(company.tradeId),
+    }))
+  }, [companies, trades])
+
+  function handleValueChange(companyId: string): void {
+    const company = companies?.find(({ id }) => id === companyId) ?? null
+    if (company?.tradeId) tradeField?.onChange(company.tradeId)
+    onCompanyChange?.(company)
+  }
+
+  return (
+    <RecordPickerField
+      {...props}
+      projectId={projectId}
+      label={label ?? t("companies.company")}
+      options={options}
+      areOptionsCurrent={isSuccess && !isFetching}
+      emptyMessage={t("companies.pickerEmpty")}
+      createRecord={(transaction, name) =>
+        saveCompany(transaction, null, {
+          projectId,
+          name,
+          tradeId: tradeField?.value || null,
+          address: null,
+          note: null,
+        })
+      }
+      onValueChange={handleValueChange}
+    />
+  )
+}
