@@ -9,26 +9,17 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
 
-// The library's own mock renders the content of closed sheets, and the real sheet waits for layout
-// events forever. This keeps the real modal, stack and portal around a sheet that does not animate.
-jest.mock("@gorhom/bottom-sheet/src/components/bottomSheet", () => ({
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   __esModule: true,
   default: jest.requireActual("./static-bottom-sheet").StaticBottomSheet,
 }))
-jest.mock("@gorhom/bottom-sheet", () => {
-  const componentDirectory = "@gorhom/bottom-sheet/src/components"
-  const { StaticBackdrop, useStaticBottomSheet } = jest.requireActual("./static-bottom-sheet")
-  return {
-    ...jest.requireActual("@gorhom/bottom-sheet/mock"),
-    BottomSheetModal: jest.requireActual(`${componentDirectory}/bottomSheetModal`).default,
-    BottomSheetModalProvider: jest.requireActual(`${componentDirectory}/bottomSheetModalProvider`)
-      .default,
-    BottomSheetBackdrop: StaticBackdrop,
-    BottomSheetView: jest.requireActual("react-native").View,
-    useBottomSheet: useStaticBottomSheet,
-    useBottomSheetScrollableCreator: () => jest.requireActual("react-native").ScrollView,
-  }
-})
+
+// Metro compiles the stylesheet, so under Jest no class or variable has a value.
+jest.mock("uniwind", () => ({
+  ...jest.requireActual("uniwind"),
+  useCSSVariable: () => "#000000",
+}))
 
 // Jest has no layout engine. These sizes make FlashList render about the first 30 rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
