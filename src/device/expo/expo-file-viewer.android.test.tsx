@@ -1,0 +1,27 @@
+import { File } from "expo-file-system"
+import { startActivityAsync } from "expo-intent-launcher"
+
+import { createExpoFileViewer } from "@/device/expo/expo-file-viewer"
+
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }))
+
+const fileViewer = createExpoFileViewer()
+if (fileViewer.presentation !== "external") throw new Error('presentation must be "external"')
+const { openFile } = fileViewer
+
+test("passes a content URI with a read grant to another app", async () => {
+  jest.spyOn(File.prototype, "contentUri", "get").mockReturnValue("content://files/plan.pdf")
+
+  expect(await openFile("file:///plan.pdf", "application/pdf")).toBe("opened")
+  expect(startActivityAsync).toHaveBeenCalledWith("android.intent.action.VIEW", {
+    data: "content://files/plan.pdf",
+    type: "application/pdf",
+    flags: 1,
+  })
+})
+
+test("reports that no app can open the file", async () => {
+  jest.mocked(startActivityAsync).mockRejectedValue(new Error("No Activity found"))
+
+  expect(await openFile("file:///plan.dwg", "image/vnd.dwg")).toBe("unavailable")
+})
