@@ -1,5 +1,58 @@
-import type { ReactNode } from "react"
+import Pencil from "lucide-react-native/icons/pencil"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
-export function CompanyDetailScreen(_props: StackScreenProps<"CompanyDetail">): ReactNode {
-  return null
+import { CompanyDetails } from "@/components/companies/company-details"
+import { QueryBoundary } from "@/components/query/query-boundary"
+import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { IconButton } from "@/components/ui/icon-button"
+import { Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { deleteCompany } from "@/database/repositories/company-repository"
+import { useCompanySummaryQuery } from "@/hooks/companies/use-company-summary-query"
+import { useProjectQuery } from "@/hooks/projects/use-project-queries"
+import type { StackScreenProps } from "@/navigation/routes"
+
+export function CompanyDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<"CompanyDetail">): ReactElement {
+  const { t } = useTranslation()
+  const { projectId, companyId } = route.params
+  const projectQuery = useProjectQuery(projectId)
+  const companyQuery = useCompanySummaryQuery(companyId)
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t("companies.company")}
+        right={
+          companyQuery.data && (
+            <>
+              <DeleteRecordButton
+                projectId={projectId}
+                label={t("companies.delete")}
+                dialogTitle={t("companies.deleteTitle", { name: companyQuery.data.name })}
+                dialogMessage={t("companies.deleteMessage")}
+                deleteRecord={(transaction) => deleteCompany(transaction, companyId)}
+              />
+              <IconButton
+                icon={Pencil}
+                label={t("companies.editTitle")}
+                onPress={() => navigation.navigate("CompanyForm", { projectId, companyId })}
+              />
+            </>
+          )
+        }
+        onBack={() => navigation.goBack()}
+      />
+      <QueryBoundary query={projectQuery}>
+        {({ currency }) => (
+          <QueryBoundary query={companyQuery}>
+            {(company) => company && <CompanyDetails company={company} currency={currency} />}
+          </QueryBoundary>
+        )}
+      </QueryBoundary>
+    </Screen>
+  )
 }

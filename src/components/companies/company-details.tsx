@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native"
+import MapPin from "lucide-react-native/icons/map-pin"
+import Plus from "lucide-react-native/icons/plus"
+import ReceiptText from "lucide-react-native/icons/receipt-text"
+import StickyNote from "lucide-react-native/icons/sticky-note"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
+
+import { ContactRow } from "@/components/companies/contact-row"
+import { ListRow } from "@/components/ui/list-row"
+import { ListSection } from "@/components/ui/list-section"
+import { Text } from "@/components/ui/text"
+import type { CompanySummary } from "@/database/repositories/company-list-repository"
+import { useFormatters } from "@/hooks/use-formatters"
+
+export interface CompanyDetailsProps {
+  company: CompanySummary
+  currency: string
+}
+
+export function CompanyDetails({ company, currency }: CompanyDetailsProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatMoney, formatNumber } = useFormatters()
+  const { id: companyId, projectId, address, note } = company
+
+  function openContactForm(contactId?: string): void {
+    navigation.navigate("ContactForm", { projectId, companyId, contactId })
+  }
+
+  return (
+    <ScrollView contentContainerClassName="gap-6 p-4">
+      <View className="gap-1">
+        <Text role="heading" variant="title" className="text-2xl">
+          {company.name}
+        </Text>
+        <Text tone="muted">{company.tradeName ?? t("companies.noTrade")}</Text>
+      </View>
+      <ListSection>
+        <ListRow
+          icon={ReceiptText}
+          label={t("companies.openAmount")}
+          value={formatMoney(company.openCents, currency)}
+        />
+        <ListRow
+          icon={TriangleAlert}
+          label={t("companies.openDefects")}
+          value={formatNumber(company.openDefectCount)}
+        />
+      </ListSection>
+      <ListSection title={t("companies.contact.contacts")}>
+        {company.contacts.map((contact) => (
+          <ContactRow
+            key={contact.id}
+            contact={contact}
+            isDetailed
+            onPress={() => openContactForm(contact.id)}
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          tone="default"
+          label={t("companies.contact.add")}
+          hasChevron={false}
+          onPress={() => openContactForm()}
+        />
+      </ListSection>
+      {(address !== null || note !== null) && (
+        <ListSection title={t("companies.details")}>
+          {address !== null && (
+            <ListRow icon={MapPin} label={t("companies.address")} sublabel={address} />
+          )}
+          {note !== null && (
+            <ListRow icon={StickyNote} label={t("companies.note")} sublabel={note} />
+          )}
+        </ListSection>
+      )}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react"
+import { type UseFormReturn, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { DateField } from "@/components/form/date-field"
+import { FormSection } from "@/components/form/form-section"
+import type { PhaseFormOutput, PhaseFormValues } from "@/domain/schedule/phase-form"
+
+export interface PhaseDatesSectionProps {
+  form: UseFormReturn<PhaseFormValues, unknown, PhaseFormOutput>
+}
+
+export function PhaseDatesSection({
+  form: { control, getFieldState, trigger },
+}: PhaseDatesSectionProps): ReactElement {
+  const { t } = useTranslation()
+  const [isMilestone, startDate] = useWatch({ control, name: ["milestone", "start"] })
+
+  // The error under the end date can also be resolved by moving the start.
+  function revalidateEnd(): void {
+    if (getFieldState("end").invalid) void trigger("end")
+  }
+
+  return (
+    <FormSection title={t("schedule.dates")}>
+      <DateField
+        control={control}
+        name="start"
+        label={isMilestone ? t("schedule.date") : t("schedule.start")}
+        onValueChange={revalidateEnd}
+      />
+      {!isMilestone && (
+        <DateField
+          control={control}
+          name="end"
+          label={t("schedule.end")}
+          shortcutBaseDate={startDate}
+        />
+      )}
+    </FormSection>
+  )
+}

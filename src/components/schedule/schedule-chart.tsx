@@ -1,0 +1,149 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed"
+import { type ReactElement, useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
+import { clamp } from "react-native-reanimated"
+
+import { ChartAxis } from "@/components/schedule/chart-axis"
+import {
+  AXIS_HEIGHT,
+  MAX_FONT_SCALE,
+  MAX_VISIBLE_ROW_COUNT,
+  ROW_HEIGHT,
+} from "@/components/schedule/chart-metrics"
+import { ChartRows } from "@/components/schedule/chart-rows"
+import { useTimelineScroll } from "@/components/schedule/use-timeline-scroll"
+import { Icon } from "@/components/ui/icon"
+import { PressableScale } from "@/components/ui/pressable-scale"
+import { Text } from "@/components/ui/text"
+import type { ScheduleSummary } from "@/database/repositories/schedule-list-repository"
+import {
+  createTimeline,
+  extendRangeToToday,
+  getDayCenterX,
+  type TimelineZoom,
+} from "@/domain/schedule/timeline"
+import { buildTimelineAxis } from "@/domain/schedule/timeline-axis"
+import { usePhaseWindowQuery } from "@/hooks/schedule/use-schedule-queries"
+import { useFormatters } from "@/hooks/use-formatters"
+import { useToday } from "@/hooks/use-today"
+
+const NAME_COLUMN_FRACTION = 0.36
+const MAX_NAME_COLUMN_WIDTH = 200
+/** The rendered rows move in steps, and reach at least one step beyond the visible ones. */
+const WINDOW_STEP_ROW_COUNT = 4
+const WINDOW_ROW_COUNT = 19
+/** The number of started phases that are in view when the chart opens. */
+const LEADING_STARTED_ROW_COUNT = 4
+
+export interface ScheduleChartProps {
+  projectId: string
+  summary: ScheduleSummary
+  zoom: TimelineZoom
+  width: number
+  onOpenPhase: (phaseId: string) => void
+}
+
+function getWindowOffset(scrollY: number): number {
+  const stepIndex = Math.floor(scrollY / ROW_HEIGHT / WINDOW_STEP_ROW_COUNT)
+  return Math.max(0, stepIndex - 1) * WINDOW_STEP_ROW_COUNT
+}
+
+/** A Gantt chart that loads and draws only the rows and days around its viewport. */
+export function ScheduleChart({
+  projectId,
+  summary,
+  zoom,
+  width,
+  onOpenPhase,
+}: ScheduleChartProps): ReactElement {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatters()
+  const today = useToday()
+
+  const nameColumnWidth = Math.min(Math.round(width * NAME_COLUMN_FRACTION), MAX_NAME_COLUMN_WIDTH)
+  const viewportWidth = width - nameColumnWidth
+  const timeline = createTimeline(extendRangeToToday(summary, today), zoom, viewportWidth)
+  const scroll = useTimelineScroll(timeline, viewportWidth, today)
+  const axis = buildTimelineAxis(timeline, scroll.renderSpan)
+
+  const visibleRowCount = Math.min(summary.phaseCount, MAX_VISIBLE_ROW_COUNT)
+  const todayScrollY =
+    ROW_HEIGHT *
+    clamp(
+      summary.startedPhaseCount - LEADING_STARTED_ROW_COUNT,
+      0,
+      summary.phaseCount - visibleRowCount,
+    )
+  const rowScrollViewRef = useRef<ScrollView>(null)
+  const [windowOffset, setWindowOffset] = useState(getWindowOffset(todayScrollY))
+  const phaseWindow = usePhaseWindowQuery(projectId, {
+    offset: windowOffset,
+    limit: WINDOW_ROW_COUNT,
+  }).data
+
+  function scrollRowsToToday(): void {
+    rowScrollViewRef.current?.scrollTo({ y: todayScrollY, animated: false })
+  }
+
+  function handleTodayPress(): void {
+    scrollRowsToToday()
+    scroll.scrollToDate(today)
+  }
+
+  return (
+    <View className="border-t border-b border-border">
+      <View className="flex-row border-b border-border">
+        <PressableScale
+          aria-label={t("common.today")}
+          hasHaptic
+          className="flex-row items-center gap-2 border-r border-border pl-4"
+          style={{ width: nameColumnWidth, height: AXIS_HEIGHT }}
+          onPress={handleTodayPress}
+        >
+          <Icon icon={LocateFixed} size={16} />
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t("common.today")}
+          </Text>
+        </PressableScale>
+        <ChartAxis axis={axis} todayX={getDayCenterX(timeline, today)} scrollX={scroll.scrollX} />
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t("schedule.chart", {
+          start: formatDate(summary.start),
+          end: formatDate(summary.end),
+        })}
+        style={{ height: visibleRowCount * ROW_HEIGHT }}
+      >
+        <ScrollView
+          ref={rowScrollViewRef}
+          nestedScrollEnabled
+          bounces={false}
+          scrollsToTop={false}
+          scrollEventThrottle={16}
+          onContentSizeChange={scrollRowsToToday}
+          onScroll={(event) => setWindowOffset(getWindowOffset(event.nativeEvent.contentOffset.y))}
+        >
+          <View
+            style={{
+              height: summary.phaseCount * ROW_HEIGHT,
+              paddingTop: (phaseWindow?.offset ?? 0) * ROW_HEIGHT,
+            }}
+          >
+            <ChartRows
+              phases={phaseWindow?.phases ?? []}
+              timeline={timeline}
+              gridCells={axis.minorCells}
+              scroll={scroll}
+              nameColumnWidth={nameColumnWidth}
+              viewportWidth={viewportWidth}
+              onOpenPhase={onOpenPhase}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  )
+}
