@@ -37,6 +37,8 @@ export function createDatabase(
     async (sql, parameters: SqlValue[]) => ({
       rows: await connection.executeStatement(sql, parameters),
     }),
+    // sqlite-proxy reads `casing` only from its third parameter; the second is the batch callback.
+    undefined,
     { casing: "snake_case" },
   )
 

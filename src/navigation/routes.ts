@@ -36,10 +36,12 @@ export type StackParams = {
   Storage: undefined
 }
 
-declare global {
-  /** The props of a stack screen. Global, because screens must not import the navigation layer. */
-  type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>
 
+declare global {
   namespace ReactNavigation {
     interface RootParamList extends StackParams {}
   }

@@ -3,10 +3,11 @@ import { desc, eq, ne } from "drizzle-orm"
 import type { Executor, Transaction } from "@/database/database"
 import { projects } from "@/database/schema/projects"
 import type { Currency } from "@/domain/currency"
-import type { Project } from "@/domain/entities/project"
+import type { Project, ProjectInput } from "@/domain/entities/project"
 import { buildRecordSearchText } from "@/domain/search/searchable-fields"
 
-export type ProjectInput = Omit<Project, "id" | "lastDefectNumber" | "createdAt" | "updatedAt">
+/** The most recently changed project comes first. */
+export const PROJECT_ORDER = [desc(projects.updatedAt), projects.searchText]
 
 export async function findProject(executor: Executor, projectId: string): Promise<Project | null> {
   const [project] = await executor.select().from(projects).where(eq(projects.id, projectId))
@@ -19,9 +20,11 @@ export async function getProject(executor: Executor, projectId: string): Promise
   return project
 }
 
-/** Returns every project, the most recently changed first. */
 export async function listProjects(executor: Executor): Promise<Project[]> {
-  return executor.select().from(projects).orderBy(desc(projects.updatedAt), projects.searchText)
+  return executor
+    .select()
+    .from(projects)
+    .orderBy(...PROJECT_ORDER)
 }
 
 /** Creates the project when `projectId` is null. Returns its id. */

@@ -31,3 +31,5 @@ export const projectSchema = z.object({
   updatedAt: instantSchema,
 })
 export type Project = z.infer<typeof projectSchema>
+
+export type ProjectInput = Omit<Project, "id" | "lastDefectNumber" | "createdAt" | "updatedAt">

@@ -28,8 +28,10 @@ export interface DraftController {
   removedAttachmentIds: string[]
   isSaving: boolean
   hasSaveFailed: boolean
-  /** True once the record is saved. */
-  getIsSaved: () => boolean
+  /** True once the record is saved or `closeDraft` was called. */
+  getIsClosed: () => boolean
+  /** Stops autosaving and lets the user leave without a question. Call it after deleting the record. */
+  closeDraft: () => void
   /** Writes the draft now. Await it before adding an attachment with this draft's key. */
   persistDraft: () => Promise<void>
   /** Deletes the draft with its attachments and resets the form. */
@@ -81,7 +83,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   )
   const [isRestored, setIsRestored] = useState(restoredDraft !== null)
   const [hasSaveFailed, setHasSaveFailed] = useState(false)
-  const statusRef = useRef<"editing" | "saving" | "saved">("editing")
+  const statusRef = useRef<"editing" | "saving" | "closed">("editing")
   const addedAttachments = useDraftAttachmentsQuery(key).data ?? []
   const hasEdits = useWatch({
     control: form.control,
@@ -119,7 +121,7 @@ export function useDraftForm<Values extends FormValues, Input>({
       ),
     {
       onSuccess: (recordId, { onSaved }) => {
-        statusRef.current = "saved"
+        statusRef.current = "closed"
         onSaved(recordId)
       },
       onError: (error) => {
@@ -164,7 +166,10 @@ export function useDraftForm<Values extends FormValues, Input>({
     removedAttachmentIds,
     isSaving: saveMutation.isPending,
     hasSaveFailed,
-    getIsSaved: () => statusRef.current === "saved",
+    getIsClosed: () => statusRef.current === "closed",
+    closeDraft: () => {
+      statusRef.current = "closed"
+    },
     persistDraft,
     discardDraft: discardMutation.mutate,
     markAttachmentRemoved,

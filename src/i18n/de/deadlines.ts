@@ -1,3 +1,26 @@
 import type { deadlines as english } from "@/i18n/en/deadlines"
 
-export const deadlines: typeof english = {}
+export const deadlines: typeof english = {
+  title: "Fristen",
+  emptyTitle: "Nichts ist fällig",
+  emptyMessage: "Hier erscheinen Mängelfristen, Skontofristen und Fälligkeiten aller Projekte.",
+  periods: { overdue: "Überfällig", today: "Heute", thisWeek: "Diese Woche", later: "Später" },
+  kinds: {
+    defect: "Mängelfrist",
+    discount: "Skontofrist",
+    payment: "Rechnung fällig",
+    retention: "Einbehalt fällig",
+  },
+  reminders: {
+    title: "Erinnerungen",
+    switchLabel: "An Fristen erinnern",
+    switchHint: "Gegen 8 Uhr am Tag einer Frist für Mangel, Skonto oder Sicherheitseinbehalt",
+    permissionDenied:
+      "Erinnerungen sind aus, weil Baufolio keine Mitteilungen senden darf. Erlauben Sie diese in den Systemeinstellungen und schalten Sie die Erinnerungen dann wieder ein.",
+    defect: "Mängelfrist endet heute",
+    discount: "Skontofrist endet heute",
+    retention: "Sicherheitseinbehalt ist heute fällig",
+    privateTitle: "Heute endet eine Frist",
+    privateBody: "Entsperren Sie Baufolio, um sie zu sehen.",
+  },
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react"
+
+export function BackupPrompt(_props: { className?: string }): ReactNode {
+  return null
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react"
+
+import type { Project } from "@/domain/entities/project"
+
+export function CaptureButton(_props: { project: Project }): ReactNode {
+  return null
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement, ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
+import { LeaveFormSheet } from "@/components/drafts/leave-form-sheet"
+import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { FormLayout } from "@/components/form/form-layout"
+import { Button } from "@/components/ui/button"
+import { Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { useToast } from "@/components/ui/toast"
+import type { FormValues } from "@/domain/entities/draft"
+import type { DraftForm } from "@/hooks/drafts/use-draft-form"
+
+export interface DraftFormScreenProps<Values extends FormValues, Input> {
+  draftForm: DraftForm<Values, Input>
+  title: string
+  subtitle?: string
+  headerRight?: ReactNode
+  /** Replaces the default of going back. */
+  onSaved?: (recordId: string) => void
+  /** Replaces the Save button. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** The frame of every form screen: header, draft notices, Save and the question on leaving. */
+export function DraftFormScreen<Values extends FormValues, Input>({
+  draftForm: { form, draft },
+  title,
+  subtitle,
+  headerRight,
+  onSaved,
+  footer,
+  children,
+}: DraftFormScreenProps<Values, Input>): ReactElement {
+  const { t } = useTranslation()
+  const { showToast } = useToast()
+  const navigation = useNavigation()
+
+  function handleSaved(recordId: string): void {
+    showToast(t("common.saved"), "success")
+    if (onSaved) onSaved(recordId)
+    else navigation.goBack()
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        right={headerRight}
+        onBack={() => navigation.goBack()}
+      />
+      <FormLayout
+        control={form.control}
+        footer={
+          <>
+            <SaveErrorBanner draft={draft} />
+            {footer ?? (
+              <Button
+                label={t("common.save")}
+                isLoading={draft.isSaving}
+                onPress={() => draft.submitForm(handleSaved)}
+              />
+            )}
+          </>
+        }
+      >
+        <DraftRestoredBanner draft={draft} />
+        {children}
+      </FormLayout>
+      <LeaveFormSheet draft={draft} />
+    </Screen>
+  )
+}

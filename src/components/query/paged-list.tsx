@@ -1,0 +1,108 @@
+import { FlashList } from "@shopify/flash-list"
+import { hashKey } from "@tanstack/react-query"
+import { useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+
+import { QueryBoundary } from "@/components/query/query-boundary"
+import { ErrorState } from "@/components/ui/error-state"
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button"
+import {
+  useListExtentQuery,
+  usePagedRow,
+  type ListExtent,
+  type PagedRows,
+} from "@/hooks/use-paged-rows"
+
+const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE }
+
+export interface PagedRowInfo<Row> {
+  row: Row
+  /** Undefined for the first row. Compare it with `row` to draw a group heading. */
+  previousRow: Row | undefined
+  isTarget: boolean
+}
+
+export interface PagedListProps<Row> {
+  rows: PagedRows<Row>
+  /** Row components are recycled, so they must not keep state of their own. */
+  renderRow: (info: PagedRowInfo<Row>) => ReactNode
+  /** The height that a row has until its page is loaded. */
+  estimatedRowHeight: number
+  /** The list opens at this record's row and highlights it. */
+  targetRecordId?: string
+  header?: ReactElement
+  emptyState: ReactNode
+}
+
+/** A virtualized list that reads only the pages on screen, so its cost does not grow with its rows. */
+export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
+  const { rows, targetRecordId, header, emptyState } = props
+  const extentQuery = useListExtentQuery(rows, targetRecordId)
+
+  return (
+    <QueryBoundary query={extentQuery}>
+      {(extent) =>
+        extent.rowCount === 0 ? (
+          <ScrollView contentContainerStyle={{ flexGrow: 1, ...CONTENT_STYLE }}>
+            {header}
+            {emptyState}
+          </ScrollView>
+        ) : (
+          <VirtualizedRows key={hashKey(rows.queryKey)} {...props} {...extent} />
+        )
+      }
+    </QueryBoundary>
+  )
+}
+
+function VirtualizedRows<Row>({
+  rowCount,
+  targetIndex,
+  header,
+  ...rowProps
+}: PagedListProps<Row> & ListExtent): ReactElement {
+  const rowIndexes = useMemo(
+    () => Array.from({ length: rowCount }, (_, index) => index),
+    [rowCount],
+  )
+  const [initialIndex] = useState(targetIndex)
+  // FlashList positions the initial row by measuring it, so its page has to be loaded first.
+  const initialRow = usePagedRow(rowProps.rows, initialIndex ?? 0)
+
+  return (
+    <QueryBoundary query={initialRow.query}>
+      {() => (
+        <FlashList
+          data={rowIndexes}
+          keyExtractor={String}
+          initialScrollIndex={initialIndex}
+          ListHeaderComponent={header}
+          contentContainerStyle={CONTENT_STYLE}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: rowIndex }) => (
+            <PagedRow {...rowProps} rowIndex={rowIndex} isTarget={rowIndex === targetIndex} />
+          )}
+        />
+      )}
+    </QueryBoundary>
+  )
+}
+
+function PagedRow<Row>({
+  rows,
+  renderRow,
+  estimatedRowHeight,
+  rowIndex,
+  isTarget,
+}: PagedListProps<Row> & { rowIndex: number; isTarget: boolean }): ReactElement {
+  const { query, row, previousRow } = usePagedRow(rows, rowIndex)
+  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />
+  if (row === undefined) return <View style={{ height: estimatedRowHeight }} />
+
+  return (
+    <View testID={isTarget ? "target-row" : undefined} className={isTarget ? "bg-muted" : ""}>
+      {renderRow({ row, previousRow, isTarget })}
+      {isTarget && <View className="absolute top-0 bottom-0 left-0 w-1 bg-primary" />}
+    </View>
+  )
+}

@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { useMemo, type ReactElement } from "react"
+
+import { MutationErrorToast } from "@/components/query/mutation-error-toast"
+import { UiProvider } from "@/components/ui/ui-provider"
+import { useThemeColor } from "@/components/ui/use-theme-color"
+import type { DraftIdentity } from "@/domain/entities/draft"
+import { buildInitialState } from "@/navigation/initial-state"
+import { StackNavigator } from "@/navigation/stack-navigator"
+
+export interface AppNavigationProps {
+  interruptedDraft: DraftIdentity | null
+}
+
+export function AppNavigation({ interruptedDraft }: AppNavigationProps): ReactElement {
+  const background = useThemeColor("background")
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card: background } }),
+    [background],
+  )
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={buildInitialState(interruptedDraft)}
+      documentTitle={{ enabled: false }}
+    >
+      <UiProvider>
+        <StackNavigator />
+        <MutationErrorToast />
+      </UiProvider>
+    </NavigationContainer>
+  )
+}
