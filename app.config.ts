@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config"
 
+import { version } from "./package.json"
+
 const APPLICATION_ID = "app.baufolio"
 
 const ENGLISH_PERMISSION_TEXTS = {
@@ -22,7 +24,7 @@ const GERMAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: "Baufolio",
   slug: "baufolio",
-  version: "1.0.0",
+  version,
   platforms: ["ios", "android"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",

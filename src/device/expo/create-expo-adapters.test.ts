@@ -8,6 +8,7 @@ import { isDomWebViewAvailable } from "@/device/expo/dom-web-view"
 
 jest.mock("@react-native-community/datetimepicker", () => ({}))
 jest.mock("expo-image", () => ({}))
+jest.mock("expo-intent-launcher", () => ({}))
 jest.mock("expo-contacts", () => ({ ContactField: {} }))
 jest.mock("expo-localization", () => ({ getLocales: jest.fn() }))
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }))

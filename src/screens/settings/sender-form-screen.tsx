@@ -1,5 +1,14 @@
-import type { ReactNode } from "react"
+import type { ReactElement } from "react"
 
-export function SenderFormScreen(_props: StackScreenProps<"SenderForm">): ReactNode {
-  return null
+import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { SenderForm } from "@/components/settings/sender-form"
+import { useSenderFormSessionQuery } from "@/hooks/settings/use-sender-form"
+
+export function SenderFormScreen(): ReactElement {
+  const sessionQuery = useSenderFormSessionQuery()
+  return (
+    <ScreenQueryBoundary query={sessionQuery}>
+      {(session) => <SenderForm session={session} />}
+    </ScreenQueryBoundary>
+  )
 }

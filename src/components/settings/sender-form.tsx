@@ -1,0 +1,63 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
+import { FormSection } from "@/components/form/form-section"
+import { TextField } from "@/components/form/text-field"
+import { Text } from "@/components/ui/text"
+import type { SenderFormValues } from "@/domain/settings/sender-form"
+import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useSenderForm } from "@/hooks/settings/use-sender-form"
+
+export interface SenderFormProps {
+  session: FormSession<SenderFormValues>
+}
+
+export function SenderForm({ session }: SenderFormProps): ReactElement {
+  const { t } = useTranslation()
+  const draftForm = useSenderForm(session)
+  const { control } = draftForm.form
+
+  return (
+    <DraftFormScreen draftForm={draftForm} title={t("settings.sender.title")}>
+      <Text variant="secondary" tone="muted">
+        {t("settings.sender.explanation")}
+      </Text>
+      <FormSection>
+        <TextField
+          control={control}
+          name="name"
+          label={t("settings.sender.name")}
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="companyName"
+          label={t("settings.sender.companyName")}
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="address"
+          label={t("settings.sender.address")}
+          multiline
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={t("settings.sender.phone")}
+          keyboardType="phone-pad"
+        />
+        <TextField
+          control={control}
+          name="email"
+          label={t("settings.sender.email")}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </FormSection>
+    </DraftFormScreen>
+  )
+}
