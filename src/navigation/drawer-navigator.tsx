@@ -6,6 +6,7 @@ import { DrawerMenu } from "@/navigation/drawer-menu"
 import { renderRouteContainer } from "@/navigation/route-container"
 import type { DrawerParams } from "@/navigation/routes"
 import { ProjectListScreen } from "@/screens/projects/project-list-screen"
+import { SearchScreen } from "@/screens/search/search-screen"
 import { SettingsScreen } from "@/screens/settings/settings-screen"
 
 const Drawer = createDrawerNavigator<DrawerParams>()
@@ -24,6 +25,7 @@ export function DrawerNavigator(): ReactElement {
       }}
     >
       <Drawer.Screen name="ProjectList" component={ProjectListScreen} />
+      <Drawer.Screen name="Search" component={SearchScreen} />
       <Drawer.Screen name="Settings" component={SettingsScreen} />
     </Drawer.Navigator>
   )

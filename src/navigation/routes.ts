@@ -16,6 +16,7 @@ export type StackParams = {
   Project: { projectId: string; tabRequest?: ProjectTabRequest }
   ProjectForm: { projectId?: string }
   Trades: { projectId: string }
+  TradeForm: { projectId: string; tradeId?: string }
   InvoiceDetail: { projectId: string; invoiceId: string }
   InvoiceForm: { projectId: string; invoiceId?: string }
   CostForm: { projectId: string; costItemId?: string }

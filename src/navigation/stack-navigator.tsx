@@ -9,6 +9,7 @@ import { PhotoViewerScreen } from "@/screens/attachments/photo-viewer-screen"
 import { CompanyDetailScreen } from "@/screens/companies/company-detail-screen"
 import { CompanyFormScreen } from "@/screens/companies/company-form-screen"
 import { ContactFormScreen } from "@/screens/companies/contact-form-screen"
+import { TradeFormScreen } from "@/screens/companies/trade-form-screen"
 import { TradesScreen } from "@/screens/companies/trades-screen"
 import { DefectDetailScreen } from "@/screens/defects/defect-detail-screen"
 import { DefectFormScreen } from "@/screens/defects/defect-form-screen"
@@ -40,6 +41,7 @@ export function StackNavigator(): ReactElement {
       />
       <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
       <Stack.Screen name="Trades" component={TradesScreen} />
+      <Stack.Screen name="TradeForm" component={TradeFormScreen} />
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
       <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
       <Stack.Screen name="CostForm" component={CostFormScreen} />

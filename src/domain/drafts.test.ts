@@ -1,0 +1,46 @@
+import { restoreDraftValues } from "@/domain/drafts"
+import type { Draft } from "@/domain/entities/draft"
+
+function createDraft(overrides: Partial<Draft>): Draft {
+  return {
+    key: "key",
+    formName: "invoice",
+    projectId: "project",
+    recordId: "record",
+    baseValues: {},
+    editedValues: {},
+    removedAttachmentIds: [],
+    ...overrides,
+  }
+}
+
+test("a field that was saved after the draft was started keeps its saved value", () => {
+  const draft = createDraft({
+    baseValues: { note: "", paidAmount: "" },
+    editedValues: { note: "Checked", paidAmount: "" },
+  })
+
+  expect(restoreDraftValues({ note: "", paidAmount: "500.00" }, draft)).toEqual({
+    note: "Checked",
+    paidAmount: "500.00",
+  })
+})
+
+test("the draft of a new record keeps yesterday's default date", () => {
+  const draft = createDraft({
+    recordId: null,
+    baseValues: { date: "2027-03-14", workDone: "" },
+    editedValues: { date: "2027-03-14", workDone: "Screed" },
+  })
+
+  expect(restoreDraftValues({ date: "2027-03-15", workDone: "" }, draft).date).toBe("2027-03-14")
+})
+
+test("a field that the draft lacks gets its default", () => {
+  const draft = createDraft({ recordId: null, editedValues: { title: "Crack" } })
+
+  expect(restoreDraftValues({ title: "", floor: "1" }, draft)).toEqual({
+    title: "Crack",
+    floor: "1",
+  })
+})
