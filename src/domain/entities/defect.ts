@@ -29,6 +29,7 @@ export const defectSchema = z.object({
   createdAt: instantSchema,
 })
 export type Defect = z.infer<typeof defectSchema>
+export type DefectInput = Omit<Defect, "id" | "number" | "status" | "createdAt">
 
 export const DEFECT_EVENT_KINDS = [
   "status",

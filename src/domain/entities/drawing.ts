@@ -26,3 +26,8 @@ export const defectPinSchema = z.object({
   yFraction: fractionSchema,
 })
 export type DefectPin = z.infer<typeof defectPinSchema>
+export type PinPosition = Pick<DefectPin, "xFraction" | "yFraction">
+
+/** A pin whose defect may not be saved yet. */
+export const pinPlacementSchema = defectPinSchema.omit({ defectId: true })
+export type PinPlacement = z.infer<typeof pinPlacementSchema>

@@ -17,6 +17,7 @@ CREATE TABLE defects (
 ) STRICT;
 CREATE UNIQUE INDEX defects_by_project ON defects (project_id, number);
 CREATE INDEX defects_by_status ON defects (project_id, status, deadline);
+CREATE INDEX defects_by_status_and_number ON defects (project_id, status, number);
 CREATE INDEX defects_by_trade ON defects (trade_id);
 CREATE INDEX defects_by_company ON defects (company_id, status);
 CREATE INDEX defects_by_contact ON defects (contact_id);

@@ -1,0 +1,63 @@
+import { and, count, eq, getTableColumns } from "drizzle-orm"
+
+import type { Executor, Transaction } from "@/database/database"
+import {
+  buildDefectCondition,
+  type DefectSelection,
+} from "@/database/repositories/defect-conditions"
+import { listDrawings } from "@/database/repositories/drawing-repository"
+import { defectPins, defects } from "@/database/schema/defects"
+import type { DrawingWithImage } from "@/domain/drawings/drawing-image"
+import type { Defect } from "@/domain/entities/defect"
+import type { DefectPin } from "@/domain/entities/drawing"
+
+export type PinListItem = DefectPin & Pick<Defect, "number" | "title" | "status" | "deadline">
+
+export interface DrawingSummary extends DrawingWithImage {
+  pinCount: number
+}
+
+/** Places the defect's pin, or moves it, because a defect has at most one. */
+export async function saveDefectPin({ executor }: Transaction, pin: DefectPin): Promise<void> {
+  await executor
+    .insert(defectPins)
+    .values(pin)
+    .onConflictDoUpdate({ target: defectPins.defectId, set: pin })
+}
+
+export async function deleteDefectPin({ executor }: Transaction, defectId: string): Promise<void> {
+  await executor.delete(defectPins).where(eq(defectPins.defectId, defectId))
+}
+
+/** Returns the drawing's pins of the selected defects, by defect number. */
+export async function listDrawingPins(
+  executor: Executor,
+  drawingId: string,
+  selection: DefectSelection,
+): Promise<PinListItem[]> {
+  const { number, title, status, deadline } = getTableColumns(defects)
+  return executor
+    .select({ ...getTableColumns(defectPins), number, title, status, deadline })
+    .from(defectPins)
+    .innerJoin(defects, eq(defects.id, defectPins.defectId))
+    .where(and(eq(defectPins.drawingId, drawingId), buildDefectCondition(selection)))
+    .orderBy(defects.number)
+}
+
+/** Returns all drawings of the project. `pinCount` counts only the selected defects. */
+export async function listDrawingSummaries(
+  executor: Executor,
+  selection: DefectSelection,
+): Promise<DrawingSummary[]> {
+  const drawings = await listDrawings(executor, selection.projectId)
+  if (drawings.length === 0) return []
+
+  const countRows = await executor
+    .select({ drawingId: defectPins.drawingId, pinCount: count() })
+    .from(defectPins)
+    .innerJoin(defects, eq(defects.id, defectPins.defectId))
+    .where(buildDefectCondition(selection))
+    .groupBy(defectPins.drawingId)
+  const pinCounts = new Map(countRows.map(({ drawingId, pinCount }) => [drawingId, pinCount]))
+  return drawings.map((drawing) => ({ ...drawing, pinCount: pinCounts.get(drawing.id) ?? 0 }))
+}
