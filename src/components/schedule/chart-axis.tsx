@@ -45,7 +45,9 @@ export function ChartAxis({ axis, todayX, scrollX }: ChartAxisProps): ReactEleme
             ellipsizeMode="clip"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             className={
-              cell.unit === "day" ? "absolute bottom-1.5 text-center" : "absolute bottom-1.5 pl-1"
+              cell.unit === "day" && cell.unitCount === 1
+                ? "absolute bottom-1.5 text-center"
+                : "absolute bottom-1.5 pl-1"
             }
             style={{ left: cell.x, width: cell.width }}
           >

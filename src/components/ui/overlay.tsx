@@ -13,6 +13,7 @@ import {
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native"
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated"
 
+import { useIsVisible } from "@/hooks/use-is-visible"
 import { useRequiredContext } from "@/hooks/use-required-context"
 
 const FADE_DURATION_MS = 120
@@ -45,8 +46,10 @@ export interface OverlayProps {
 }
 
 /** A modal layer in the app's own view tree. A native modal would cover the lock screen. */
-export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
+export function Overlay({ onDismiss, children }: OverlayProps): ReactElement | null {
   const portalName = useId()
+  // A tapped reminder can open another screen while this one has an open overlay.
+  const isOwnerVisible = useIsVisible()
   const setOverlayCount = useRequiredContext(SetOverlayCountContext, "SetOverlayCountContext")
 
   const handleBackPress = useEffectEvent(() => {
@@ -55,6 +58,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   })
 
   useEffect(() => {
+    if (!isOwnerVisible) return undefined
     Keyboard.dismiss()
     setOverlayCount((count) => count + 1)
     const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress)
@@ -62,8 +66,9 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
       subscription.remove()
       setOverlayCount((count) => count - 1)
     }
-  }, [setOverlayCount])
+  }, [isOwnerVisible, setOverlayCount])
 
+  if (!isOwnerVisible) return null
   return (
     <Portal name={portalName}>
       <Animated.View

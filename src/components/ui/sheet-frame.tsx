@@ -12,6 +12,7 @@ import { SheetContext } from "@/components/ui/sheet-context"
 import { Text } from "@/components/ui/text"
 
 const TOP_MARGIN = 24
+const DRAG_THRESHOLDS: [number, number] = [-8, 8]
 const FULL_HEIGHT_SNAP_POINTS = ["100%"]
 
 export interface SheetFrameProps {
@@ -43,8 +44,12 @@ export function SheetFrame({
         onPress={onDismiss}
       />
       <SheetContext value={sheet}>
-        <View role="dialog" aria-label={title} className="w-full max-w-xl flex-1 self-center">
-          <Pressable aria-hidden tabIndex={-1} className="flex-1" onPress={onDismiss} />
+        <View
+          role="dialog"
+          pointerEvents="box-none"
+          aria-label={title}
+          className="w-full max-w-xl flex-1 self-center"
+        >
           <BottomSheet
             // By default the content is one accessibility element, which hides its controls.
             accessible={false}
@@ -57,6 +62,8 @@ export function SheetFrame({
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={onDismiss !== undefined}
+            // Without a threshold, Android's drag gesture captures horizontal scrolling too.
+            activeOffsetY={DRAG_THRESHOLDS}
             enableBlurKeyboardOnGesture
             keyboardBehavior={isFullHeight ? "extend" : "interactive"}
             keyboardBlurBehavior="restore"

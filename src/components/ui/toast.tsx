@@ -78,12 +78,12 @@ function Toast({ message, kind }: ToastProps): ReactElement {
         accessible
         role="status"
         entering={FadeInDown}
-        className="min-h-12 w-full max-w-md flex-row items-center gap-3 rounded-xl bg-primary px-4 py-3"
+        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-3xl bg-primary px-5 py-3 shadow-lg"
       >
         {kind !== "info" && (
           <Icon icon={kind === "success" ? CircleCheck : CircleAlert} tone="inverted" />
         )}
-        <Text variant="label" tone="inverted" className="flex-1">
+        <Text variant="label" tone="inverted" className="shrink">
           {message}
         </Text>
       </Animated.View>

@@ -1,3 +1,7 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks"
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths"
+import { differenceInCalendarYears } from "date-fns/differenceInCalendarYears"
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval"
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval"
 import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval"
@@ -15,6 +19,8 @@ export type AxisUnit = "day" | "week" | "month" | "year"
 export interface AxisCell extends Span {
   unit: AxisUnit
   startDate: string
+  /** The number of units that the cell spans. */
+  unitCount: number
 }
 
 export interface TimelineAxis {
@@ -41,40 +47,59 @@ const COARSEST_SCALE: AxisScale = {
 
 const AXIS_SCALES: AxisScale[] = [
   { minDayWidth: 20, majorUnit: "month", minorUnit: "day", minorStep: 1 },
-  { minDayWidth: 3, majorUnit: "month", minorUnit: "week", minorStep: 1 },
+  { minDayWidth: 11, majorUnit: "month", minorUnit: "day", minorStep: 2 },
+  { minDayWidth: 3.2, majorUnit: "month", minorUnit: "week", minorStep: 1 },
   { minDayWidth: 1, majorUnit: "year", minorUnit: "month", minorStep: 1 },
   { minDayWidth: 0.35, majorUnit: "year", minorUnit: "month", minorStep: 3 },
   { minDayWidth: 0.1, majorUnit: null, minorUnit: "year", minorStep: 1 },
   { minDayWidth: 0.05, majorUnit: null, minorUnit: "year", minorStep: 2 },
 ]
 
+/** Steps count from a fixed day, so that the same cells are kept at every scroll position. */
+const STEP_ORIGIN_DATE = "2000-01-01"
+
 interface UnitCalendar {
   listStarts: (interval: { start: Date; end: Date }) => Date[]
   getEnd: (start: Date) => Date
+  countUnitsBetween: (later: Date, earlier: Date) => number
 }
 
 const CALENDAR_BY_UNIT: Record<AxisUnit, UnitCalendar> = {
-  day: { listStarts: eachDayOfInterval, getEnd: endOfDay },
+  day: {
+    listStarts: eachDayOfInterval,
+    getEnd: endOfDay,
+    countUnitsBetween: differenceInCalendarDays,
+  },
   week: {
     listStarts: (interval) => eachWeekOfInterval(interval, { weekStartsOn: 1 }),
     getEnd: endOfISOWeek,
+    countUnitsBetween: differenceInCalendarISOWeeks,
   },
-  month: { listStarts: eachMonthOfInterval, getEnd: endOfMonth },
-  year: { listStarts: eachYearOfInterval, getEnd: endOfYear },
+  month: {
+    listStarts: eachMonthOfInterval,
+    getEnd: endOfMonth,
+    countUnitsBetween: differenceInCalendarMonths,
+  },
+  year: {
+    listStarts: eachYearOfInterval,
+    getEnd: endOfYear,
+    countUnitsBetween: differenceInCalendarYears,
+  },
 }
 
 function listAxisCells(timeline: Timeline, span: Span, unit: AxisUnit, step: number): AxisCell[] {
-  const { listStarts, getEnd } = CALENDAR_BY_UNIT[unit]
+  const { listStarts, getEnd, countUnitsBetween } = CALENDAR_BY_UNIT[unit]
+  const stepOrigin = parseCalendarDate(STEP_ORIGIN_DATE)
   const starts = listStarts({
     start: parseCalendarDate(getDateAtX(timeline, span.x)),
     end: parseCalendarDate(getDateAtX(timeline, span.x + span.width)),
   })
   return starts
-    .filter((start) => (unit === "year" ? start.getFullYear() : start.getMonth()) % step === 0)
+    .filter((start) => countUnitsBetween(start, stepOrigin) % step === 0)
     .map((start) => {
       const range = { start: getCalendarDate(start), end: getCalendarDate(getEnd(start)) }
       const { x, width } = getRangeSpan(timeline, range)
-      return { unit, startDate: range.start, x, width: width * step }
+      return { unit, unitCount: step, startDate: range.start, x, width: width * step }
     })
 }
 

@@ -10,8 +10,8 @@ import {
 const TWO_WEEKS = { start: "2027-03-22", end: "2027-04-04" }
 const FIVE_YEARS = { start: "2025-01-01", end: "2029-12-31" }
 
-test("a two-week job opens in days", () => {
-  expect(getInitialZoom(TWO_WEEKS)).toBe("days")
+test("a two-week job opens as a whole", () => {
+  expect(getInitialZoom(TWO_WEEKS)).toBe("all")
 })
 
 test("a five-year project opens in weeks", () => {

@@ -12,7 +12,7 @@ const MIN_DAY_WIDTH_BY_ZOOM: Record<TimelineZoom, number> = {
 
 /** Space before the first and after the last day, so that a milestone there is not cut off. */
 const TIMELINE_PADDING = 16
-const MAX_DAY_COUNT_FOR_DAY_ZOOM = 21
+const MAX_DAY_COUNT_SHOWN_WHOLE = 60
 const MAX_DAY_COUNT_TO_TODAY = 31
 
 /** Both dates are inclusive. */
@@ -38,7 +38,7 @@ export function countDaysInRange({ start, end }: DateRange): number {
 }
 
 export function getInitialZoom(range: DateRange): TimelineZoom {
-  return countDaysInRange(range) <= MAX_DAY_COUNT_FOR_DAY_ZOOM ? "days" : "weeks"
+  return countDaysInRange(range) <= MAX_DAY_COUNT_SHOWN_WHOLE ? "all" : "weeks"
 }
 
 /** Leaves the range unchanged when `today` is so far away that the chart would open empty. */

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import Hammer from "lucide-react-native/icons/hammer"
-import HardHat from "lucide-react-native/icons/hard-hat"
+import Truck from "lucide-react-native/icons/truck"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -39,7 +39,7 @@ export function CompaniesTab({ project, request }: ProjectTabProps): ReactElemen
         }
         emptyState={
           <EmptyState
-            icon={HardHat}
+            icon={Truck}
             title={t("companies.emptyTitle")}
             message={t("companies.emptyMessage")}
             action={{ label: t("companies.add"), onPress: openNewCompanyForm }}
