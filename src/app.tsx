@@ -14,6 +14,7 @@ import { LocaleProvider } from "@/components/providers/locale-provider"
 import { StartupErrorView } from "@/components/recovery/startup-error-view"
 import { FONT_SOURCES } from "@/components/ui/fonts"
 import type { DeviceAdapters } from "@/device/device-adapters"
+import { RestartContext } from "@/hooks/recovery/use-restart"
 import { useStartup } from "@/hooks/use-startup"
 import { AppNavigation } from "@/navigation/app-navigation"
 
@@ -62,10 +63,12 @@ function AppContent({
     )
   }
   return (
-    <DataProvider startup={startup.result}>
-      <LockGate>
-        <AppNavigation interruptedDraft={startup.result.interruptedDraft} />
-      </LockGate>
-    </DataProvider>
+    <RestartContext value={onRetry}>
+      <DataProvider startup={startup.result}>
+        <LockGate>
+          <AppNavigation interruptedDraft={startup.result.interruptedDraft} />
+        </LockGate>
+      </DataProvider>
+    </RestartContext>
   )
 }

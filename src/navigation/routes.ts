@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { DefectFilter } from "@/domain/defects/defect-filter"
+import type { PinPlacement } from "@/domain/entities/drawing"
 import type { ProjectTabRequest } from "@/domain/project-tabs"
 
 export type DrawerParams = {
@@ -21,8 +23,9 @@ export type StackParams = {
   InvoiceForm: { projectId: string; invoiceId?: string }
   CostForm: { projectId: string; costItemId?: string }
   DefectDetail: { projectId: string; defectId: string }
-  DefectForm: { projectId: string; defectId?: string }
-  Drawing: { projectId: string; drawingId: string; defectId?: string }
+  DefectForm: { projectId: string; defectId?: string; pin?: PinPlacement }
+  Drawing: { projectId: string; drawingId: string; defectId?: string; filter?: DefectFilter }
+  PinPlacement: { projectId: string; defectId?: string; pin?: PinPlacement }
   DiaryDetail: { projectId: string; diaryEntryId: string }
   DiaryForm: { projectId: string; diaryEntryId?: string }
   DiarySignature: { projectId: string; diaryEntryId: string }

@@ -18,6 +18,7 @@ import { DiaryFormScreen } from "@/screens/diary/diary-form-screen"
 import { DiarySignatureScreen } from "@/screens/diary/diary-signature-screen"
 import { DocumentViewerScreen } from "@/screens/documents/document-viewer-screen"
 import { DrawingScreen } from "@/screens/drawings/drawing-screen"
+import { PinPlacementScreen } from "@/screens/drawings/pin-placement-screen"
 import { CostFormScreen } from "@/screens/finances/cost-form-screen"
 import { InvoiceDetailScreen } from "@/screens/finances/invoice-detail-screen"
 import { InvoiceFormScreen } from "@/screens/finances/invoice-form-screen"
@@ -48,6 +49,11 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="DefectDetail" component={DefectDetailScreen} />
       <Stack.Screen name="DefectForm" component={DefectFormScreen} />
       <Stack.Screen name="Drawing" component={DrawingScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen
+        name="PinPlacement"
+        component={PinPlacementScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="DiaryDetail" component={DiaryDetailScreen} />
       <Stack.Screen name="DiaryForm" component={DiaryFormScreen} />
       <Stack.Screen

@@ -1,4 +1,5 @@
 import { ATTACHMENT_TABLES_SQL } from "@/database/migrations/0001-initial/attachments"
+import { BACKUP_TRIGGERS_SQL } from "@/database/migrations/0001-initial/backup"
 import { COMPANY_TABLES_SQL } from "@/database/migrations/0001-initial/companies"
 import { DEFECT_TABLES_SQL } from "@/database/migrations/0001-initial/defects"
 import { DIARY_TABLES_SQL } from "@/database/migrations/0001-initial/diary"
@@ -14,6 +15,7 @@ const INITIAL_MIGRATION = [
   DIARY_TABLES_SQL,
   SCHEDULE_TABLES_SQL,
   ATTACHMENT_TABLES_SQL,
+  BACKUP_TRIGGERS_SQL,
 ].join("")
 
 /**

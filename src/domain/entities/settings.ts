@@ -27,6 +27,8 @@ export const settingsSchema = z.object({
   /** Reminders were switched off because the notification permission is denied. */
   notificationPermissionDenied: z.boolean().default(false),
   lastBackupAt: instantSchema.nullable().default(null),
+  /** Set by a trigger on the projects table, and cleared by a backup. */
+  firstChangeSinceBackupAt: instantSchema.nullable().default(null),
   backupPromptDismissedAt: instantSchema.nullable().default(null),
   /** Set while the camera or gallery is open, so that its result survives process death. */
   pendingPhotoTarget: attachmentTargetSchema.nullable().default(null),

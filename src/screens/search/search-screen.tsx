@@ -1,9 +1,9 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native"
+import { useNavigation, useNavigationState } from "@react-navigation/native"
 import Search from "lucide-react-native/icons/search"
 import SearchX from "lucide-react-native/icons/search-x"
-import { useCallback, useRef, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, type TextInput } from "react-native"
+import { ScrollView } from "react-native"
 
 import { QueryBoundary } from "@/components/query/query-boundary"
 import { SearchResultList } from "@/components/search/search-result-list"
@@ -13,27 +13,23 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchInput } from "@/components/ui/search-input"
 import { useSearchQuery } from "@/hooks/search/use-search-query"
 
-export function SearchScreen(): ReactElement {
+/** The drawer keeps its screens mounted. This one starts empty and focused on every visit. */
+export function SearchScreen(): ReactElement | null {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === "Search")
+  return isSelected ? <SearchView /> : null
+}
+
+function SearchView(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const inputRef = useRef<TextInput>(null)
   const [typedQuery, setTypedQuery] = useState("")
   const searchQuery = useSearchQuery(typedQuery)
-
-  // The drawer keeps this screen mounted, so `autoFocus` would work only on the first visit.
-  useFocusEffect(
-    useCallback(() => {
-      const input = inputRef.current
-      input?.focus()
-      return () => input?.blur()
-    }, []),
-  )
 
   return (
     <Screen>
       <ScreenHeader title={t("search.title")} onBack={() => navigation.goBack()} />
       <SearchInput
-        ref={inputRef}
+        autoFocus
         label={t("search.fieldLabel")}
         value={typedQuery}
         className="mx-4 mt-1 mb-2"
