@@ -28,3 +28,5 @@ export const costItemSchema = z.object({
   createdAt: instantSchema,
 })
 export type CostItem = z.infer<typeof costItemSchema>
+
+export type CostItemInput = Omit<CostItem, "id" | "createdAt">

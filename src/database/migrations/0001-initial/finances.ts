@@ -34,12 +34,21 @@ CREATE TABLE invoices (
   search_text TEXT NOT NULL
 ) STRICT;
 CREATE INDEX invoices_by_project ON invoices (project_id, invoice_date, created_at, id);
-CREATE INDEX invoices_by_company ON invoices (company_id);
+CREATE INDEX invoices_by_number ON invoices (project_id, number COLLATE NOCASE);
+CREATE INDEX invoices_by_company ON invoices (company_id, open_cents);
 CREATE INDEX invoices_by_trade ON invoices (trade_id);
 CREATE INDEX invoices_by_credited_invoice ON invoices (credited_invoice_id)
   WHERE credited_invoice_id IS NOT NULL;
 CREATE INDEX open_invoices_by_project ON invoices (project_id, due_date, open_cents)
   WHERE open_cents <> 0;
+CREATE INDEX payable_invoices_by_due_date ON invoices (due_date) WHERE open_cents > 0;
+CREATE INDEX discountable_invoices_by_deadline ON invoices (discount_deadline)
+  WHERE open_cents > 0 AND discount_cents > 0 AND discount_taken = 0;
+CREATE INDEX retained_invoices_by_due_date ON invoices (retention_due_date)
+  WHERE retained_cents > 0;
+CREATE INDEX invoices_by_billing_series
+  ON invoices (project_id, company_id, trade_id, invoice_date, created_at)
+  WHERE kind <> 'standard';
 
 CREATE TABLE invoice_vat_lines (
   id TEXT PRIMARY KEY,

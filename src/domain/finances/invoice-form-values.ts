@@ -1,0 +1,84 @@
+import { formatAmountInput, formatPercentInput } from "@/domain/amount-input"
+import type { InvoiceKind } from "@/domain/entities/invoice"
+import {
+  buildAmountFormValues,
+  formatOptionalAmountInput,
+  type AmountFormValues,
+} from "@/domain/finances/amount-form-values"
+import type { InvoiceInput } from "@/domain/finances/invoice-input"
+
+export type VatLineFormValues = { netAmount: string; vatRate: string }
+export type PaymentRowFormValues = { date: string; amount: string; isRetentionPayout: boolean }
+
+export const EMPTY_PAYMENT_ROW: PaymentRowFormValues = {
+  date: "",
+  amount: "",
+  isRetentionPayout: false,
+}
+
+export type InvoiceFormValues = AmountFormValues & {
+  kind: InvoiceKind
+  companyId: string
+  tradeId: string
+  number: string
+  invoiceDate: string
+  creditedInvoiceId: string
+  cumulativeNetAmount: string
+  furtherVatLines: VatLineFormValues[]
+  dueDate: string
+  discountRate: string
+  discountDeadline: string
+  discountRecipient: string
+  discountTaken: boolean
+  hasDeduction: boolean
+  deductionAmount: string
+  deductionReason: string
+  /** "none" hides the retention fields. */
+  retentionMode: "none" | "percent" | "amount"
+  retentionRate: string
+  retentionAmount: string
+  retentionDueDate: string
+  /** Never empty: the first row is the form's paid date and paid amount. Blank rows are not saved. */
+  payments: PaymentRowFormValues[]
+  note: string
+}
+
+export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): InvoiceFormValues {
+  const { cumulativeNetCents, discountBp } = invoice
+  const paymentRows = invoice.payments.map(({ date, amountCents, isRetentionPayout }) => ({
+    date,
+    amount: formatAmountInput(amountCents, locale),
+    isRetentionPayout,
+  }))
+
+  return {
+    ...buildAmountFormValues(invoice, locale),
+    kind: invoice.kind,
+    companyId: invoice.companyId ?? "",
+    tradeId: invoice.tradeId ?? "",
+    number: invoice.number,
+    invoiceDate: invoice.invoiceDate,
+    creditedInvoiceId: invoice.creditedInvoiceId ?? "",
+    amountMode: cumulativeNetCents === null ? "net" : "cumulative",
+    cumulativeNetAmount:
+      cumulativeNetCents === null ? "" : formatAmountInput(cumulativeNetCents, locale),
+    furtherVatLines: invoice.furtherVatLines.map((line) => ({
+      netAmount: formatAmountInput(line.netCents, locale),
+      vatRate: formatPercentInput(line.vatBp, locale),
+    })),
+    dueDate: invoice.dueDate ?? "",
+    discountRate: discountBp === 0 ? "" : formatPercentInput(discountBp, locale),
+    discountDeadline: invoice.discountDeadline ?? "",
+    discountRecipient: invoice.discountRecipient ?? "",
+    discountTaken: invoice.discountTaken,
+    hasDeduction: invoice.deductionCents > 0 || invoice.deductionReason !== null,
+    deductionAmount: formatOptionalAmountInput(invoice.deductionCents, locale),
+    deductionReason: invoice.deductionReason ?? "",
+    retentionMode: invoice.retentionCents > 0 ? "amount" : "none",
+    retentionRate: "",
+    retentionAmount: formatOptionalAmountInput(invoice.retentionCents, locale),
+    retentionDueDate: invoice.retentionDueDate ?? "",
+    payments: paymentRows.length > 0 ? paymentRows : [EMPTY_PAYMENT_ROW],
+    note: invoice.note ?? "",
+  }
+}

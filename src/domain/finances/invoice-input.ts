@@ -1,0 +1,41 @@
+import type { Invoice, InvoiceVatLine, Payment } from "@/domain/entities/invoice"
+
+export type VatLineInput = Pick<InvoiceVatLine, "netCents" | "vatBp">
+export type PaymentInput = Pick<Payment, "date" | "amountCents" | "isRetentionPayout">
+
+/** Everything that the user enters for one invoice. A credit note's amounts are positive. */
+export interface InvoiceInput extends Omit<Invoice, "id" | "createdAt"> {
+  furtherVatLines: VatLineInput[]
+  payments: PaymentInput[]
+}
+
+type RequiredInvoiceFields = Pick<InvoiceInput, "projectId" | "invoiceDate" | "vatBp">
+
+/** Completes `fields` to a standard invoice without terms or payments. */
+export function buildInvoiceInput(
+  fields: RequiredInvoiceFields & Partial<InvoiceInput>,
+): InvoiceInput {
+  return {
+    companyId: null,
+    tradeId: null,
+    kind: "standard",
+    number: "",
+    netCents: 0,
+    vatAdjustmentCents: 0,
+    furtherVatLines: [],
+    cumulativeNetCents: null,
+    creditedInvoiceId: null,
+    dueDate: null,
+    discountBp: 0,
+    discountDeadline: null,
+    discountRecipient: null,
+    discountTaken: false,
+    deductionCents: 0,
+    deductionReason: null,
+    retentionCents: 0,
+    retentionDueDate: null,
+    payments: [],
+    note: null,
+    ...fields,
+  }
+}

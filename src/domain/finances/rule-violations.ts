@@ -1,0 +1,86 @@
+import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import { MAX_AMOUNT_CENTS } from "@/domain/limits"
+
+/** The rules that span several fields or records. The entity schemas check single fields. */
+export type RuleViolation =
+  | "negative_net"
+  | "net_above_maximum"
+  | "negative_gross"
+  | "negative_amount_due"
+  | "retention_above_maximum"
+  | "invalid_retention_payout"
+  | "cumulative_standard_invoice"
+  | "discount_without_rate"
+  | "discount_without_deadline"
+  | "discount_without_payment"
+  | "discount_paid_late"
+  | "credit_note_with_reductions"
+  | "credit_note_is_credited"
+  | "linked_credit_note_with_payments"
+  | "invalid_credited_invoice"
+  | "credit_above_amount_due"
+
+export class RuleViolationError extends Error {
+  readonly violations: RuleViolation[]
+
+  constructor(violations: RuleViolation[]) {
+    super(`The invoice violates these rules: ${violations.join(", ")}`)
+    this.violations = violations
+  }
+}
+
+export function isLateDiscountError(error: Error): boolean {
+  return error instanceof RuleViolationError && error.violations.includes("discount_paid_late")
+}
+
+function listDiscountViolations(invoice: InvoiceInput, paidDate: string | null): RuleViolation[] {
+  const { discountTaken, discountBp, discountDeadline } = invoice
+  if (!discountTaken) return []
+
+  const violations: RuleViolation[] = []
+  if (discountBp === 0) violations.push("discount_without_rate")
+  if (discountDeadline === null) violations.push("discount_without_deadline")
+  if (paidDate === null) violations.push("discount_without_payment")
+  if (paidDate !== null && discountDeadline !== null && paidDate > discountDeadline) {
+    violations.push("discount_paid_late")
+  }
+  return violations
+}
+
+function listKindViolations(invoice: InvoiceInput): RuleViolation[] {
+  const violations: RuleViolation[] = []
+  const isLinked = invoice.creditedInvoiceId !== null
+  if (invoice.kind === "credit_note") {
+    if (invoice.discountBp > 0 || invoice.deductionCents > 0 || invoice.retentionCents > 0) {
+      violations.push("credit_note_with_reductions")
+    }
+    if (isLinked && invoice.payments.length > 0) violations.push("linked_credit_note_with_payments")
+  } else if (isLinked) {
+    violations.push("invalid_credited_invoice")
+  }
+  if (invoice.kind === "standard" && invoice.cumulativeNetCents !== null) {
+    violations.push("cumulative_standard_invoice")
+  }
+  return violations
+}
+
+/** `creditedCents` is the gross of the credit notes that are linked to `invoice`. */
+export function listInvoiceViolations(invoice: InvoiceInput, creditedCents = 0): RuleViolation[] {
+  const { grossCents, dueCents, paidDate } = calculateUnsignedAmounts(invoice, creditedCents)
+  const violations = listKindViolations(invoice)
+
+  if (invoice.netCents < 0) violations.push("negative_net")
+  else if (grossCents < 0) violations.push("negative_gross")
+  else if (dueCents < 0) violations.push("negative_amount_due")
+
+  // The form calculates these two from a cumulative net and a percent, so it cannot limit them.
+  if (invoice.netCents > MAX_AMOUNT_CENTS) violations.push("net_above_maximum")
+  if (invoice.retentionCents > MAX_AMOUNT_CENTS) violations.push("retention_above_maximum")
+
+  const payoutCount = invoice.payments.filter((payment) => payment.isRetentionPayout).length
+  const maxPayoutCount = invoice.retentionCents > 0 ? 1 : 0
+  if (payoutCount > maxPayoutCount) violations.push("invalid_retention_payout")
+
+  return [...violations, ...listDiscountViolations(invoice, paidDate)]
+}
