@@ -5,6 +5,7 @@ import { attachments } from "@/database/schema/attachments"
 import { isInList } from "@/database/sql-expressions"
 import { listAttachmentFileUris } from "@/domain/attachment-files"
 import type { Attachment, AttachmentTarget } from "@/domain/entities/attachment"
+import type { MarkupShape } from "@/domain/entities/markup"
 import { buildRecordSearchText } from "@/domain/search/searchable-fields"
 
 /** The columns that describe an attachment's file and thumbnail. */
@@ -88,6 +89,23 @@ export async function reassignAttachment(
   target: AttachmentTarget,
 ): Promise<void> {
   await executor.update(attachments).set(target).where(eq(attachments.id, attachmentId))
+}
+
+export async function setAttachmentTitle(
+  { executor }: Transaction,
+  { id, originalFileName }: Pick<Attachment, "id" | "originalFileName">,
+  title: string | null,
+): Promise<void> {
+  const searchText = buildRecordSearchText("attachment", { title, originalFileName })
+  await executor.update(attachments).set({ title, searchText }).where(eq(attachments.id, id))
+}
+
+export async function setAttachmentMarkup(
+  { executor }: Transaction,
+  attachmentId: string,
+  markup: MarkupShape[],
+): Promise<void> {
+  await executor.update(attachments).set({ markup }).where(eq(attachments.id, attachmentId))
 }
 
 export async function deleteAttachments(

@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import type { Attachment } from "@/domain/entities/attachment"
 import {
   calendarDateSchema,
   countSchema,
@@ -53,3 +54,26 @@ export const diaryAdditionSchema = z.object({
   createdAt: instantSchema,
 })
 export type DiaryAddition = z.infer<typeof diaryAdditionSchema>
+
+/** An entry with its child rows, each in the order of addition. */
+export interface DiaryEntryDetails extends DiaryEntry {
+  attendances: DiaryAttendance[]
+  additions: DiaryAddition[]
+  attachments: Attachment[]
+}
+
+export type DiaryAttendanceInput = Pick<
+  DiaryAttendance,
+  "companyId" | "companyName" | "workerCount"
+>
+
+export interface DiaryEntryInput extends Omit<
+  DiaryEntry,
+  "id" | "signature" | "signerName" | "signedAt" | "createdAt"
+> {
+  attendances: DiaryAttendanceInput[]
+}
+
+export type SignatureInput = { signerName: string; signature: Signature }
+
+export type DiaryAdditionInput = Pick<DiaryAddition, "author" | "text">

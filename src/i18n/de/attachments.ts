@@ -1,3 +1,49 @@
 import type { attachments as english } from "@/i18n/en/attachments"
 
-export const attachments: typeof english = {}
+export const attachments: typeof english = {
+  file: "Datei",
+  photoNumber: "Foto {{number}}",
+  fileNumber: "Datei {{number}}",
+  adding: "Wird hinzugefügt …",
+  remove: "Entfernen",
+  removeNamed: "{{name}} entfernen",
+  removeTitle: "„{{name}}“ entfernen?",
+  removeMessage: "Die Kopie in Baufolio wird samt Einzeichnungen gelöscht.",
+  missingFile: "Datei fehlt oder ist beschädigt",
+  missingFileMessage: "Der Eintrag bleibt erhalten. Eine Sicherung kann die Datei noch enthalten.",
+  notAdded_one: "Nicht hinzugefügt",
+  notAdded_other: "{{count}} Fotos nicht hinzugefügt",
+  sources: { camera: "Foto machen", gallery: "Fotos wählen", files: "Datei wählen" },
+  failures: {
+    camera_denied:
+      "Baufolio hat keinen Zugriff auf die Kamera. Erlauben Sie ihn in den Systemeinstellungen, um zu fotografieren. Alles andere lässt sich trotzdem speichern.",
+    gallery_denied:
+      "Baufolio hat keinen Zugriff auf Ihre Fotos. Erlauben Sie ihn in den Systemeinstellungen, um Fotos zu wählen. Alles andere lässt sich trotzdem speichern.",
+    picker_failed:
+      "Das Telefon konnte die Kamera nicht öffnen oder Ihre Auswahl nicht übergeben. Versuchen Sie es erneut.",
+    write_failed:
+      "Speichern nicht möglich. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
+    too_large: "Die Datei ist größer als {{limit}}. Wählen Sie eine kleinere.",
+    empty_file: "Die Datei ist leer. Liegt sie in einer Cloud, laden Sie sie zuerst herunter.",
+    incomplete_copy:
+      "Die Datei kam nur teilweise an. Laden Sie sie auf das Telefon und versuchen Sie es erneut.",
+    unreadable_image:
+      "Das Bild ist beschädigt oder hat ein Format, das dieses Telefon nicht lesen kann.",
+  },
+  viewer: {
+    position: "{{number}} von {{count}}",
+    previous: "Vorheriges Foto",
+    next: "Nächstes Foto",
+    takenAt: "Aufgenommen am {{time}}",
+    addedAt: "Hinzugefügt am {{time}}",
+  },
+  markup: {
+    title: "Zeichnen",
+    canvas: "Zeichenfläche",
+    undo: "Rückgängig",
+    tool: "Werkzeug",
+    color: "Farbe",
+    tools: { arrow: "Pfeil", circle: "Kreis", freehand: "Freihand" },
+    colors: { red: "Rot", yellow: "Gelb", blue: "Blau", white: "Weiß" },
+  },
+}

@@ -1,1 +1,43 @@
-export const attachments = {}
+export const attachments = {
+  file: "File",
+  photoNumber: "Photo {{number}}",
+  fileNumber: "File {{number}}",
+  adding: "Adding…",
+  remove: "Remove",
+  removeNamed: "Remove {{name}}",
+  removeTitle: "Remove “{{name}}”?",
+  removeMessage: "Baufolio’s copy is deleted, together with any markup.",
+  missingFile: "File missing or damaged",
+  missingFileMessage: "Its record is not affected. A backup may still hold the file.",
+  notAdded_one: "Not added",
+  notAdded_other: "{{count}} photos not added",
+  sources: { camera: "Take photo", gallery: "Choose photos", files: "Choose file" },
+  failures: {
+    camera_denied:
+      "Baufolio has no access to the camera. Allow it in the system settings to take photos. Everything else still saves.",
+    gallery_denied:
+      "Baufolio has no access to your photos. Allow it in the system settings to choose some. Everything else still saves.",
+    picker_failed: "The phone could not open the camera or hand over your selection. Try again.",
+    write_failed: "It could not be stored. Free up space and try again.",
+    too_large: "The file is larger than {{limit}}. Choose a smaller one.",
+    empty_file: "The file is empty. If it is in cloud storage, download it first.",
+    incomplete_copy: "Only part of the file arrived. Download it to the phone and try again.",
+    unreadable_image: "The picture is damaged or in a format that this phone cannot read.",
+  },
+  viewer: {
+    position: "{{number}} of {{count}}",
+    previous: "Previous photo",
+    next: "Next photo",
+    takenAt: "Taken {{time}}",
+    addedAt: "Added {{time}}",
+  },
+  markup: {
+    title: "Mark up",
+    canvas: "Drawing area",
+    undo: "Undo",
+    tool: "Tool",
+    color: "Colour",
+    tools: { arrow: "Arrow", circle: "Circle", freehand: "Freehand" },
+    colors: { red: "Red", yellow: "Yellow", blue: "Blue", white: "White" },
+  },
+}

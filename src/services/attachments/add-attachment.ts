@@ -7,6 +7,7 @@ import type { JpegOptions } from "@/device/image-processor"
 import type { PickedPhoto } from "@/device/photo-picker"
 import { listAttachmentFileUris } from "@/domain/attachment-files"
 import type { Attachment, AttachmentTarget } from "@/domain/entities/attachment"
+import { buildTitleFromFileName, getFileExtension } from "@/domain/file-names"
 import { MAX_ATTACHMENT_BYTES } from "@/domain/limits"
 import { runWithLocalCopy } from "@/services/attachments/picked-document"
 import { convertToJpeg, stageDocument, stageImage } from "@/services/attachments/stage-attachment"
@@ -15,6 +16,7 @@ import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
 const PHOTO_OPTIONS: JpegOptions = { maxEdgePixels: 2560, quality: 0.8 }
+const PHOTO_EXTENSIONS = [".jpg", ".jpeg", ".heic", ".heif"]
 
 function commitStagedAttachment(
   context: ServiceContext,
@@ -53,4 +55,23 @@ export function addDocument(
   return runWithLocalCopy(adapters, pickedDocument, MAX_ATTACHMENT_BYTES, async (localDocument) =>
     commitStagedAttachment(context, target, await stageDocument(adapters, localDocument)),
   )
+}
+
+/** Stores a file in a camera format as a photo, and any other file byte for byte. */
+export function addPickedFile(
+  context: ServiceContext,
+  target: AttachmentTarget,
+  pickedDocument: PickedDocument,
+): Promise<Attachment> {
+  const { adapters } = context
+  const { fileName } = pickedDocument
+  if (!PHOTO_EXTENSIONS.includes(getFileExtension(fileName))) {
+    return addDocument(context, target, pickedDocument)
+  }
+  return runWithLocalCopy(adapters, pickedDocument, MAX_ATTACHMENT_BYTES, async ({ uri }) => {
+    const jpeg = await convertToJpeg(adapters, uri, PHOTO_OPTIONS)
+    const content = await stageImage(adapters, jpeg, null)
+    const title = buildTitleFromFileName(fileName)
+    return commitStagedAttachment(context, target, { ...content, title })
+  })
 }

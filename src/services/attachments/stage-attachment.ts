@@ -3,6 +3,7 @@ import type { DeviceAdapters } from "@/device/device-adapters"
 import type { JpegFile, JpegOptions } from "@/device/image-processor"
 import { JPEG_MIME_TYPE, PDF_MIME_TYPE } from "@/domain/entities/attachment"
 import { buildTitleFromFileName, getFileExtension } from "@/domain/file-names"
+import { BYTES_PER_MEGABYTE } from "@/domain/limits"
 import { AttachmentError } from "@/services/attachments/attachment-error"
 import type { LocalDocument } from "@/services/attachments/picked-document"
 import { calculateFileChecksum, type FileChecksum } from "@/services/files/file-chunks"
@@ -10,6 +11,9 @@ import { createFileUri, resolveStagedUri } from "@/services/files/file-locations
 import { ignoreFailure } from "@/services/ignore-failure"
 
 const THUMBNAIL_OPTIONS: JpegOptions = { maxEdgePixels: 640, quality: 0.7 }
+
+/** More than any JPEG that the app encodes. */
+const JPEG_STORAGE_BYTES = 20 * BYTES_PER_MEGABYTE
 
 interface StagedFile extends FileChecksum {
   fileUri: string
@@ -29,13 +33,16 @@ async function stageFile(
 
 /** Rejects with an `AttachmentError` when the image cannot be decoded. */
 export async function convertToJpeg(
-  { imageProcessor }: DeviceAdapters,
+  { imageProcessor, fileStore }: DeviceAdapters,
   sourceUri: string,
   options: JpegOptions,
 ): Promise<JpegFile> {
   try {
     return await imageProcessor.createJpeg(sourceUri, options)
   } catch (error) {
+    // The image processor rejects in the same way for a full disk as for an undecodable image.
+    const availableBytes = await fileStore.getAvailableBytes()
+    if (availableBytes !== null && availableBytes < JPEG_STORAGE_BYTES) throw error
     throw new AttachmentError("unreadable_image", `Cannot convert ${sourceUri} to JPEG`, error)
   }
 }

@@ -1,3 +1,5 @@
+import { SIGNED_DIARY_TRIGGERS_SQL } from "@/database/migrations/0001-initial/signed-diary"
+
 /** Tables whose rows `drafts.record_id` or `attachments.owner_id` can refer to. */
 const OWNER_TABLE_NAMES = [
   "trades",
@@ -61,9 +63,13 @@ CREATE TABLE attachments (
   CHECK ((owner_id IS NULL) = (owner_type = 'project' OR draft_key IS NOT NULL))
 ) STRICT;
 CREATE INDEX attachments_by_project ON attachments (project_id, sort_index);
+CREATE INDEX documents_by_time
+  ON attachments (project_id, coalesce(taken_at, created_at), sort_index, kind)
+  WHERE draft_key IS NULL AND owner_type <> 'drawing';
 CREATE INDEX attachments_by_owner ON attachments (owner_id, sort_index);
 CREATE INDEX attachments_by_draft ON attachments (draft_key) WHERE draft_key IS NOT NULL;
 CREATE INDEX attachments_by_defect_event ON attachments (defect_event_id)
   WHERE defect_event_id IS NOT NULL;
 ${OWNER_TABLE_NAMES.map(buildCascadeTriggerSql).join("\n")}
+${SIGNED_DIARY_TRIGGERS_SQL}
 `
