@@ -5,7 +5,8 @@ export const PAGE_MARGIN_POINTS = 42
 export interface PdfRenderer {
   /**
    * Prints a self-contained HTML document to A4 and returns the URI of the PDF in the cache
-   * directory. The renderer applies `PAGE_MARGIN_POINTS`, so `html` must not set page margins.
+   * directory. The renderer applies `PAGE_MARGIN_POINTS`, so `html` must have a `</head>` tag and
+   * must not set page margins.
    */
   renderPdf(html: string): Promise<string>
 }

@@ -32,7 +32,10 @@ export function LockGate({ children }: LockGateProps): ReactElement {
   )
 
   useEffect(() => {
-    void ignoreFailure(adapters.screenPrivacy.setProtectionEnabled(lockEnabled))
+    if (!lockEnabled) return undefined
+    void ignoreFailure(adapters.screenPrivacy.setProtectionEnabled(true))
+    // Without this cleanup, enabling it for a recreated Android activity would be a no-op.
+    return () => void ignoreFailure(adapters.screenPrivacy.setProtectionEnabled(false))
   }, [adapters, lockEnabled])
 
   return (

@@ -1,14 +1,26 @@
-import * as Notifications from "expo-notifications"
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationRequest,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from "expo-notifications"
 import { Platform } from "react-native"
 
 import type { LocalNotification, NotificationScheduler } from "@/device/notification-scheduler"
 
 const CHANNEL_ID = "reminders"
 
-function convertRequest({
-  identifier,
-  content,
-}: Notifications.NotificationRequest): LocalNotification {
+function convertRequest({ identifier, content }: NotificationRequest): LocalNotification {
   const triggerAt = content.data?.triggerAt
   return {
     id: identifier,
@@ -20,12 +32,12 @@ function convertRequest({
 
 async function requestPermission(channelName: string): Promise<boolean> {
   if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
-      importance: Notifications.AndroidImportance.DEFAULT,
+      importance: AndroidImportance.DEFAULT,
     })
   }
-  const permission = await Notifications.requestPermissionsAsync({
+  const permission = await requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   })
   return permission.granted
@@ -37,12 +49,12 @@ async function scheduleNotification({
   body,
   triggerAt,
 }: LocalNotification): Promise<void> {
-  await Notifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     // iOS reports a DATE trigger back as a relative interval, so `data` keeps the instant.
     content: { title, body, sound: true, data: { triggerAt } },
     trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      type: SchedulableTriggerInputTypes.DATE,
       date: new Date(triggerAt),
       channelId: CHANNEL_ID,
     },
@@ -53,23 +65,23 @@ function subscribeToResponses(listener: (notificationId: string) => void): () =>
   let lastResponseKey: string | null = null
 
   // The response that launched the app can arrive both as the last response and as an event.
-  function handleResponse({ notification }: Notifications.NotificationResponse): void {
-    Notifications.clearLastNotificationResponse()
+  function handleResponse({ notification }: NotificationResponse): void {
+    clearLastNotificationResponse()
     const responseKey = `${notification.request.identifier}@${notification.date}`
     if (responseKey === lastResponseKey) return
     lastResponseKey = responseKey
     listener(notification.request.identifier)
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)
-  const launchResponse = Notifications.getLastNotificationResponse()
+  const subscription = addNotificationResponseReceivedListener(handleResponse)
+  const launchResponse = getLastNotificationResponse()
   if (launchResponse) handleResponse(launchResponse)
   return () => subscription.remove()
 }
 
 export function createExpoNotificationScheduler(): NotificationScheduler {
   // Without a handler, a notification that fires in the foreground is dropped.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -79,12 +91,12 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
   })
 
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission: async () => (await getPermissionsAsync()).granted,
     requestPermission,
     listScheduledNotifications: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(convertRequest),
+      (await getAllScheduledNotificationsAsync()).map(convertRequest),
     scheduleNotification,
-    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    cancelNotification: cancelScheduledNotificationAsync,
     subscribeToResponses,
   }
 }

@@ -6,6 +6,7 @@ import { createExpoPdfRenderer } from "@/device/expo/expo-pdf-renderer"
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }))
 jest.useFakeTimers()
 
+const HTML = "<head></head>"
 const printToFile = jest.mocked(printToFileAsync)
 
 beforeEach(() => {
@@ -13,30 +14,30 @@ beforeEach(() => {
 })
 
 test("returns the URI of the PDF", async () => {
-  expect(await createExpoPdfRenderer().renderPdf("<p>")).toBe("file:///Print/1.pdf")
+  expect(await createExpoPdfRenderer().renderPdf(HTML)).toBe("file:///Print/1.pdf")
 })
 
 test("prints A4 with the platform's kind of margins", async () => {
-  await createExpoPdfRenderer().renderPdf("<p>")
+  await createExpoPdfRenderer().renderPdf(HTML)
 
   const expectedOptions =
     Platform.OS === "android"
-      ? { html: "<p><style>@page{margin:42pt}</style>", textZoom: 100 }
-      : { html: "<p>", margins: { top: 42, right: 42, bottom: 42, left: 42 } }
+      ? { html: "<head><style>@page{margin:42pt}</style></head>", textZoom: 100 }
+      : { html: HTML, margins: { top: 42, right: 42, bottom: 42, left: 42 } }
   expect(printToFile).toHaveBeenCalledWith({ width: 595, height: 842, ...expectedOptions })
 })
 
 test("rejects when printing fails", async () => {
   printToFile.mockRejectedValue(new Error("ENOSPC"))
 
-  await expect(createExpoPdfRenderer().renderPdf("<p>")).rejects.toThrow("ENOSPC")
+  await expect(createExpoPdfRenderer().renderPdf(HTML)).rejects.toThrow("ENOSPC")
 })
 
 test("starts no job while another is running", async () => {
   printToFile.mockReturnValueOnce(new Promise(() => {}))
   const renderer = createExpoPdfRenderer()
 
-  void Promise.allSettled([renderer.renderPdf("<p>"), renderer.renderPdf("<p>")])
+  void Promise.allSettled([renderer.renderPdf(HTML), renderer.renderPdf(HTML)])
   await jest.advanceTimersByTimeAsync(1000)
 
   expect(printToFile).toHaveBeenCalledTimes(1)
@@ -46,7 +47,7 @@ test("times out a job that never settles and runs the next one", async () => {
   printToFile.mockReturnValueOnce(new Promise(() => {}))
   const renderer = createExpoPdfRenderer()
 
-  const results = Promise.allSettled([renderer.renderPdf("<p>"), renderer.renderPdf("<p>")])
+  const results = Promise.allSettled([renderer.renderPdf(HTML), renderer.renderPdf(HTML)])
   await jest.advanceTimersByTimeAsync(120_000)
 
   expect(await results).toMatchObject([{ status: "rejected" }, { status: "fulfilled" }])

@@ -18,7 +18,8 @@ function buildPrintOptions(html: string): FilePrintOptions {
   const margin = PAGE_MARGIN_POINTS
   if (Platform.OS === "android") {
     // Android ignores `margins`, and scales text by the system font size unless `textZoom` is set.
-    return { ...pageSize, html: `${html}<style>@page{margin:${margin}pt}</style>`, textZoom: 100 }
+    const pageStyle = `<style>@page{margin:${margin}pt}</style>`
+    return { ...pageSize, html: html.replace("</head>", `${pageStyle}</head>`), textZoom: 100 }
   }
   return {
     ...pageSize,
