@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { useMemo, type ReactElement } from "react"
 
 import { MutationErrorToast } from "@/components/query/mutation-error-toast"
+import { ReminderEffects } from "@/components/reminders/reminder-effects"
 import { UiProvider } from "@/components/ui/ui-provider"
 import { useThemeColor } from "@/components/ui/use-theme-color"
 import type { DraftIdentity } from "@/domain/entities/draft"
@@ -28,6 +29,7 @@ export function AppNavigation({ interruptedDraft }: AppNavigationProps): ReactEl
       <UiProvider>
         <StackNavigator />
         <MutationErrorToast />
+        <ReminderEffects />
       </UiProvider>
     </NavigationContainer>
   )

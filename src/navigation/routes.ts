@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { PhotoSelection } from "@/domain/attachments/photo"
 import type { DefectFilter } from "@/domain/defects/defect-filter"
 import type { PinPlacement } from "@/domain/entities/drawing"
 import type { ProjectTabRequest } from "@/domain/project-tabs"
@@ -33,9 +34,9 @@ export type StackParams = {
   CompanyForm: { projectId: string; companyId?: string }
   ContactForm: { projectId: string; companyId: string; contactId?: string }
   PhaseForm: { projectId: string; phaseId?: string }
-  PhotoViewer: { attachmentIds: string[]; initialAttachmentId: string }
+  PhotoViewer: PhotoSelection
   PhotoMarkup: { attachmentId: string }
-  DocumentViewer: { attachmentId: string }
+  DocumentViewer: { attachmentId: string; hasRecordActions?: boolean }
   SenderForm: undefined
   Storage: undefined
 }

@@ -7,6 +7,7 @@ import { View } from "react-native"
 
 import { BackupPrompt } from "@/components/archive/backup-prompt"
 import { ProjectCard } from "@/components/projects/project-card"
+import { ReminderPermissionBanner } from "@/components/reminders/reminder-permission-banner"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FilterCapsules } from "@/components/ui/filter-capsules"
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button"
@@ -39,7 +40,12 @@ export function ProjectCardList({ summaries }: ProjectCardListProps): ReactEleme
         // A changed project moves to the top, where it has to stay in view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-        ListHeaderComponent={<BackupPrompt className="mx-4 mb-3" />}
+        ListHeaderComponent={
+          <>
+            <ReminderPermissionBanner className="mx-4 mb-3" />
+            <BackupPrompt className="mx-4 mb-3" />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={ListFilter}

@@ -1,6 +1,7 @@
-import { and, eq, gt, inArray, lt, ne, sql, type SQL } from "drizzle-orm"
+import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
+import { IS_OPEN_INVOICE, isOverdueInvoice } from "@/database/invoice-conditions"
 import { PROJECT_ORDER } from "@/database/repositories/project-repository"
 import { attachments } from "@/database/schema/attachments"
 import { companies } from "@/database/schema/companies"
@@ -27,16 +28,10 @@ export async function listProjectSummaries(
   executor: Executor,
   today: string,
 ): Promise<ProjectSummary[]> {
-  // The literal 0 lets SQLite choose the partial index of open invoices.
-  const isOpenInvoice = and(eq(invoices.projectId, projects.id), ne(invoices.openCents, sql`0`))
+  const isOpenInvoice = and(eq(invoices.projectId, projects.id), IS_OPEN_INVOICE)
   const isOpenDefect = and(
     eq(defects.projectId, projects.id),
     inArray(defects.status, OPEN_DEFECT_STATUSES),
-  )
-  const isOverdueInvoice = and(
-    isOpenInvoice,
-    gt(invoices.openCents, 0),
-    lt(invoices.dueDate, today),
   )
   const openCents: SQL<number> = sql`(
     select coalesce(sum(${invoices.openCents}), 0) from ${invoices} where ${isOpenInvoice}
@@ -51,7 +46,7 @@ export async function listProjectSummaries(
       currency: projects.currency,
       openCents,
       openDefectCount: executor.$count(defects, isOpenDefect),
-      overdueInvoiceCount: executor.$count(invoices, isOverdueInvoice),
+      overdueInvoiceCount: executor.$count(invoices, and(isOpenInvoice, isOverdueInvoice(today))),
       overdueDefectCount: executor.$count(defects, and(isOpenDefect, lt(defects.deadline, today))),
     })
     .from(projects)

@@ -17,9 +17,7 @@ export const deadlines: typeof english = {
     switchHint: "Gegen 8 Uhr am Tag einer Frist für Mangel, Skonto oder Sicherheitseinbehalt",
     permissionDenied:
       "Erinnerungen sind aus, weil Baufolio keine Mitteilungen senden darf. Erlauben Sie diese in den Systemeinstellungen und schalten Sie die Erinnerungen dann wieder ein.",
-    defect: "Mängelfrist endet heute",
-    discount: "Skontofrist endet heute",
-    retention: "Sicherheitseinbehalt ist heute fällig",
+    notificationTitle: "Heute: {{kind}}",
     privateTitle: "Heute endet eine Frist",
     privateBody: "Entsperren Sie Baufolio, um sie zu sehen.",
   },

@@ -15,9 +15,7 @@ export const deadlines = {
     switchHint: "Around 08:00 on the day of a defect, discount or retention deadline",
     permissionDenied:
       "Reminders are off because Baufolio may not send notifications. Allow them in the system settings, then switch reminders on again.",
-    defect: "Defect deadline today",
-    discount: "Discount ends today",
-    retention: "Retention is due today",
+    notificationTitle: "Today: {{kind}}",
     privateTitle: "A deadline is due today",
     privateBody: "Unlock Baufolio to see it.",
   },

@@ -1,0 +1,9 @@
+import { useReminderNavigation } from "@/hooks/reminders/use-reminder-navigation"
+import { useReminderReconciliation } from "@/hooks/reminders/use-reminder-reconciliation"
+
+/** A component of its own, so that the state of these hooks does not render the navigator again. */
+export function ReminderEffects(): null {
+  useReminderReconciliation()
+  useReminderNavigation()
+  return null
+}
