@@ -7,6 +7,8 @@ export const FORM_NAMES = [
   "defect_event",
   "diary",
   "diary_addition",
+  "diary_signature",
+  "markup",
   "company",
   "contact",
   "trade",

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useQueryClient } from "@tanstack/react-query"
+import { Mutex } from "async-mutex"
 import { useRef, useState } from "react"
 import { useForm, useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
@@ -32,8 +33,9 @@ export interface DraftController {
   getIsClosed: () => boolean
   /** Stops autosaving and lets the user leave without a question. Call it after deleting the record. */
   closeDraft: () => void
-  /** Writes the draft now. Await it before adding an attachment with this draft's key. */
   persistDraft: () => Promise<void>
+  /** Persists the draft, then runs `write`. Saving or discarding the form waits until it ends. */
+  runAttachmentWrite: <Result>(write: () => Promise<Result>) => Promise<Result>
   /** Deletes the draft with its attachments and resets the form. */
   discardDraft: (onDiscarded?: () => void) => void
   /** Hides a saved attachment. It is deleted when the form is saved. */
@@ -83,6 +85,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   )
   const [isRestored, setIsRestored] = useState(restoredDraft !== null)
   const [hasSaveFailed, setHasSaveFailed] = useState(false)
+  const [attachmentMutex] = useState(() => new Mutex())
   const statusRef = useRef<"editing" | "saving" | "closed">("editing")
   const addedAttachments = useDraftAttachmentsQuery(key).data ?? []
   const hasEdits = useWatch({
@@ -99,6 +102,13 @@ export function useDraftForm<Values extends FormValues, Input>({
   }
   useDraftAutosave(form.subscribe, persistDraft)
 
+  function runAttachmentWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return attachmentMutex.runExclusive(async () => {
+      await persistDraft()
+      return write()
+    })
+  }
+
   function resetForm(values: Values): void {
     statusRef.current = "editing"
     queryClient.setQueryData(["draftAttachments", key], [])
@@ -109,16 +119,15 @@ export function useDraftForm<Values extends FormValues, Input>({
   }
 
   const saveMutation = useServiceMutation(
-    (context, { input }: SaveRequest<Input>) =>
-      runWriteTransaction(
-        context,
-        { changedProjectId: identity.projectId },
-        async (transaction) => {
-          const recordId = await saveRecord(transaction, input)
-          await commitDraft(transaction, { key, removedAttachmentIds }, recordId)
-          return recordId
-        },
-      ),
+    async (context, { input }: SaveRequest<Input>) => {
+      await attachmentMutex.waitForUnlock()
+      const options = { changedProjectId: identity.projectId }
+      return runWriteTransaction(context, options, async (transaction) => {
+        const recordId = await saveRecord(transaction, input)
+        await commitDraft(transaction, { key, removedAttachmentIds }, recordId)
+        return recordId
+      })
+    },
     {
       onSuccess: (recordId, { onSaved }) => {
         statusRef.current = "closed"
@@ -133,7 +142,10 @@ export function useDraftForm<Values extends FormValues, Input>({
   )
 
   const discardMutation = useServiceMutation<(() => void) | undefined>(
-    (context) => runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key)),
+    async (context) => {
+      await attachmentMutex.waitForUnlock()
+      await runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key))
+    },
     {
       onSuccess: (_result, onDiscarded) => {
         resetForm(baseValues)
@@ -171,6 +183,7 @@ export function useDraftForm<Values extends FormValues, Input>({
       statusRef.current = "closed"
     },
     persistDraft,
+    runAttachmentWrite,
     discardDraft: discardMutation.mutate,
     markAttachmentRemoved,
     submitForm,
