@@ -1,10 +1,7 @@
-const sharedOptions = {
-  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev", "<rootDir>/plugins"],
-  moduleNameMapper: {
-    "\\.css$": "<rootDir>/test/setup/empty-stylesheet.ts",
-    "^@/(.*)$": "<rootDir>/src/$1",
-    "^@test/(.*)$": "<rootDir>/test/$1",
-  },
+/** SWC replaces the presets' Babel transform, which takes six times as long on a cold cache. */
+function createSwcTransform(parser) {
+  const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false }
+  return ["@swc/jest", { jsc: { parser, target: "es2022", transform } }]
 }
 
 /** Name prefixes of the packages that ship ES modules, TypeScript or Flow. */
@@ -15,12 +12,28 @@ const untranspiledPackages = [
   "@rn-primitives",
   "expo",
   "@expo",
-  "@gorhom",
+  "@nodable",
   "@shopify/flash-list",
   "lucide-react-native",
   "uniwind",
-  "unzipit",
 ]
+
+const sharedOptions = {
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev", "<rootDir>/plugins"],
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/test/setup/empty-stylesheet.ts",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
+  transform: {
+    "/node_modules/(react-native|@react-native|@react-native-community)/.*\\.js$":
+      createSwcTransform({ syntax: "flow", jsx: true, all: true, enums: true, components: true }),
+    "\\.m?js$": createSwcTransform({ syntax: "ecmascript", jsx: true }),
+    "\\.ts$": createSwcTransform({ syntax: "typescript" }),
+    "\\.tsx$": createSwcTransform({ syntax: "typescript", tsx: true }),
+  },
+}
 
 const bothPlatformsTestMatch = [
   "<rootDir>/test/{acceptance,accessibility}/**/*.test.{ts,tsx}",
@@ -33,15 +46,10 @@ function createPlatformProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [...bothPlatformsTestMatch, ...testMatch],
-    transform: { "\\.mjs$": "@swc/jest" },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${untranspiledPackages.join("|")})`,
-      "/node_modules/@react-native/babel-preset/",
-      "/node_modules/react-native-(reanimated|worklets)/plugin/",
-    ],
     setupFiles: [
-      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/setup/expo-platform.ts",
       "<rootDir>/test/setup/hermes-runtime.ts",
+      "react-native-gesture-handler/jestSetup",
     ],
     setupFilesAfterEnv: [
       "<rootDir>/test/setup/library-mocks.ts",
@@ -52,13 +60,15 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     {
       ...sharedOptions,
       displayName: "node",
-      testMatch: ["**/*.test.ts", ...bothPlatformsTestMatch.map((pattern) => `!${pattern}`)],
-      transform: { "\\.[jt]sx?$": "@swc/jest" },
-      transformIgnorePatterns: ["/node_modules/(?!unzipit)"],
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/test/(acceptance|accessibility)/", "/src/device/expo/"],
       setupFiles: ["<rootDir>/test/setup/hermes-runtime.ts"],
     },
     createPlatformProject("ios", ["**/*.test.tsx", "!**/*.android.test.*"]),

@@ -18,6 +18,7 @@ body,
 }
 
 #root :is(input, textarea) {
+  resize: none;
   outline: none;
 }
 

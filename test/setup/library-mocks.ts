@@ -1,5 +1,19 @@
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"))
 
+// The library's mock recreates a shared value on every render, returns undefined from `clamp` and
+// lacks `useReducedMotion`.
+jest.mock("react-native-reanimated", () => {
+  const libraryMock = jest.requireActual("react-native-reanimated/mock")
+  const { useState } = jest.requireActual("react")
+  const createSharedValue = libraryMock.useSharedValue
+  return {
+    ...libraryMock,
+    useSharedValue: (initialValue: unknown) => useState(() => createSharedValue(initialValue))[0],
+    clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+    useReducedMotion: () => false,
+  }
+})
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 )
@@ -30,4 +44,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureFirstChildLayout: () => viewportLayout,
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   }
+})
+
+// Under Jest's placeholder React Native version the drawer reads this module, which logs a warning.
+Object.defineProperty(jest.requireActual("react-native"), "InteractionManager", {
+  value: undefined,
 })
