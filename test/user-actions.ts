@@ -33,3 +33,9 @@ export async function openProjectTab(tabName: string, projectName = "Haus Linden
   await pressButton(projectName)
   await selectTab(tabName)
 }
+
+/** Opens Search from the project list and types `query`. */
+export async function searchAllProjects(query: string) {
+  await pressButton("Search all projects")
+  await fireEvent.changeText(await screen.findByRole("searchbox"), query)
+}
