@@ -12,7 +12,7 @@ import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
 import { useOwnerAttachmentsQuery } from "@/hooks/attachments/use-owner-attachments-query"
 import type { DraftController } from "@/hooks/drafts/use-draft-form"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
-import type { AttachmentSource } from "@/services/attachments/pick-attachments"
+import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 
 export interface AttachmentFieldHandle {
@@ -52,9 +52,7 @@ export function AttachmentField({
       deleteAttachments(transaction, [attachmentId]),
     ),
   )
-  const sources: AttachmentSource[] = acceptsFiles
-    ? ["camera", "gallery", "files"]
-    : ["camera", "gallery"]
+  const sources = ATTACHMENT_SOURCES.filter((source) => acceptsFiles || source !== "files")
 
   function openPicker(source: AttachmentSource): void {
     // An attachment that is added during the save would miss the record.

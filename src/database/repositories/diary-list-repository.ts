@@ -3,9 +3,14 @@ import { and, between, desc, eq, lte, sql, type SQL } from "drizzle-orm"
 import type { Executor } from "@/database/database"
 import { listOwnerAttachments } from "@/database/repositories/attachment-repository"
 import type { RowRange, RowSource } from "@/database/row-source"
+import { companies } from "@/database/schema/companies"
 import { diaryAdditions, diaryAttendances, diaryEntries } from "@/database/schema/diary"
 import { isInList } from "@/database/sql-expressions"
-import type { DiaryEntry, DiaryEntryDetails } from "@/domain/entities/diary-entry"
+import type {
+  DiaryAttendanceInput,
+  DiaryEntry,
+  DiaryEntryDetails,
+} from "@/domain/entities/diary-entry"
 import { groupByKey } from "@/domain/group-by-key"
 
 const CHRONOLOGICAL_ORDER = [diaryEntries.date, diaryEntries.createdAt, diaryEntries.id]
@@ -73,6 +78,23 @@ export async function findLastDiaryEntry(
   const condition = and(eq(diaryEntries.projectId, projectId), lte(diaryEntries.date, date))
   const [entry] = await listNewestEntries(executor, condition, { offset: 0, limit: 1 })
   return entry ?? null
+}
+
+/** Returns the entry's attendances under today's company names, without deleted companies. */
+export async function listCurrentAttendances(
+  executor: Executor,
+  diaryEntryId: string,
+): Promise<DiaryAttendanceInput[]> {
+  return executor
+    .select({
+      companyId: companies.id,
+      companyName: companies.name,
+      workerCount: diaryAttendances.workerCount,
+    })
+    .from(diaryAttendances)
+    .innerJoin(companies, eq(companies.id, diaryAttendances.companyId))
+    .where(eq(diaryAttendances.diaryEntryId, diaryEntryId))
+    .orderBy(diaryAttendances.sortIndex)
 }
 
 /** Returns the project's entries, oldest first. `dateRange` includes both of its days. */

@@ -12,6 +12,7 @@ import {
   type PickFailure,
   type PickResult,
 } from "@/services/attachments/pick-attachments"
+import type { ServiceContext } from "@/services/service-context"
 
 export interface AttachmentPickerOptions {
   /** Required when the target has a `draftKey`. It is written before the picker opens. */
@@ -36,15 +37,19 @@ type PickRequest = { target: AttachmentTarget } & (
   | { photos: PickedPhoto[] }
 )
 
+function runRequest(context: ServiceContext, request: PickRequest): Promise<PickResult> {
+  return "source" in request
+    ? pickAttachments(context, request.target, request.source)
+    : addPhotos(context, request.target, request.photos)
+}
+
 export function useAttachmentPicker({ draft, onAdded }: AttachmentPickerOptions): AttachmentPicker {
   const [lastPick, setLastPick] = useState<(PickResult & { target: AttachmentTarget }) | null>(null)
   const { mutate, isPending } = useServiceMutation(
-    async (context, request: PickRequest) => {
-      await draft?.persistDraft()
-      return "source" in request
-        ? pickAttachments(context, request.target, request.source)
-        : addPhotos(context, request.target, request.photos)
-    },
+    (context, request: PickRequest) =>
+      draft
+        ? draft.runAttachmentWrite(() => runRequest(context, request))
+        : runRequest(context, request),
     {
       onSuccess: (result, { target }) => {
         const [firstAttachment, ...otherAttachments] = result.attachments

@@ -31,11 +31,11 @@ export const attachments: typeof english = {
       "Das Bild ist beschädigt oder hat ein Format, das dieses Telefon nicht lesen kann.",
   },
   viewer: {
-    position: "{{number}} von {{count}}",
+    position: "{{number}} von {{total}}",
     previous: "Vorheriges Foto",
     next: "Nächstes Foto",
-    takenAt: "Aufgenommen am {{time}}",
-    addedAt: "Hinzugefügt am {{time}}",
+    takenAt: "Aufnahme: {{time}}",
+    addedAt: "Abgelegt: {{time}}",
   },
   markup: {
     title: "Zeichnen",

@@ -25,7 +25,7 @@ export const attachments = {
     unreadable_image: "The picture is damaged or in a format that this phone cannot read.",
   },
   viewer: {
-    position: "{{number}} of {{count}}",
+    position: "{{number}} of {{total}}",
     previous: "Previous photo",
     next: "Next photo",
     takenAt: "Taken {{time}}",

@@ -1,1 +1,33 @@
-export const documents = {}
+export const documents = {
+  add: "Add document",
+  addFirst: "Add photo or file",
+  added_one: "Added",
+  added_other: "{{count}} photos added",
+  title: "Title",
+  editTitle: "Edit title",
+  delete: "Delete file",
+  deleteTitle: "Delete “{{name}}”?",
+  deleteOwnedMessage: "The file is deleted and also disappears from “{{record}}”.",
+  openExternally: "Open in another app",
+  shareFailed: "The file could not be handed over. Free up space and try again.",
+  signedNotice: "Part of a signed diary entry, so it can no longer be changed.",
+  kinds: { photo: "Photo", receipt: "Receipt", document: "Document" },
+  filters: { all: "All", photo: "Photos", receipt: "Receipts", document: "Files" },
+  owners: {
+    invoice: "Invoice {{number}}",
+    defect: "Defect #{{number}} {{title}}",
+    diary: "Diary, {{date}}",
+  },
+  emptyTitles: {
+    all: "No documents yet",
+    photo: "No photos yet",
+    receipt: "No receipts yet",
+    document: "No files yet",
+  },
+  emptyMessages: {
+    all: "Every photo and receipt of this project appears here, along with your plans and files.",
+    photo: "Photos from defects and the diary appear here, along with those you add.",
+    receipt: "Add a receipt to an invoice or a cost, and it appears here.",
+    document: "Keep contracts, permits and data sheets with the project.",
+  },
+}

@@ -1,6 +1,16 @@
-import type { ReactNode } from "react"
+import type { ReactElement } from "react"
+
+import { DiaryForm } from "@/components/diary/diary-form"
+import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { useDiaryFormSessionQuery } from "@/hooks/diary/use-diary-session-queries"
 import type { StackScreenProps } from "@/navigation/routes"
 
-export function DiaryFormScreen(_props: StackScreenProps<"DiaryForm">): ReactNode {
-  return null
+export function DiaryFormScreen({ route }: StackScreenProps<"DiaryForm">): ReactElement {
+  const { projectId, diaryEntryId = null } = route.params
+  const sessionQuery = useDiaryFormSessionQuery(projectId, diaryEntryId)
+  return (
+    <ScreenQueryBoundary query={sessionQuery}>
+      {(session) => <DiaryForm projectId={projectId} session={session} />}
+    </ScreenQueryBoundary>
+  )
 }

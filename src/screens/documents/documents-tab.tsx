@@ -1,7 +1,94 @@
-import type { ReactNode } from "react"
+import FolderOpen from "lucide-react-native/icons/folder-open"
+import { useState, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
+import { PickFailureBanner } from "@/components/attachments/pick-failure-banner"
+import { SOURCE_ICONS } from "@/components/attachments/source-icons"
+import { DocumentGrid } from "@/components/documents/document-grid"
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet"
+import { Banner } from "@/components/ui/banner"
+import { EmptyState } from "@/components/ui/empty-state"
+import { FilterCapsules } from "@/components/ui/filter-capsules"
+import { FloatingButton } from "@/components/ui/floating-button"
+import { useToast } from "@/components/ui/toast"
+import type { DocumentFilter } from "@/domain/attachments/photo"
+import { ATTACHMENT_KINDS } from "@/domain/entities/attachment"
 import type { ProjectTabProps } from "@/domain/project-tabs"
+import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
+import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
 
-export function DocumentsTab(_props: ProjectTabProps): ReactNode {
-  return null
+const KIND_FILTERS = ["all", ...ATTACHMENT_KINDS] as const
+
+export function DocumentsTab({ project, request }: ProjectTabProps): ReactElement {
+  const { t } = useTranslation()
+  const { showToast } = useToast()
+  const [kind, setKind] = useState<DocumentFilter["kind"]>("all")
+  const [targetId, setTargetId] = useState(request?.recordId)
+  const [openSheet, setOpenSheet] = useState<"source" | "drawing" | null>(null)
+  const picker = useAttachmentPicker({
+    // A gallery photo is listed under the day it was taken, which can be far down the grid.
+    onAdded: (attachments) => {
+      setKind("all")
+      setTargetId(attachments[0].id)
+      showToast(t("documents.added", { count: attachments.length }), "success")
+    },
+  })
+
+  function buildSourceAction(source: AttachmentSource): SheetAction {
+    return {
+      label: t(`attachments.sources.${source}`),
+      icon: SOURCE_ICONS[source],
+      onPress: () =>
+        picker.openPicker(source, {
+          projectId: project.id,
+          ownerType: "project",
+          ownerId: null,
+          kind: source === "files" ? "document" : "photo",
+          draftKey: null,
+        }),
+    }
+  }
+
+  function handleKindChange(selectedKind: DocumentFilter["kind"]): void {
+    setKind(selectedKind)
+    setTargetId(undefined)
+  }
+
+  return (
+    <>
+      <FilterCapsules
+        options={KIND_FILTERS.map((value) => ({ value, label: t(`documents.filters.${value}`) }))}
+        value={kind}
+        onChange={handleKindChange}
+      />
+      {picker.isPending ? (
+        <Banner tone="muted" message={t("attachments.adding")} className="mx-4 my-2" />
+      ) : (
+        <PickFailureBanner picker={picker} className="mx-4 my-2" />
+      )}
+      <DocumentGrid
+        filter={{ projectId: project.id, kind }}
+        targetAttachmentId={targetId}
+        emptyState={
+          <EmptyState
+            icon={FolderOpen}
+            title={t(`documents.emptyTitles.${kind}`)}
+            message={t(`documents.emptyMessages.${kind}`)}
+            action={
+              kind === "receipt"
+                ? undefined
+                : { label: t("documents.addFirst"), onPress: () => setOpenSheet("source") }
+            }
+          />
+        }
+      />
+      <FloatingButton label={t("documents.add")} onPress={() => setOpenSheet("source")} />
+      <ActionSheet
+        isOpen={openSheet === "source"}
+        title={t("documents.add")}
+        actions={ATTACHMENT_SOURCES.map(buildSourceAction)}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  )
 }

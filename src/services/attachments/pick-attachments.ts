@@ -6,7 +6,8 @@ import { AttachmentError, type AttachmentFailure } from "@/services/attachments/
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
-export type AttachmentSource = "camera" | "gallery" | "files"
+export const ATTACHMENT_SOURCES = ["camera", "gallery", "files"] as const
+export type AttachmentSource = (typeof ATTACHMENT_SOURCES)[number]
 
 export type PickFailure =
   | AttachmentFailure

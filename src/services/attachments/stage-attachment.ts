@@ -15,7 +15,7 @@ const THUMBNAIL_OPTIONS: JpegOptions = { maxEdgePixels: 640, quality: 0.7 }
 /** More than any JPEG that the app encodes. */
 const JPEG_STORAGE_BYTES = 20 * BYTES_PER_MEGABYTE
 
-interface StagedFile extends FileChecksum {
+export interface StagedFile extends FileChecksum {
   fileUri: string
 }
 
@@ -47,15 +47,22 @@ export async function convertToJpeg(
   }
 }
 
+export async function stageThumbnail(
+  adapters: DeviceAdapters,
+  imageUri: string,
+): Promise<StagedFile> {
+  const jpeg = await adapters.imageProcessor.createJpeg(imageUri, THUMBNAIL_OPTIONS)
+  return stageFile(adapters, jpeg.uri, ".jpg")
+}
+
 /** Stages a JPEG from the cache directory together with a new thumbnail. */
 export async function stageImage(
   adapters: DeviceAdapters,
   jpeg: JpegFile,
   takenAt: string | null,
 ): Promise<AttachmentContent> {
-  const { fileStore, imageProcessor } = adapters
-  const thumbnailJpeg = await imageProcessor.createJpeg(jpeg.uri, THUMBNAIL_OPTIONS)
-  const thumbnail = await stageFile(adapters, thumbnailJpeg.uri, ".jpg")
+  const { fileStore } = adapters
+  const thumbnail = await stageThumbnail(adapters, jpeg.uri)
   try {
     return {
       ...(await stageFile(adapters, jpeg.uri, ".jpg")),

@@ -70,6 +70,11 @@ CREATE INDEX attachments_by_owner ON attachments (owner_id, sort_index);
 CREATE INDEX attachments_by_draft ON attachments (draft_key) WHERE draft_key IS NOT NULL;
 CREATE INDEX attachments_by_defect_event ON attachments (defect_event_id)
   WHERE defect_event_id IS NOT NULL;
+
+CREATE TRIGGER cascade_attachments_delete AFTER DELETE ON attachments
+BEGIN
+  DELETE FROM drafts WHERE record_id = old.id;
+END;
 ${OWNER_TABLE_NAMES.map(buildCascadeTriggerSql).join("\n")}
 ${SIGNED_DIARY_TRIGGERS_SQL}
 `

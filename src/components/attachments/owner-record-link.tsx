@@ -1,0 +1,28 @@
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Capsule } from "@/components/ui/capsule"
+import type { AttachmentDetails } from "@/domain/documents/attachment-details"
+import { useOpenOwnerRecord } from "@/hooks/documents/use-open-owner-record"
+import { useFormatters } from "@/hooks/use-formatters"
+import { describeAttachmentOwner } from "@/i18n/describe-document"
+
+export interface OwnerRecordLinkProps {
+  attachment: AttachmentDetails
+}
+
+export function OwnerRecordLink({ attachment }: OwnerRecordLinkProps): ReactElement | null {
+  const { t } = useTranslation()
+  const openOwnerRecord = useOpenOwnerRecord()
+  const ownerName = describeAttachmentOwner(attachment, t, useFormatters())
+  if (ownerName === null) return null
+  return (
+    <Capsule
+      label={ownerName}
+      trailingIcon={ArrowUpRight}
+      className="my-1 max-w-full"
+      onPress={() => openOwnerRecord(attachment)}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { deleteAttachments } from "@/database/repositories/attachment-repository"
+import { canDeleteAttachment, type AttachmentDetails } from "@/domain/documents/attachment-details"
+import { useFormatters } from "@/hooks/use-formatters"
+import { describeAttachment, describeAttachmentOwner } from "@/i18n/describe-document"
+
+export interface ViewerHeaderProps {
+  attachment: AttachmentDetails
+  subtitle: string | null
+  /** False when the viewer was opened from a record, whose form removes attachments itself. */
+  canDelete: boolean
+}
+
+export function ViewerHeader({ attachment, subtitle, canDelete }: ViewerHeaderProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const name = describeAttachment(attachment, t)
+  const record = describeAttachmentOwner(attachment, t, useFormatters())
+
+  return (
+    <ScreenHeader
+      title={name}
+      subtitle={subtitle}
+      right={
+        canDelete &&
+        canDeleteAttachment(attachment) && (
+          <DeleteRecordButton
+            projectId={attachment.projectId}
+            label={t("documents.delete")}
+            dialogTitle={t("documents.deleteTitle", { name })}
+            dialogMessage={
+              record === null
+                ? t("attachments.removeMessage")
+                : t("documents.deleteOwnedMessage", { record })
+            }
+            deleteRecord={(transaction) => deleteAttachments(transaction, [attachment.id])}
+          />
+        )
+      }
+      onBack={() => navigation.goBack()}
+    />
+  )
+}

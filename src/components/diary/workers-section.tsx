@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from "react"
+import { useFieldArray, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { AttendanceField } from "@/components/diary/attendance-field"
+import type { DiaryFormHandle } from "@/components/diary/diary-form-types"
+import { AddRow } from "@/components/form/add-row"
+import { FormSection } from "@/components/form/form-section"
+import { NumberField } from "@/components/form/number-field"
+import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
+import { saveCompany } from "@/database/repositories/company-repository"
+import { sumWorkerCounts } from "@/domain/diary/diary-form"
+import { MAX_NAME_LENGTH } from "@/domain/limits"
+import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
+import { useProjectMutation } from "@/hooks/use-service-mutation"
+
+export interface WorkersSectionProps {
+  form: DiaryFormHandle
+  projectId: string
+}
+
+export function WorkersSection({ form, projectId }: WorkersSectionProps): ReactElement {
+  const { t } = useTranslation()
+  const { control } = form
+  const { fields, append, remove } = useFieldArray({ control, name: "attendances" })
+  const attendances = useWatch({ control, name: "attendances" })
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const hasAttendances = attendances.length > 0
+
+  function addAttendance(companyId: string, companyName: string): void {
+    setIsPickerOpen(false)
+    append({ companyId, companyName, workerCount: "1" }, { shouldFocus: false })
+  }
+
+  return (
+    <FormSection title={t("diary.workforce")}>
+      <View className="gap-2">
+        {fields.map(({ id, companyName }, index) => (
+          <AttendanceField
+            key={id}
+            form={form}
+            index={index}
+            companyName={companyName}
+            onRemove={() => remove(index)}
+          />
+        ))}
+        <AddRow label={t("diary.attendance.add")} onPress={() => setIsPickerOpen(true)} />
+      </View>
+      <NumberField
+        control={control}
+        name="workers"
+        label={t("diary.workers")}
+        isInteger
+        placeholder={hasAttendances ? String(sumWorkerCounts(attendances)) : undefined}
+        hint={hasAttendances ? t("diary.workersHint") : undefined}
+      />
+      {isPickerOpen && (
+        <CompanySheet
+          projectId={projectId}
+          excludedCompanyIds={attendances.map(({ companyId }) => companyId)}
+          onSelect={addAttendance}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FormSection>
+  )
+}
+
+interface CompanySheetProps {
+  projectId: string
+  excludedCompanyIds: string[]
+  onSelect: (companyId: string, companyName: string) => void
+  onClose: () => void
+}
+
+function CompanySheet({
+  projectId,
+  excludedCompanyIds,
+  onSelect,
+  onClose,
+}: CompanySheetProps): ReactElement {
+  const { t } = useTranslation()
+  const { data: companies = [], isPending } = useCompaniesQuery(projectId)
+  const creation = useProjectMutation(
+    projectId,
+    (transaction, name: string) =>
+      saveCompany(transaction, null, { projectId, name, tradeId: null, address: null, note: null }),
+    { onSuccess: (companyId, name) => onSelect(companyId, name) },
+  )
+
+  function handleSelect(companyId: string): void {
+    const company = companies.find(({ id }) => id === companyId)
+    if (company) onSelect(company.id, company.name)
+  }
+
+  return (
+    <OptionPickerSheet
+      isOpen={!isPending}
+      title={t("companies.company")}
+      options={companies
+        .filter(({ id }) => !excludedCompanyIds.includes(id))
+        .map(({ id, name }) => ({ value: id, label: name }))}
+      value={null}
+      emptyMessage={t("diary.attendance.pickerEmpty")}
+      creation={{
+        validateName: (name) =>
+          name.length > MAX_NAME_LENGTH ? t("common.errors.nameTooLong") : undefined,
+        onCreate: creation.mutate,
+      }}
+      onSelect={handleSelect}
+      onClose={onClose}
+    />
+  )
+}

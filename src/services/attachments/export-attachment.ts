@@ -1,0 +1,33 @@
+import type { DeviceAdapters } from "@/device/device-adapters"
+import type { Attachment } from "@/domain/entities/attachment"
+import { createTemporaryUri, resolveStoredUri } from "@/services/files/file-locations"
+
+export type ExportDestination = "share_sheet" | "external_viewer"
+
+export interface AttachmentExport {
+  attachment: Attachment
+  fileName: string
+  destination: ExportDestination
+}
+
+/**
+ * Passes a copy named `fileName` to another app, through the share sheet when no viewer accepts it.
+ * The copy stays until the next launch, because the other app may read it after this call.
+ */
+export async function exportAttachment(
+  adapters: DeviceAdapters,
+  { attachment: { fileUri, mimeType }, fileName, destination }: AttachmentExport,
+): Promise<"exported" | "missing_file"> {
+  const { fileStore, fileViewer, shareSheet } = adapters
+  const storedUri = resolveStoredUri(fileStore, fileUri)
+  if ((await fileStore.getFileSizeBytes(storedUri)) === null) return "missing_file"
+
+  const copyUri = createTemporaryUri(adapters, fileName)
+  await fileStore.copyFile(storedUri, copyUri)
+  const isOpened =
+    destination === "external_viewer" &&
+    fileViewer.presentation === "external" &&
+    (await fileViewer.openFile(copyUri, mimeType)) === "opened"
+  if (!isOpened) await shareSheet.shareFile(copyUri, mimeType)
+  return "exported"
+}
