@@ -33,6 +33,10 @@ export async function runRequestedDataAction(adapters: DeviceAdapters): Promise<
   const { languageCodes } = adapters.localization.getDeviceLocale()
   const language = settings.language ?? selectDefaultLanguage(languageCodes)
   try {
+    if (action === "sample") {
+      const { loadSampleProject } = await import("../sample/load-sample-project")
+      await loadSampleProject(context, language)
+    }
   } finally {
     await context.database.close()
   }
