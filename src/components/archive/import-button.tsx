@@ -1,5 +1,22 @@
-import type { ReactNode } from "react"
+import ArchiveRestore from "lucide-react-native/icons/archive-restore"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
-export function ImportButton(): ReactNode {
-  return null
+import { ImportFlow } from "@/components/archive/import-flow"
+import { Button } from "@/components/ui/button"
+
+export function ImportButton(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <ImportFlow>
+      {(pickArchive) => (
+        <Button
+          variant="ghost"
+          icon={ArchiveRestore}
+          label={t("archive.import.title")}
+          onPress={pickArchive}
+        />
+      )}
+    </ImportFlow>
+  )
 }

@@ -15,16 +15,20 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0))
 }
 
+/** `onChunk` is awaited with the length of each chunk. */
 export async function calculateFileChecksum(
   fileStore: FileStore,
   uri: string,
+  onChunk?: (byteCount: number) => Promise<void>,
 ): Promise<FileChecksum> {
   const handle = await fileStore.openReadHandle(uri)
   try {
     let signedCrc32 = 0
     for (let offsetBytes = 0; offsetBytes < handle.sizeBytes; offsetBytes += CHUNK_SIZE_BYTES) {
       if (offsetBytes > 0) await yieldToEventLoop()
-      signedCrc32 = updateCrc32(await handle.readBytes(offsetBytes, CHUNK_SIZE_BYTES), signedCrc32)
+      const chunk = await handle.readBytes(offsetBytes, CHUNK_SIZE_BYTES)
+      signedCrc32 = updateCrc32(chunk, signedCrc32)
+      await onChunk?.(chunk.length)
     }
     return { sizeBytes: handle.sizeBytes, crc32: signedCrc32 >>> 0 }
   } finally {

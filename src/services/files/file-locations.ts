@@ -2,7 +2,9 @@ import type { DeviceAdapters } from "@/device/device-adapters"
 import type { FileStore } from "@/device/file-store"
 
 export const ATTACHMENT_DIRECTORY = "attachments/"
-const STAGING_DIRECTORY = "staging/"
+export const STAGING_DIRECTORY = "staging/"
+/** Holds a damaged database and its files until the user deletes them. */
+export const QUARANTINE_DIRECTORY = "quarantine/"
 
 /** Holds exports and other temporary files inside the cache directory. Emptied at launch. */
 export const TEMPORARY_DIRECTORY = "temporary/"

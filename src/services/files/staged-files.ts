@@ -14,8 +14,9 @@ export async function finalizeStagedFiles(
 ): Promise<void> {
   if (fileUris.length === 0) return
 
-  // Holding the mutex keeps a row from being deleted between the lookup and the move.
-  const finalization = database.runRead(async (executor) => {
+  // The transaction keeps a row from being deleted between the lookup and the move. It also fails to
+  // begin after a failed rollback, when a plain read would take uncommitted deletions for final.
+  const finalization = database.runTransaction(async ({ executor }) => {
     const referencedUris = new Set(await filterReferencedFileUris(executor, fileUris))
     for (const fileUri of fileUris) {
       const stagedUri = resolveStagedUri(fileStore, fileUri)
