@@ -8,6 +8,8 @@ import { parseCalendarDate } from "@/domain/calendar-date"
 import type { AxisCell, TimelineAxis } from "@/domain/schedule/timeline-axis"
 import { useFormatters } from "@/hooks/use-formatters"
 
+const STICKY_LABEL_WIDTH = 72
+
 export interface ChartAxisProps {
   axis: TimelineAxis
   todayX: number
@@ -69,10 +71,12 @@ interface StickyLabelProps {
   scrollX: SharedValue<number>
 }
 
-/** Stays at the left edge of the viewport until the next cell covers it. */
+/** Stays at the left edge of the viewport until the next cell pushes it out. */
 function StickyLabel({ cell: { x, width }, label, scrollX }: StickyLabelProps): ReactElement {
   const stickyStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, scrollX.get() - x) }],
+    transform: [
+      { translateX: Math.max(0, Math.min(scrollX.get() - x, width - STICKY_LABEL_WIDTH)) },
+    ],
   }))
   return (
     <View className="absolute top-1.5 overflow-hidden" style={{ left: x, width }}>

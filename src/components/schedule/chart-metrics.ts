@@ -1,6 +1,4 @@
 export const ROW_HEIGHT = 48
 export const AXIS_HEIGHT = 48
-/** The half row shows that the chart scrolls vertically. */
-export const MAX_VISIBLE_ROW_COUNT = 6.5
 /** Rows have a fixed height, so text in the chart grows less than the list below it. */
 export const MAX_FONT_SCALE = 1.3

@@ -74,7 +74,8 @@ export function ChartRows({
         showsHorizontalScrollIndicator={false}
         {...scrollViewProps}
       >
-        <View className="overflow-hidden" style={{ width: timeline.width }}>
+        {/* The minimum height keeps the content scrollable until the first rows are loaded. */}
+        <View className="overflow-hidden" style={{ width: timeline.width, minHeight: ROW_HEIGHT }}>
           {gridCells.map((cell) => (
             <View
               key={cell.startDate}

@@ -1,16 +1,11 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed"
 import { type ReactElement, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 import { clamp } from "react-native-reanimated"
 
 import { ChartAxis } from "@/components/schedule/chart-axis"
-import {
-  AXIS_HEIGHT,
-  MAX_FONT_SCALE,
-  MAX_VISIBLE_ROW_COUNT,
-  ROW_HEIGHT,
-} from "@/components/schedule/chart-metrics"
+import { AXIS_HEIGHT, MAX_FONT_SCALE, ROW_HEIGHT } from "@/components/schedule/chart-metrics"
 import { ChartRows } from "@/components/schedule/chart-rows"
 import { useTimelineScroll } from "@/components/schedule/use-timeline-scroll"
 import { Icon } from "@/components/ui/icon"
@@ -28,11 +23,12 @@ import { usePhaseWindowQuery } from "@/hooks/schedule/use-schedule-queries"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 
+/** The rows take at most this part of the screen, which leaves the list below them in view. */
+const MAX_HEIGHT_FRACTION = 0.46
 const NAME_COLUMN_FRACTION = 0.36
 const MAX_NAME_COLUMN_WIDTH = 200
 /** The rendered rows move in steps, and reach at least one step beyond the visible ones. */
 const WINDOW_STEP_ROW_COUNT = 4
-const WINDOW_ROW_COUNT = 19
 /** The number of started phases that are in view when the chart opens. */
 const LEADING_STARTED_ROW_COUNT = 4
 
@@ -42,6 +38,12 @@ export interface ScheduleChartProps {
   zoom: TimelineZoom
   width: number
   onOpenPhase: (phaseId: string) => void
+}
+
+/** Ends in a half row when not every phase fits, which shows that the rows scroll. */
+function getVisibleRowCount(phaseCount: number, screenHeight: number): number {
+  const fittingRowCount = Math.floor((screenHeight * MAX_HEIGHT_FRACTION) / ROW_HEIGHT)
+  return Math.min(phaseCount, fittingRowCount + 0.5)
 }
 
 function getWindowOffset(scrollY: number): number {
@@ -67,7 +69,7 @@ export function ScheduleChart({
   const scroll = useTimelineScroll(timeline, viewportWidth, today)
   const axis = buildTimelineAxis(timeline, scroll.renderSpan)
 
-  const visibleRowCount = Math.min(summary.phaseCount, MAX_VISIBLE_ROW_COUNT)
+  const visibleRowCount = getVisibleRowCount(summary.phaseCount, useWindowDimensions().height)
   const todayScrollY =
     ROW_HEIGHT *
     clamp(
@@ -79,7 +81,7 @@ export function ScheduleChart({
   const [windowOffset, setWindowOffset] = useState(getWindowOffset(todayScrollY))
   const phaseWindow = usePhaseWindowQuery(projectId, {
     offset: windowOffset,
-    limit: WINDOW_ROW_COUNT,
+    limit: Math.ceil(visibleRowCount) + 3 * WINDOW_STEP_ROW_COUNT,
   }).data
 
   function scrollRowsToToday(): void {

@@ -32,7 +32,7 @@ export function Capsule({
     >
       <View
         className={twMerge(
-          "min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1",
+          "min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1 min-[360px]:px-4",
           isSelected ? "bg-primary" : "bg-muted",
         )}
       >
