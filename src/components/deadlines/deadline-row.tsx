@@ -82,7 +82,7 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
           <Text variant="secondary" tone={DATE_TONES[period]}>
             {dateLine}
           </Text>
-          <Text variant="secondary" tone="muted" numberOfLines={2}>
+          <Text variant="secondary" tone="muted" numberOfLines={1}>
             {ownerLine}
           </Text>
         </View>

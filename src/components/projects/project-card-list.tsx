@@ -24,7 +24,7 @@ export function ProjectCardList({ summaries }: ProjectCardListProps): ReactEleme
   const [statusFilter, setStatusFilter] = useState<ProjectStatus | "all">("all")
 
   return (
-    <View className="flex-1 gap-2">
+    <View className="flex-1 gap-3">
       <FilterCapsules
         options={[
           { value: "all", label: t("common.all") },
