@@ -1,4 +1,6 @@
-import { XMLParser, XMLValidator } from "fast-xml-parser"
+import { EntityDecoder } from "@nodable/entities"
+import { XMLParser } from "fast-xml-parser"
+import { SyntaxValidator } from "fast-xml-validator"
 
 import { EInvoiceError } from "@/domain/e-invoice/e-invoice-error"
 
@@ -21,7 +23,8 @@ const parser = new XMLParser({
   // Invoice number "007" and amount "0.10" must stay text.
   parseTagValue: false,
   trimValues: false,
-  htmlEntities: true,
+  // The default decoder leaves numeric character references such as `&#252;` as they are.
+  entityDecoder: new EntityDecoder(),
   // Line items and embedded files make up most of a large invoice and are never read.
   stopNodes: [
     "*.InvoiceLine",
@@ -47,8 +50,7 @@ export function parseXmlDocument(bytes: Uint8Array): XmlElement {
     throw new EInvoiceError("doctype", "The XML document has a DOCTYPE declaration")
   }
   try {
-    const result = XMLValidator.validate(xml)
-    if (result !== true) throw new Error(result.err.msg)
+    SyntaxValidator.validate(xml, { multipleRoots: false })
     return parser.parse(xml)
   } catch (cause) {
     throw new EInvoiceError("malformed_xml", "The XML document is not well-formed", { cause })

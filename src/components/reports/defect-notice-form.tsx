@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from "react"
+import { useForm, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { PickerField } from "@/components/form/picker-field"
+import { ShareFileButton } from "@/components/reports/share-file-button"
+import { CapsuleTabs } from "@/components/ui/capsule-tabs"
+import { Text } from "@/components/ui/text"
+import type { DefectFilter } from "@/domain/defects/defect-filter"
+import { buildCompanyNoticeFilter } from "@/domain/reports/notice-filter"
+import type { FileCreator } from "@/hooks/reports/use-file-sharing"
+import type { NoticeCounts } from "@/hooks/reports/use-report-queries"
+
+const SCOPES = ["company", "filter"] as const
+
+export interface DefectNoticeFormProps {
+  projectId: string
+  counts: NoticeCounts
+  /** Offered as an alternative to one company. */
+  filter?: DefectFilter
+  /** Fixes the company. */
+  companyId?: string
+  onShared: () => void
+}
+
+function selectInitialCompanyId({ counts, filter, companyId }: DefectNoticeFormProps): string {
+  const candidates = counts.companyCounts.filter(
+    (company) => !filter?.companyId || company.companyId === filter.companyId,
+  )
+  const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined
+  return companyId ?? onlyCandidate?.companyId ?? ""
+}
+
+export function DefectNoticeForm(props: DefectNoticeFormProps): ReactElement {
+  const { projectId, filter, onShared } = props
+  const { companyCounts, filteredDefectCount } = props.counts
+  const { t } = useTranslation()
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>(
+    filter && companyCounts.length === 0 ? "filter" : "company",
+  )
+  const { control } = useForm({ defaultValues: { companyId: selectInitialCompanyId(props) } })
+  const companyId = useWatch({ control, name: "companyId" })
+
+  const companyCount = companyCounts.find((company) => company.companyId === companyId)
+  const defectCount = scope === "filter" ? filteredDefectCount : (companyCount?.defectCount ?? 0)
+  const noticeFilter = scope === "filter" && filter ? filter : buildCompanyNoticeFilter(companyId)
+
+  function describeSelection(): string {
+    if (scope === "filter") return t("reports.notice.filterSummary", { count: defectCount })
+    if (companyId === "") return t("reports.notice.chooseCompany")
+    if (defectCount === 0) return t("reports.notice.noDefects")
+    return t("reports.notice.companySummary", { count: defectCount })
+  }
+
+  const createFile: FileCreator = async (context, onProgress) => {
+    const { createDefectNotice } = await import("@/services/reports/create-defect-notice")
+    return createDefectNotice(context, projectId, noticeFilter, onProgress)
+  }
+
+  return (
+    <>
+      {filter && (
+        <CapsuleTabs
+          options={SCOPES.map((value) => ({ value, label: t(`reports.notice.scopes.${value}`) }))}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      {scope === "company" && props.companyId === undefined && (
+        <PickerField
+          control={control}
+          name="companyId"
+          label={t("companies.company")}
+          emptyMessage={t("reports.notice.noCompanies")}
+          options={companyCounts.map((company) => ({
+            value: company.companyId,
+            label: company.companyName,
+            sublabel: t("defects.unresolvedCount", { count: company.defectCount }),
+          }))}
+        />
+      )}
+      <Text variant="secondary" tone="muted">
+        {describeSelection()}
+      </Text>
+      <ShareFileButton
+        label={t("reports.sharePdf")}
+        createFile={createFile}
+        disabled={defectCount === 0}
+        onShared={onShared}
+      />
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import type { Point, VectorGraphic } from "@/domain/vector-graphic"
+import { html, type Html } from "@/formats/pdf/html"
+import { COLORS, type ColorName } from "@/formats/pdf/styles"
+
+export interface Size {
+  width: number
+  height: number
+}
+
+export function renderRectangle(
+  { x, y, width, height }: Point & Size,
+  color: ColorName,
+  radius = 0,
+): Html {
+  return html`<rect
+    x="${x}"
+    y="${y}"
+    width="${width}"
+    height="${height}"
+    rx="${radius}"
+    fill="${COLORS[color]}"
+  />`
+}
+
+/** Stretches photo markup or a signature to `size`. */
+export function renderVectorGraphic(graphic: VectorGraphic, { width, height }: Size): Html {
+  const paths = graphic.paths.map(
+    ({ pathData, color, strokeWidth }) =>
+      html`<path d="${pathData}" stroke="${color}" stroke-width="${strokeWidth}" />`,
+  )
+  return html`<svg
+    width="${width}"
+    height="${height}"
+    viewBox="0 0 ${graphic.width} ${graphic.height}"
+    preserveAspectRatio="none"
+    fill="none"
+    stroke-linecap="round"
+    stroke-linejoin="round"
+    style="overflow: hidden"
+  >
+    ${paths}
+  </svg>`
+}

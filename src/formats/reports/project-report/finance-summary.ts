@@ -1,0 +1,143 @@
+import {
+  calculateRemainingCents,
+  sumBudgetUsages,
+  type BudgetUsage,
+  type TradeBudgetUsage,
+} from "@/domain/finances/budget"
+import type { MonthlySpending } from "@/domain/finances/monthly-spending"
+import type { ProjectTotals } from "@/domain/finances/project-totals"
+import { negateCents } from "@/domain/money"
+import type { DocumentContext } from "@/formats/document-context"
+import { createGrid, createStack, createSvg, type Block } from "@/formats/pdf/blocks"
+import { html } from "@/formats/pdf/html"
+import { addSectionTitle, createSection, type Section } from "@/formats/pdf/sections"
+import { renderRectangle } from "@/formats/pdf/shapes"
+import type { ColorName } from "@/formats/pdf/styles"
+import { createTable, type TableRow } from "@/formats/pdf/table"
+import { createFactGrid, createText, type Fact } from "@/formats/pdf/text-blocks"
+
+const BAR_ROW_HEIGHT_PX = 17
+const BAR_SHAPE = { x: 0, y: 5, height: 7 }
+const BAR_RADIUS_PX = 2
+
+type AmountName = Exclude<keyof ProjectTotals, "recordCount">
+
+function createBar(fraction: number, color: ColorName): Block {
+  const clampedFraction = Math.min(Math.max(fraction, 0), 1)
+  return createSvg(BAR_ROW_HEIGHT_PX, (width) => {
+    const track = renderRectangle({ ...BAR_SHAPE, width }, "fill", BAR_RADIUS_PX)
+    const barShape = { ...BAR_SHAPE, width: width * clampedFraction }
+    return html`${track}${renderRectangle(barShape, color, BAR_RADIUS_PX)}`
+  })
+}
+
+/** The totals of the Overview tab, and how they add up to gross. */
+export function createTotalsSection(
+  { t, formatAmount }: DocumentContext,
+  totals: ProjectTotals,
+): Section {
+  const createRow = (name: AmountName, cents = totals[name]): TableRow => ({
+    cells: [t(`reports.amounts.${name}`), formatAmount(cents)],
+    isTotal: name === "grossCents",
+  })
+  const createOptionalRow = (name: AmountName, cents = totals[name]): TableRow[] =>
+    cents === 0 ? [] : [createRow(name, cents)]
+  const createAmountTable = (header: string, rows: TableRow[]): Block =>
+    createTable([{ header }, { header: null, isNumeric: true }], rows).content
+  const createHeadline = (name: AmountName): Fact => ({
+    label: t(`reports.amounts.${name}`),
+    value: formatAmount(totals[name]),
+    style: { font: "heading" },
+  })
+
+  const headlines = (["grossCents", "paidCents", "openCents"] as const).map(createHeadline)
+  const costs = createAmountTable(t("reports.project.totalCosts"), [
+    createRow("netCents"),
+    createRow("vatCents"),
+    createRow("grossCents"),
+  ])
+  const openItems = createAmountTable(t("reports.project.openItems"), [
+    createRow("overdueCents"),
+    createRow("potentialSavingCents"),
+  ])
+  const settlement = createAmountTable(t("reports.project.settlement"), [
+    createRow("paidCents"),
+    createRow("realizedSavingCents"),
+    ...createOptionalRow("deductionCents"),
+    ...createOptionalRow("retainedCents"),
+    createRow("openCents"),
+    ...createOptionalRow("overpaidCents", negateCents(totals.overpaidCents)),
+    createRow("grossCents"),
+  ])
+  const tables = createGrid([createStack([costs, openItems], 10), settlement], 2, 32)
+  return createSection(createStack([createFactGrid(headlines, 3), tables], 16))
+}
+
+function createBudgetRow(
+  { t, formatAmount }: DocumentContext,
+  name: string,
+  usage: BudgetUsage,
+): TableRow {
+  const { budgetCents, invoicedCents, paidCents } = usage
+  const remainingCents = calculateRemainingCents(usage)
+  const isOverrun = remainingCents !== null && remainingCents < 0
+  const bar = budgetCents ? createBar(invoicedCents / budgetCents, "foreground") : null
+  const overrunLabel = createText(t("finances.overview.overrun"), {
+    font: "strong",
+    color: "destructive",
+  })
+  const amounts = [budgetCents, invoicedCents, paidCents, remainingCents].map((cents) =>
+    cents === null ? "–" : formatAmount(cents),
+  )
+  return { cells: [name, isOverrun ? overrunLabel : bar, ...amounts] }
+}
+
+export function createBudgetSections(
+  context: DocumentContext,
+  usages: TradeBudgetUsage[],
+): Section[] {
+  if (usages.every((usage) => usage.tradeId === null)) return []
+  const { t } = context
+  const totalRow = createBudgetRow(context, t("reports.project.total"), sumBudgetUsages(usages))
+  const table = createTable(
+    [
+      { header: t("trades.trade") },
+      { header: null },
+      { header: t("finances.overview.budget"), isNumeric: true },
+      { header: t("finances.overview.invoiced"), isNumeric: true },
+      { header: t("reports.amounts.paidCents"), isNumeric: true },
+      { header: t("finances.overview.remaining"), isNumeric: true },
+    ],
+    [
+      ...usages.map((usage) =>
+        createBudgetRow(context, usage.tradeName ?? t("companies.noTrade"), usage),
+      ),
+      { ...totalRow, isTotal: true },
+    ],
+  )
+  return [addSectionTitle(t("reports.project.budget"), table)]
+}
+
+export function createSpendingSections(
+  { t, formatters, formatAmount }: DocumentContext,
+  monthlySpending: MonthlySpending[],
+): Section[] {
+  const months = monthlySpending.filter(({ spentCents }) => spentCents !== 0)
+  if (months.length < 2) return []
+  const maxSpentCents = Math.max(1, ...months.map(({ spentCents }) => spentCents))
+  const table = createTable(
+    [
+      { header: t("reports.columns.month"), widthPx: 80 },
+      { header: null },
+      { header: t("reports.amounts.paidCents"), isNumeric: true },
+    ],
+    months.map(({ month, spentCents }) => ({
+      cells: [
+        formatters.formatDate(`${month}-01`, "monthYear"),
+        createBar(spentCents / maxSpentCents, "foreground"),
+        formatAmount(spentCents),
+      ],
+    })),
+  )
+  return [addSectionTitle(t("finances.overview.spending"), table)]
+}

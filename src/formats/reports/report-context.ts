@@ -1,0 +1,8 @@
+import type { DocumentContext } from "@/formats/document-context"
+import type { DocumentImages } from "@/formats/pdf/document-images"
+
+export interface ReportContext extends DocumentContext {
+  images: DocumentImages
+  /** Where a reader finds the photos that exceed the PDF's limit. */
+  omittedPhotoLocation: "archive" | "app"
+}
