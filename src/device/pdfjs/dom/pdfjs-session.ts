@@ -12,6 +12,9 @@ import { EmbeddedBinaryDataFactory } from "@/device/pdfjs/dom/embedded-binary-da
 import { renderPage } from "@/device/pdfjs/dom/render-page"
 import type { PdfjsCommand, PdfjsResponse } from "@/device/pdfjs/messages"
 
+/** WebKit's canvas limit. Without it, pdf.js probes the limit by allocating huge canvases. */
+const MAX_CANVAS_AREA_BYTES = 4096 * 4096 * 4
+
 /** Returns one chunk of the document as base64, or an empty string after the last chunk. */
 export type DocumentChunkReader = (chunkIndex: number) => Promise<string>
 
@@ -63,6 +66,7 @@ export class PdfjsSession {
     this.loadingTask = getDocument({
       data,
       BinaryDataFactory: EmbeddedBinaryDataFactory,
+      canvasMaxAreaInBytes: MAX_CANVAS_AREA_BYTES,
       useWorkerFetch: false,
       useSystemFonts: false,
       isEvalSupported: false,
