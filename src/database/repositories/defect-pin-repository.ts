@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns } from "drizzle-orm"
+import { and, count, eq, getTableColumns, max } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
 import {
@@ -15,6 +15,8 @@ export type PinListItem = DefectPin & Pick<Defect, "number" | "title" | "status"
 
 export interface DrawingSummary extends DrawingWithImage {
   pinCount: number
+  /** The highest number of a pinned defect, or 0 without pins. */
+  lastDefectNumber: number
 }
 
 /** Places the defect's pin, or moves it, because a defect has at most one. */
@@ -53,11 +55,21 @@ export async function listDrawingSummaries(
   if (drawings.length === 0) return []
 
   const countRows = await executor
-    .select({ drawingId: defectPins.drawingId, pinCount: count() })
+    .select({
+      drawingId: defectPins.drawingId,
+      pinCount: count(),
+      lastDefectNumber: max(defects.number),
+    })
     .from(defectPins)
     .innerJoin(defects, eq(defects.id, defectPins.defectId))
     .where(buildDefectCondition(selection))
     .groupBy(defectPins.drawingId)
-  const pinCounts = new Map(countRows.map(({ drawingId, pinCount }) => [drawingId, pinCount]))
-  return drawings.map((drawing) => ({ ...drawing, pinCount: pinCounts.get(drawing.id) ?? 0 }))
+  return drawings.map((drawing) => {
+    const countRow = countRows.find((row) => row.drawingId === drawing.id)
+    return {
+      ...drawing,
+      pinCount: countRow?.pinCount ?? 0,
+      lastDefectNumber: countRow?.lastDefectNumber ?? 0,
+    }
+  })
 }

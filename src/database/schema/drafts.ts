@@ -10,4 +10,6 @@ export const drafts = sqliteTable("drafts", {
   baseValues: text({ mode: "json" }).$type<FormValues>().notNull(),
   editedValues: text({ mode: "json" }).$type<FormValues>().notNull(),
   removedAttachmentIds: text({ mode: "json" }).$type<string[]>().notNull(),
+  /** Standalone photos that become the record's attachments when the form is saved. */
+  linkedPhotoIds: text({ mode: "json" }).$type<string[]>().notNull().default([]),
 })

@@ -18,6 +18,10 @@ export const FORM_NAMES = [
 ] as const
 export type FormName = (typeof FORM_NAMES)[number]
 
+/** The forms that can take over a standalone photo. Each name is also an attachment owner type. */
+export const PHOTO_FORM_NAMES = ["defect", "diary", "invoice", "cost"] as const
+export type PhotoFormName = (typeof PHOTO_FORM_NAMES)[number]
+
 export interface DraftIdentity {
   formName: FormName
   /** Null for a new project and for a form outside any project. */

@@ -15,12 +15,12 @@ export const defects: typeof english = {
   defectCount_other: "{{count}} Mängel",
   unresolvedCount_one: "{{count}} Mangel zu beheben",
   unresolvedCount_other: "{{count}} Mängel zu beheben",
-  overdueTitle: "Überfällige Mängel",
+  notice: "Mängelanzeige",
+  noDeadline: "Keine Frist",
   overdueCount_one: "{{count}} überfälliger Mangel",
   overdueCount_other: "{{count}} überfällige Mängel",
   noOverdue: "Keine überfälligen Mängel",
   saveAndNext: "Speichern und weiter",
-  savedAsNumber: "Mangel #{{number}} gespeichert",
   delete: "Mangel löschen",
   deleteTitle: "Mangel #{{number}} löschen?",
   deleteMessage:
@@ -55,7 +55,7 @@ export const defects: typeof english = {
     commentOptional: "Optional",
   },
   addComment: "Kommentar oder Foto hinzufügen",
-  unsavedComment: "Ein Kommentar oder Foto ist noch nicht gespeichert.",
+  unsavedComment: "Kommentar oder Foto nicht gespeichert",
   history: {
     title: "Verlauf",
     created: "Erfasst",

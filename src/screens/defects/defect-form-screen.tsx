@@ -1,6 +1,16 @@
-import type { ReactNode } from "react"
+import type { ReactElement } from "react"
+
+import { DefectForm } from "@/components/defects/defect-form"
+import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { useDefectFormSessionQuery } from "@/hooks/defects/use-defect-form-session-queries"
 import type { StackScreenProps } from "@/navigation/routes"
 
-export function DefectFormScreen(_props: StackScreenProps<"DefectForm">): ReactNode {
-  return null
+export function DefectFormScreen({ route }: StackScreenProps<"DefectForm">): ReactElement {
+  const { projectId, defectId = null, pin = null } = route.params
+  const sessionQuery = useDefectFormSessionQuery(projectId, defectId, pin)
+  return (
+    <ScreenQueryBoundary query={sessionQuery}>
+      {(session) => <DefectForm projectId={projectId} session={session} chosenPin={pin} />}
+    </ScreenQueryBoundary>
+  )
 }

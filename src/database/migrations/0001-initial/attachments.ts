@@ -31,7 +31,8 @@ CREATE TABLE drafts (
   record_id TEXT,
   base_values TEXT NOT NULL,
   edited_values TEXT NOT NULL,
-  removed_attachment_ids TEXT NOT NULL
+  removed_attachment_ids TEXT NOT NULL,
+  linked_photo_ids TEXT NOT NULL DEFAULT '[]'
 ) STRICT;
 CREATE INDEX drafts_by_record ON drafts (record_id);
 

@@ -21,6 +21,9 @@ CREATE INDEX defects_by_status_and_number ON defects (project_id, status, number
 CREATE INDEX defects_by_trade ON defects (trade_id);
 CREATE INDEX defects_by_company ON defects (company_id, status);
 CREATE INDEX defects_by_contact ON defects (contact_id);
+CREATE INDEX unresolved_defects_by_deadline ON defects (deadline)
+  WHERE status IN ('open', 'in_progress');
+CREATE INDEX defects_by_reminder ON defects (reminder_id) WHERE reminder_id IS NOT NULL;
 
 CREATE TABLE defect_events (
   id TEXT PRIMARY KEY,

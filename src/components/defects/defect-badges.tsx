@@ -1,0 +1,23 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { DefectStatusBadge } from "@/components/defects/defect-status-badge"
+import { Badge } from "@/components/ui/badge"
+import { isDefectOverdue } from "@/domain/defects/defect-status"
+import type { Defect } from "@/domain/entities/defect"
+import { useToday } from "@/hooks/use-today"
+
+export interface DefectBadgesProps {
+  defect: Pick<Defect, "status" | "deadline">
+}
+
+export function DefectBadges({ defect }: DefectBadgesProps): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  return (
+    <>
+      <DefectStatusBadge status={defect.status} />
+      {isDefectOverdue(defect, today) && <Badge label={t("common.overdue")} tone="destructive" />}
+    </>
+  )
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native"
+import Construction from "lucide-react-native/icons/construction"
+import FileText from "lucide-react-native/icons/file-text"
+import ListFilter from "lucide-react-native/icons/list-filter"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { DefectListRow } from "@/components/defects/defect-list-row"
+import { PagedList } from "@/components/query/paged-list"
+import { Button } from "@/components/ui/button"
+import { EmptyState } from "@/components/ui/empty-state"
+import { FloatingButton } from "@/components/ui/floating-button"
+import { Separator } from "@/components/ui/separator"
+import { Text } from "@/components/ui/text"
+import { isDefectFilterEmpty, type DefectFilter } from "@/domain/defects/defect-filter"
+import { useDefectRows } from "@/hooks/defects/use-defect-queries"
+import { useListExtentQuery } from "@/hooks/use-paged-rows"
+
+const ESTIMATED_ROW_HEIGHT = 100
+
+export interface DefectListProps {
+  projectId: string
+  filter: DefectFilter
+  targetDefectId: string | undefined
+  onClearFilter: () => void
+  onCreateNotice: () => void
+}
+
+export function DefectList({
+  projectId,
+  filter,
+  targetDefectId,
+  onClearFilter,
+  onCreateNotice,
+}: DefectListProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const rows = useDefectRows(projectId, filter)
+  const defectCount = useListExtentQuery(rows, targetDefectId).data?.rowCount ?? 0
+
+  function openForm(): void {
+    navigation.navigate("DefectForm", { projectId })
+  }
+
+  const header = (
+    <View className="flex-row items-center justify-between gap-2 pl-4">
+      <Text variant="secondary" tone="muted">
+        {t("defects.defectCount", { count: defectCount })}
+      </Text>
+      <Button
+        variant="ghost"
+        size="compact"
+        icon={FileText}
+        label={t("defects.notice")}
+        className="shrink"
+        onPress={onCreateNotice}
+      />
+    </View>
+  )
+  const emptyState = isDefectFilterEmpty(filter) ? (
+    <EmptyState
+      icon={Construction}
+      title={t("defects.emptyTitle")}
+      message={t("defects.emptyMessage")}
+      action={{ label: t("defects.add"), onPress: openForm }}
+    />
+  ) : (
+    <EmptyState
+      icon={ListFilter}
+      title={t("defects.noMatchesTitle")}
+      message={t("defects.noMatchesMessage")}
+      action={{ label: t("defects.clearFilters"), onPress: onClearFilter }}
+    />
+  )
+
+  return (
+    <>
+      <PagedList
+        rows={rows}
+        estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
+        targetRecordId={targetDefectId}
+        header={defectCount > 0 ? header : undefined}
+        emptyState={emptyState}
+        renderRow={({ row: defect }) => (
+          <>
+            <DefectListRow
+              defect={defect}
+              onPress={() =>
+                navigation.navigate("DefectDetail", { projectId, defectId: defect.id })
+              }
+            />
+            <Separator className="ml-4" />
+          </>
+        )}
+      />
+      <FloatingButton label={t("defects.newTitle")} onPress={openForm} />
+    </>
+  )
+}

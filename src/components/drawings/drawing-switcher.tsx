@@ -1,0 +1,104 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import MapIcon from "lucide-react-native/icons/map"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
+
+import { AddDrawingFlow } from "@/components/drawings/add-drawing-flow"
+import { QueryBoundary } from "@/components/query/query-boundary"
+import { Capsule } from "@/components/ui/capsule"
+import { EmptyState } from "@/components/ui/empty-state"
+import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
+import type { DrawingSummary } from "@/database/repositories/defect-pin-repository"
+import type { DefectFilter } from "@/domain/defects/defect-filter"
+import { useDrawingSummariesQuery } from "@/hooks/drawings/use-drawing-queries"
+
+export interface DrawingSwitcherProps {
+  projectId: string
+  /** Determines the pin counts in the picker. */
+  filter: DefectFilter
+  /** Defaults to the drawing with the newest pinned defect. */
+  initialDrawingId?: string
+  children: (drawing: DrawingSummary) => ReactNode
+}
+
+/** Renders one of the project's drawings under a picker, or offers to add the first. */
+export function DrawingSwitcher(props: DrawingSwitcherProps): ReactElement {
+  const { projectId, filter } = props
+  const { t } = useTranslation()
+  const drawingsQuery = useDrawingSummariesQuery(projectId, filter)
+  const [isAddFlowOpen, setIsAddFlowOpen] = useState(false)
+
+  return (
+    <>
+      <QueryBoundary query={drawingsQuery}>
+        {([firstDrawing, ...otherDrawings]) =>
+          firstDrawing ? (
+            <SelectedDrawing {...props} drawings={[firstDrawing, ...otherDrawings]} />
+          ) : (
+            <ScrollView contentContainerClassName="grow">
+              <EmptyState
+                icon={MapIcon}
+                title={t("drawings.emptyTitle")}
+                message={t("drawings.emptyMessage")}
+                action={{ label: t("drawings.add"), onPress: () => setIsAddFlowOpen(true) }}
+              />
+            </ScrollView>
+          )
+        }
+      </QueryBoundary>
+      <AddDrawingFlow
+        projectId={projectId}
+        isOpen={isAddFlowOpen}
+        onClose={() => setIsAddFlowOpen(false)}
+      />
+    </>
+  )
+}
+
+interface SelectedDrawingProps extends DrawingSwitcherProps {
+  drawings: [DrawingSummary, ...DrawingSummary[]]
+}
+
+function SelectedDrawing({
+  drawings,
+  initialDrawingId,
+  children,
+}: SelectedDrawingProps): ReactElement {
+  const { t } = useTranslation()
+  const lastPinnedDrawing = drawings.reduce((latest, drawing) =>
+    drawing.lastDefectNumber > latest.lastDefectNumber ? drawing : latest,
+  )
+  const [drawingId, setDrawingId] = useState(initialDrawingId ?? lastPinnedDrawing.id)
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const selectedDrawing = drawings.find(({ id }) => id === drawingId) ?? drawings[0]
+
+  return (
+    <View className="flex-1">
+      <View key={selectedDrawing.id} className="flex-1">
+        {children(selectedDrawing)}
+      </View>
+      <Capsule
+        aria-label={t("drawings.choose")}
+        aria-valuetext={selectedDrawing.title}
+        label={selectedDrawing.title}
+        trailingIcon={ChevronDown}
+        isSelected
+        className="absolute top-2 left-4 max-w-56"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <OptionPickerSheet
+        isOpen={isPickerOpen}
+        title={t("drawings.choose")}
+        options={drawings.map(({ id, title, pinCount }) => ({
+          value: id,
+          label: title,
+          sublabel: t("drawings.pinCount", { count: pinCount }),
+        }))}
+        value={selectedDrawing.id}
+        onSelect={setDrawingId}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  )
+}

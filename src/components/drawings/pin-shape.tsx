@@ -1,0 +1,67 @@
+import Plus from "lucide-react-native/icons/plus"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { twMerge } from "tailwind-merge"
+
+import { STATUS_APPEARANCES, type DefectAppearance } from "@/components/defects/status-appearances"
+import type { BadgeTone } from "@/components/ui/badge"
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { isDefectOverdue } from "@/domain/defects/defect-status"
+import type { Defect } from "@/domain/entities/defect"
+import { useToday } from "@/hooks/use-today"
+
+export const PIN_WIDTH = 72
+export const PIN_HEIGHT = 48
+
+const COLOR_CLASS_NAMES: Record<BadgeTone, string> = {
+  muted: "bg-muted-foreground",
+  success: "bg-success",
+  warning: "bg-warning",
+  info: "bg-info",
+  destructive: "bg-destructive",
+}
+
+export type PinDefect = Pick<Defect, "number" | "status" | "deadline">
+
+function getPinAppearance(defect: PinDefect | null, today: string): DefectAppearance {
+  if (defect === null) return { ...STATUS_APPEARANCES.open, icon: Plus }
+  if (isDefectOverdue(defect, today)) return { icon: TriangleAlert, tone: "destructive" }
+  return STATUS_APPEARANCES[defect.status]
+}
+
+export interface PinShapeProps {
+  /** Null for a defect that is not saved yet. */
+  defect: PinDefect | null
+  isHighlighted?: boolean
+}
+
+/**
+ * A pin in a box of `PIN_WIDTH` by `PIN_HEIGHT`, with its tip at the bottom centre. Its outlines are
+ * black and white in both themes, because the drawing under it does not follow the theme.
+ */
+export function PinShape({ defect, isHighlighted = false }: PinShapeProps): ReactElement {
+  const { icon, tone } = getPinAppearance(defect, useToday())
+  return (
+    <View className="items-center justify-end" style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}>
+      <View
+        className={twMerge("absolute bottom-[3px] size-3.5 rotate-45", COLOR_CLASS_NAMES[tone])}
+      />
+      <View
+        className={twMerge(
+          "mb-1.5 h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-white px-1.5",
+          COLOR_CLASS_NAMES[tone],
+          isHighlighted && "h-9 min-w-9 border-[3px] border-black px-2",
+        )}
+      >
+        <Icon icon={icon} size={12} tone="inverted" />
+        {defect !== null && (
+          <Text variant="caption" tone="inverted" allowFontScaling={false} className="font-bold">
+            {defect.number}
+          </Text>
+        )}
+      </View>
+    </View>
+  )
+}

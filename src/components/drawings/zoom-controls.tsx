@@ -1,0 +1,54 @@
+import Minus from "lucide-react-native/icons/minus"
+import Plus from "lucide-react-native/icons/plus"
+import Scan from "lucide-react-native/icons/scan"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import type { DrawingZoom } from "@/components/drawings/use-drawing-zoom"
+import { IconButton } from "@/components/ui/icon-button"
+import { Text } from "@/components/ui/text"
+import { ZOOM_FACTOR } from "@/domain/drawings/drawing-viewport"
+
+/** Sets a control apart from the drawing under it. */
+export const FLOATING_CONTROL_CLASS_NAME = "border border-border bg-card shadow-sm"
+
+export interface ZoomControlsProps {
+  zoom: DrawingZoom
+  hint: string
+}
+
+export function ZoomControls({ zoom: { scale, zoomTo }, hint }: ZoomControlsProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <View className="pointer-events-none absolute right-18 bottom-4 left-4 min-h-12 flex-row items-center">
+        <View className="shrink rounded-3xl border border-border bg-card px-3 py-1.5">
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        </View>
+      </View>
+      <View className="absolute right-4 bottom-4 gap-2">
+        <IconButton
+          icon={Plus}
+          label={t("drawings.zoomIn")}
+          className={FLOATING_CONTROL_CLASS_NAME}
+          onPress={() => zoomTo(scale.get() * ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon={Minus}
+          label={t("drawings.zoomOut")}
+          className={FLOATING_CONTROL_CLASS_NAME}
+          onPress={() => zoomTo(scale.get() / ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon={Scan}
+          label={t("drawings.zoomToFit")}
+          className={FLOATING_CONTROL_CLASS_NAME}
+          onPress={() => zoomTo(1)}
+        />
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,104 @@
+import {
+  convertPositionToPoint,
+  type DrawingViewport,
+  type Point,
+} from "@/domain/drawings/drawing-viewport"
+import type { DefectPin } from "@/domain/entities/drawing"
+import { groupByKey } from "@/domain/group-by-key"
+
+const MAX_PIN_COUNT_WITHOUT_CLUSTERS = 60
+const MIN_SCALE_WITHOUT_CLUSTERS = 8
+
+// These lengths are on screen, so they do not change with the scale.
+const CLUSTER_CELL_LENGTH = 64
+const OFFSCREEN_MARGIN = 120
+const TOUCH_RADIUS = 28
+const PIN_HEAD_OFFSET = 20
+
+export interface PinMarker<Pin> {
+  kind: "pin"
+  /** The pin's tip. */
+  point: Point
+  pin: Pin
+}
+
+export interface ClusterMarker {
+  kind: "cluster"
+  point: Point
+  cellKey: string
+  pinCount: number
+}
+
+export type Marker<Pin> = PinMarker<Pin> | ClusterMarker
+
+function calculateCentroid(points: Point[]): Point {
+  return {
+    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
+    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+  }
+}
+
+function clusterMarkers<Pin>(markers: PinMarker<Pin>[], scale: number): Marker<Pin>[] {
+  const cellLength = CLUSTER_CELL_LENGTH / scale
+  const markersByCell = groupByKey(
+    markers,
+    ({ point }) => `${Math.floor(point.x / cellLength)}:${Math.floor(point.y / cellLength)}`,
+  )
+  return [...markersByCell].flatMap(([cellKey, cellMarkers]): Marker<Pin>[] => {
+    if (cellMarkers.length === 1) return cellMarkers
+    const point = calculateCentroid(cellMarkers.map((marker) => marker.point))
+    return [{ kind: "cluster", point, cellKey, pinCount: cellMarkers.length }]
+  })
+}
+
+function isNearViewport(point: Point, { containerSize, center, scale }: DrawingViewport): boolean {
+  return (
+    Math.abs(point.x - center.x) * scale <= containerSize.width / 2 + OFFSCREEN_MARGIN &&
+    Math.abs(point.y - center.y) * scale <= containerSize.height / 2 + OFFSCREEN_MARGIN
+  )
+}
+
+/**
+ * Returns the markers to render. Their count depends on the screen's area, not on the pin count:
+ * pins far outside the viewport are omitted, and a crowded drawing merges the pins of each grid cell.
+ * The pin of `focusedDefectId` is never merged, and comes last so that it is drawn on top.
+ */
+export function listVisibleMarkers<Pin extends DefectPin>(
+  pins: readonly Pin[],
+  viewport: DrawingViewport,
+  focusedDefectId?: string,
+): Marker<Pin>[] {
+  const pinMarkers = pins.map((pin): PinMarker<Pin> => ({
+    kind: "pin",
+    point: convertPositionToPoint(pin, viewport.drawingSize),
+    pin,
+  }))
+  const isCrowded =
+    pins.length > MAX_PIN_COUNT_WITHOUT_CLUSTERS && viewport.scale < MIN_SCALE_WITHOUT_CLUSTERS
+  const focusedMarkers = pinMarkers.filter(({ pin }) => pin.defectId === focusedDefectId)
+  const otherMarkers = pinMarkers.filter(({ pin }) => pin.defectId !== focusedDefectId)
+  const markers = [
+    ...(isCrowded ? clusterMarkers(otherMarkers, viewport.scale) : otherMarkers),
+    ...focusedMarkers,
+  ]
+  return markers.filter((marker) => isNearViewport(marker.point, viewport))
+}
+
+/** Returns the markers within a fingertip of `touchPoint`, nearest first. */
+export function listTouchedMarkers<Pin>(
+  markers: readonly Marker<Pin>[],
+  touchPoint: Point,
+  scale: number,
+): Marker<Pin>[] {
+  function calculateDistance({ kind, point }: Marker<Pin>): number {
+    const headOffset = kind === "pin" ? PIN_HEAD_OFFSET : 0
+    return Math.hypot(
+      (point.x - touchPoint.x) * scale,
+      (point.y - touchPoint.y) * scale - headOffset,
+    )
+  }
+
+  return markers
+    .filter((marker) => calculateDistance(marker) <= TOUCH_RADIUS)
+    .sort((first, second) => calculateDistance(first) - calculateDistance(second))
+}

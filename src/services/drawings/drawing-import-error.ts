@@ -1,0 +1,22 @@
+import { PdfRasterizerError, type PdfRasterizerFailure } from "@/device/pdf-rasterizer"
+import { getPickFailure, type PickFailure } from "@/services/attachments/pick-attachments"
+
+export interface DrawingImportFailure {
+  reason: PickFailure | PdfRasterizerFailure | "too_many_pages"
+  /** Set when one page of a PDF failed. */
+  pageNumber?: number
+}
+
+export class DrawingImportError extends Error {
+  readonly failure: DrawingImportFailure
+
+  constructor(failure: DrawingImportFailure, cause?: unknown) {
+    super(`Drawing import failed with ${JSON.stringify(failure)}`, { cause })
+    this.failure = failure
+  }
+}
+
+export function classifyImportError(error: unknown): DrawingImportFailure {
+  if (error instanceof DrawingImportError) return error.failure
+  return { reason: error instanceof PdfRasterizerError ? error.reason : getPickFailure(error) }
+}
