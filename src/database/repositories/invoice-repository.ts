@@ -10,6 +10,7 @@ import { listSaveViolations } from "@/domain/finances/credit-links"
 import { calculateNetCents } from "@/domain/finances/cumulative-billing"
 import { calculateInvoiceAmounts, pickStoredAmounts } from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import { applyPayment, type PaymentRequest } from "@/domain/finances/payment-request"
 import { RuleViolationError } from "@/domain/finances/rule-violations"
 import { buildRecordSearchText } from "@/domain/search/searchable-fields"
 
@@ -77,26 +78,14 @@ export async function saveInvoice(
   return id
 }
 
-export interface PaymentRequest {
-  date: string
-  /** 0 writes no payment row, and only changes `discountTaken`. */
-  amountCents: number
-  discountTaken: boolean
-}
-
 /** Adds a payment to an invoice, or a refund to a credit note. */
 export async function recordPayment(
   transaction: Transaction,
   invoiceId: string,
-  { date, amountCents, discountTaken }: PaymentRequest,
+  request: PaymentRequest,
 ): Promise<void> {
   const invoice = await getInvoice(transaction.executor, invoiceId)
-  const addedPayments = amountCents === 0 ? [] : [{ date, amountCents, isRetentionPayout: false }]
-  await saveInvoice(transaction, invoiceId, {
-    ...invoice,
-    discountTaken,
-    payments: [...invoice.payments, ...addedPayments],
-  })
+  await saveInvoice(transaction, invoiceId, applyPayment(invoice, request))
 }
 
 /** Ends the hold with one payment of the whole retention. */

@@ -1,12 +1,21 @@
 import { formatAmountInput, formatPercentInput } from "@/domain/amount-input"
 import type { SingleRateAmount } from "@/domain/money"
 
+/** The field in which the amount is typed, per mode. Only an invoice can be cumulative. */
+export const AMOUNT_FIELD_NAMES = {
+  net: "netAmount",
+  gross: "grossAmount",
+  cumulative: "cumulativeNetAmount",
+} as const
+export type AmountMode = keyof typeof AMOUNT_FIELD_NAMES
+
 /** The amount fields that the invoice form and the cost form share. */
 export type AmountFormValues = {
-  /** In "gross" mode, typing `grossAmount` fills `netAmount` and `vatAdjustment`. */
-  amountMode: "net" | "gross" | "cumulative"
+  /** In "gross" mode, the net amount and the VAT adjustment follow from `grossAmount`. */
+  amountMode: AmountMode
   netAmount: string
   grossAmount: string
+  cumulativeNetAmount: string
   vatRate: string
   hasVatAdjustment: boolean
   vatAdjustment: string
@@ -22,8 +31,14 @@ export function buildAmountFormValues(amount: SingleRateAmount, locale: string):
     amountMode: "net",
     netAmount: formatAmountInput(amount.netCents, locale),
     grossAmount: "",
+    cumulativeNetAmount: "",
     vatRate: formatPercentInput(amount.vatBp, locale),
     hasVatAdjustment: amount.vatAdjustmentCents !== 0,
     vatAdjustment: formatOptionalAmountInput(amount.vatAdjustmentCents, locale),
   }
+}
+
+export function buildEmptyAmountFormValues(vatBp: number, locale: string): AmountFormValues {
+  const amount = { netCents: 0, vatBp, vatAdjustmentCents: 0 }
+  return { ...buildAmountFormValues(amount, locale), netAmount: "" }
 }

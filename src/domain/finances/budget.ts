@@ -27,3 +27,16 @@ export function sumBudgetUsages(usages: BudgetUsage[]): BudgetUsage {
     paidCents: sumCents(usages.map((usage) => usage.paidCents)),
   }
 }
+
+export function isOverBudget(usage: BudgetUsage): boolean {
+  return (calculateRemainingCents(usage) ?? 0) < 0
+}
+
+/** Puts overruns first, and then the highest invoiced amount. */
+export function sortByRelevance(usages: TradeBudgetUsage[]): TradeBudgetUsage[] {
+  return [...usages].sort(
+    (left, right) =>
+      Number(isOverBudget(right)) - Number(isOverBudget(left)) ||
+      right.invoicedCents - left.invoicedCents,
+  )
+}

@@ -2,8 +2,10 @@ import {
   applyInvoiceSign,
   calculateUnsignedAmounts,
   listVatRateTotals,
+  sumInvoiceLines,
+  type InvoiceLines,
 } from "@/domain/finances/invoice-amounts"
-import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import type { CreditedInvoiceInput } from "@/domain/finances/invoice-input"
 
 export type CalculationStepName =
   | "net"
@@ -34,37 +36,64 @@ function omitZeroSteps(steps: CalculationStep[]): CalculationStep[] {
   return steps.filter((step) => step.cents !== 0)
 }
 
-/** Returns an invoice's arithmetic from net down to the open amount. */
-export function listCalculationSteps(
-  invoice: InvoiceInput & { creditedCents: number },
-): CalculationStep[] {
-  const amounts = calculateUnsignedAmounts(invoice, invoice.creditedCents)
-  const rateTotals = listVatRateTotals(invoice)
-  const isCreditNote = invoice.kind === "credit_note"
-  const offsetCents = invoice.creditedInvoiceId === null ? 0 : amounts.grossCents
-
-  const reductionSteps = omitZeroSteps([
-    { name: "deduction", cents: -invoice.deductionCents },
-    { name: "discount", cents: -amounts.discountTakenCents, rateBp: invoice.discountBp },
-    { name: "retention", cents: -amounts.retainedCents },
-    { name: "creditNotes", cents: -amounts.creditedCents },
-  ])
-  const dueStep: CalculationStep = { name: "due", cents: amounts.dueCents, isTotal: true }
-
-  const steps: CalculationStep[] = [
-    ...rateTotals.flatMap(({ netCents, vatCents, vatBp }): CalculationStep[] => [
-      { name: rateTotals.length === 1 ? "net" : "netAtRate", cents: netCents, rateBp: vatBp },
-      { name: "vat", cents: vatCents, rateBp: vatBp },
+/** Returns the arithmetic from net to gross, unsigned as the document states it. */
+export function listGrossSteps(lines: InvoiceLines): CalculationStep[] {
+  const rateTotals = listVatRateTotals(lines)
+  const { totalNetCents, vatCents, grossCents } = sumInvoiceLines(lines)
+  const grossStep: CalculationStep = { name: "gross", cents: grossCents, isTotal: true }
+  if (rateTotals.length === 1) {
+    return [
+      { name: "net", cents: totalNetCents },
+      { name: "vat", cents: vatCents, rateBp: lines.vatBp },
+      grossStep,
+    ]
+  }
+  return [
+    ...rateTotals.flatMap((total): CalculationStep[] => [
+      { name: "netAtRate", cents: total.netCents, rateBp: total.vatBp },
+      { name: "vat", cents: total.vatCents, rateBp: total.vatBp },
     ]),
-    ...omitZeroSteps([{ name: "vatAdjustment", cents: invoice.vatAdjustmentCents }]),
-    { name: "gross", cents: amounts.grossCents, isTotal: true },
-    ...(reductionSteps.length > 0 ? [...reductionSteps, dueStep] : []),
+    ...omitZeroSteps([{ name: "vatAdjustment", cents: lines.vatAdjustmentCents }]),
+    grossStep,
+  ]
+}
+
+/** Returns the unsigned arithmetic that follows the gross, down to the amount due. */
+export function listDueSteps(invoice: CreditedInvoiceInput): CalculationStep[] {
+  const amounts = calculateUnsignedAmounts(invoice, invoice.creditedCents)
+  const offsetCents = invoice.creditedInvoiceId === null ? 0 : amounts.grossCents
+  return [
     ...omitZeroSteps([
+      { name: "deduction", cents: -invoice.deductionCents },
+      { name: "discount", cents: -amounts.discountTakenCents, rateBp: invoice.discountBp },
+      { name: "retention", cents: -amounts.retainedCents },
+      { name: "creditNotes", cents: -amounts.creditedCents },
       { name: "offset", cents: -offsetCents },
-      { name: isCreditNote ? "refunded" : "paid", cents: -amounts.paidCents },
+    ]),
+    { name: "due", cents: amounts.dueCents, isTotal: true },
+  ]
+}
+
+/** Returns the unsigned arithmetic that follows the amount due, down to the open amount. */
+export function listOpenSteps(invoice: CreditedInvoiceInput): CalculationStep[] {
+  const amounts = calculateUnsignedAmounts(invoice, invoice.creditedCents)
+  return [
+    ...omitZeroSteps([
+      { name: invoice.kind === "credit_note" ? "refunded" : "paid", cents: -amounts.paidCents },
       { name: "overpaid", cents: amounts.overpaidCents },
     ]),
     { name: "open", cents: amounts.openCents, isTotal: true },
+  ]
+}
+
+/** Returns the arithmetic from net down to the open amount, negated for a credit note. */
+export function listCalculationSteps(invoice: CreditedInvoiceInput): CalculationStep[] {
+  const dueSteps = listDueSteps(invoice)
+  const hasReductions = dueSteps.length > 1
+  const steps = [
+    ...listGrossSteps(invoice),
+    ...(hasReductions ? dueSteps : []),
+    ...listOpenSteps(invoice),
   ]
   return steps.map((step) => ({ ...step, cents: applyInvoiceSign(invoice.kind, step.cents) }))
 }

@@ -1,7 +1,17 @@
 import type { InvoiceKind } from "@/domain/entities/invoice"
 import type { InvoiceInput, PaymentInput, VatLineInput } from "@/domain/finances/invoice-input"
 import { groupByKey } from "@/domain/group-by-key"
-import { calculateVatCents, FULL_RATE_BP, negateCents, scaleCents, sumCents } from "@/domain/money"
+import {
+  calculateVatCents,
+  FULL_RATE_BP,
+  negateCents,
+  scaleCents,
+  sumCents,
+  type SingleRateAmount,
+} from "@/domain/money"
+
+/** The fields that determine the gross. A cost item has no further lines. */
+export type InvoiceLines = SingleRateAmount & { furtherVatLines?: VatLineInput[] }
 
 export interface VatRateTotal extends VatLineInput {
   vatCents: number
@@ -38,12 +48,21 @@ export function applyInvoiceSign(kind: InvoiceKind, cents: number): number {
 }
 
 /** Returns the unsigned net and VAT per rate. Lines of the same rate are added before rounding. */
-export function listVatRateTotals(invoice: InvoiceInput): VatRateTotal[] {
-  const lines: VatLineInput[] = [invoice, ...invoice.furtherVatLines]
+export function listVatRateTotals(invoice: InvoiceLines): VatRateTotal[] {
+  const lines: VatLineInput[] = [invoice, ...(invoice.furtherVatLines ?? [])]
   return [...groupByKey(lines, (line) => line.vatBp)].map(([vatBp, rateLines]) => {
     const netCents = sumCents(rateLines.map((line) => line.netCents))
     return { vatBp, netCents, vatCents: calculateVatCents(netCents, vatBp) }
   })
+}
+
+export function sumInvoiceLines(
+  invoice: InvoiceLines,
+): Pick<InvoiceAmounts, "totalNetCents" | "vatCents" | "grossCents"> {
+  const rateTotals = listVatRateTotals(invoice)
+  const totalNetCents = sumCents(rateTotals.map((total) => total.netCents))
+  const vatCents = sumCents(rateTotals.map((total) => total.vatCents)) + invoice.vatAdjustmentCents
+  return { totalNetCents, vatCents, grossCents: totalNetCents + vatCents }
 }
 
 function findPaidDate(payments: PaymentInput[]): string | null {
@@ -54,11 +73,7 @@ function findPaidDate(payments: PaymentInput[]): string | null {
 /** Calculates the amounts as the document states them, which are positive for a credit note too. */
 export function calculateUnsignedAmounts(invoice: InvoiceInput, creditedCents = 0): InvoiceAmounts {
   const { payments, deductionCents } = invoice
-  const rateTotals = listVatRateTotals(invoice)
-  const totalNetCents = sumCents(rateTotals.map((total) => total.netCents))
-  const vatCents = sumCents(rateTotals.map((total) => total.vatCents)) + invoice.vatAdjustmentCents
-  const grossCents = totalNetCents + vatCents
-
+  const { totalNetCents, vatCents, grossCents } = sumInvoiceLines(invoice)
   const discountCents = scaleCents(grossCents - deductionCents, invoice.discountBp, FULL_RATE_BP)
   const discountTakenCents = invoice.discountTaken ? discountCents : 0
   const isRetentionPaidOut = payments.some((payment) => payment.isRetentionPayout)

@@ -1,11 +1,18 @@
 import { formatAmountInput, formatPercentInput } from "@/domain/amount-input"
+import type { EInvoice } from "@/domain/e-invoice/e-invoice"
+import type { PrepaymentTreatment } from "@/domain/e-invoice/map-e-invoice"
 import type { InvoiceKind } from "@/domain/entities/invoice"
+import type { Project } from "@/domain/entities/project"
 import {
   buildAmountFormValues,
   formatOptionalAmountInput,
   type AmountFormValues,
 } from "@/domain/finances/amount-form-values"
-import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import {
+  buildInvoiceInput,
+  type InvoiceInput,
+  type PaymentInput,
+} from "@/domain/finances/invoice-input"
 
 export type VatLineFormValues = { netAmount: string; vatRate: string }
 export type PaymentRowFormValues = { date: string; amount: string; isRetentionPayout: boolean }
@@ -23,7 +30,6 @@ export type InvoiceFormValues = AmountFormValues & {
   number: string
   invoiceDate: string
   creditedInvoiceId: string
-  cumulativeNetAmount: string
   furtherVatLines: VatLineFormValues[]
   dueDate: string
   discountRate: string
@@ -41,16 +47,29 @@ export type InvoiceFormValues = AmountFormValues & {
   /** Never empty: the first row is the form's paid date and paid amount. Blank rows are not saved. */
   payments: PaymentRowFormValues[]
   note: string
+  /** The name of the imported file, or "" for a typed invoice. */
+  importedFileName: string
+  /** What the imported file states. Null also for a PDF without invoice data. */
+  eInvoice: EInvoice | null
+  prepaymentTreatment: PrepaymentTreatment | ""
 }
 
-export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): InvoiceFormValues {
-  const { cumulativeNetCents, discountBp } = invoice
-  const paymentRows = invoice.payments.map(({ date, amountCents, isRetentionPayout }) => ({
+export function isBlankPaymentRow(row: PaymentRowFormValues): boolean {
+  return row.date === "" && row.amount.trim() === ""
+}
+
+function buildPaymentRows(payments: PaymentInput[], locale: string): PaymentRowFormValues[] {
+  const rows = payments.map(({ date, amountCents, isRetentionPayout }) => ({
     date,
     amount: formatAmountInput(amountCents, locale),
     isRetentionPayout,
   }))
+  const startsWithPayment = rows[0]?.isRetentionPayout === false
+  return startsWithPayment ? rows : [EMPTY_PAYMENT_ROW, ...rows]
+}
 
+export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): InvoiceFormValues {
+  const { cumulativeNetCents, discountBp } = invoice
   return {
     ...buildAmountFormValues(invoice, locale),
     kind: invoice.kind,
@@ -78,7 +97,23 @@ export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): I
     retentionRate: "",
     retentionAmount: formatOptionalAmountInput(invoice.retentionCents, locale),
     retentionDueDate: invoice.retentionDueDate ?? "",
-    payments: paymentRows.length > 0 ? paymentRows : [EMPTY_PAYMENT_ROW],
+    payments: buildPaymentRows(invoice.payments, locale),
     note: invoice.note ?? "",
+    importedFileName: "",
+    eInvoice: null,
+    prepaymentTreatment: "",
   }
+}
+
+export function buildNewInvoiceFormValues(
+  project: Project,
+  today: string,
+  locale: string,
+): InvoiceFormValues {
+  const invoice = buildInvoiceInput({
+    projectId: project.id,
+    invoiceDate: today,
+    vatBp: project.defaultVatBp,
+  })
+  return { ...buildInvoiceFormValues(invoice, locale), netAmount: "" }
 }

@@ -9,6 +9,11 @@ export interface InvoiceInput extends Omit<Invoice, "id" | "createdAt"> {
   payments: PaymentInput[]
 }
 
+export interface CreditedInvoiceInput extends InvoiceInput {
+  /** The gross of the credit notes that are linked to the invoice, as a positive amount. */
+  creditedCents: number
+}
+
 type RequiredInvoiceFields = Pick<InvoiceInput, "projectId" | "invoiceDate" | "vatBp">
 
 /** Completes `fields` to a standard invoice without terms or payments. */

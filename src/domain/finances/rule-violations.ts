@@ -30,10 +30,6 @@ export class RuleViolationError extends Error {
   }
 }
 
-export function isLateDiscountError(error: Error): boolean {
-  return error instanceof RuleViolationError && error.violations.includes("discount_paid_late")
-}
-
 function listDiscountViolations(invoice: InvoiceInput, paidDate: string | null): RuleViolation[] {
   const { discountTaken, discountBp, discountDeadline } = invoice
   if (!discountTaken) return []
@@ -83,4 +79,8 @@ export function listInvoiceViolations(invoice: InvoiceInput, creditedCents = 0):
   if (payoutCount > maxPayoutCount) violations.push("invalid_retention_payout")
 
   return [...violations, ...listDiscountViolations(invoice, paidDate)]
+}
+
+export function isDiscountPaidLate(invoice: InvoiceInput): boolean {
+  return listInvoiceViolations(invoice).includes("discount_paid_late")
 }

@@ -1,6 +1,29 @@
 import type { eInvoice as english } from "@/i18n/en/e-invoice"
 
 export const eInvoice: typeof english = {
+  action: "E-Rechnung",
+  actionHint: "Eine XRechnung-, ZUGFeRD- oder Factur-X-Datei",
+  reading: "Rechnung wird gelesen …",
+  failedTitle: "Import nicht möglich",
+  chooseAnotherFile: "Andere Datei wählen",
+  draftTitle: "Sie haben eine ungespeicherte Rechnung",
+  draftMessage: "Der Import einer Datei ersetzt diesen Entwurf und seine Belege.",
+  replaceDraft: "Entwurf ersetzen",
+  openDraft: "Entwurf öffnen",
+  filledIn: "Aus {{fileName}} übernommen. Prüfen Sie die Werte und speichern Sie dann.",
+  noInvoiceData:
+    "{{fileName}} enthält keine Rechnungsdaten. Die Datei ist angehängt; bitte geben Sie die Werte ein.",
+  newCompany: "„{{name}}“ ist noch keine Firma dieses Projekts.",
+  addCompany: "Firma anlegen",
+  prepaymentQuestion: "Die Datei nennt eine Vorauszahlung von {{amount}}. Was war das?",
+  prepaymentTreatments: {
+    payment: "Zahlung auf diese Rechnung",
+    billed_earlier: "Früher schon abgerechnet",
+  },
+  differenceTitle: "Die Beträge weichen von der Datei ab",
+  grossDifference: "Brutto sind es hier {{formAmount}}, in der Datei {{fileAmount}}.",
+  openDifference: "Offen sind hier {{formAmount}}, in der Datei {{fileAmount}}.",
+  saveAnyway: "Diese Beträge speichern",
   errors: {
     too_large: "Diese Datei ist größer als 20 MB, die Obergrenze für E-Rechnungen.",
     unreadable_file:

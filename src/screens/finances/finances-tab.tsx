@@ -1,7 +1,96 @@
-import type { ReactNode } from "react"
+import { useNavigation } from "@react-navigation/native"
+import ReceiptText from "lucide-react-native/icons/receipt-text"
+import { useState, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
+import { AddRecordButton } from "@/components/finances/list/add-record-button"
+import { CostItemRow } from "@/components/finances/list/cost-item-row"
+import { FinanceListHeader } from "@/components/finances/list/finance-list-header"
+import { InvoiceRow } from "@/components/finances/list/invoice-row"
+import { PaymentSheet } from "@/components/finances/payment/payment-sheet"
+import { PagedList } from "@/components/query/paged-list"
+import { EmptyState } from "@/components/ui/empty-state"
+import { FilterCapsules } from "@/components/ui/filter-capsules"
+import { Separator } from "@/components/ui/separator"
+import {
+  ALL_TRADES,
+  DEFAULT_FINANCE_FILTER,
+  listOfferedStates,
+  parseFinanceFilter,
+} from "@/domain/finances/finance-filter"
 import type { ProjectTabProps } from "@/domain/project-tabs"
+import { useFinanceRows } from "@/hooks/finances/use-finance-queries"
 
-export function FinancesTab(_props: ProjectTabProps): ReactNode {
-  return null
+const ESTIMATED_ROW_HEIGHT = 96
+
+export function FinancesTab({ project, request }: ProjectTabProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [filter, setFilter] = useState(() => parseFinanceFilter(request?.filter))
+  const [paymentInvoiceId, setPaymentInvoiceId] = useState<string | null>(null)
+  const rows = useFinanceRows(project.id, filter)
+  const isFiltered = filter.state !== "all" || filter.trade !== ALL_TRADES
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={ReceiptText}
+      title={t("finances.list.noMatchesTitle")}
+      action={{
+        label: t("finances.list.showAll"),
+        onPress: () => setFilter(DEFAULT_FINANCE_FILTER),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title={t("finances.list.emptyTitle")}
+      message={t("finances.list.emptyMessage")}
+      action={{
+        label: t("finances.list.emptyAction"),
+        onPress: () => navigation.navigate("InvoiceForm", { projectId: project.id }),
+      }}
+    />
+  )
+
+  return (
+    <>
+      <FilterCapsules
+        options={listOfferedStates(filter.state).map((value) => ({
+          value,
+          label: t(`finances.filters.${value}`),
+        }))}
+        value={filter.state}
+        onChange={(state) => setFilter({ ...filter, state })}
+      />
+      <PagedList
+        rows={rows}
+        estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
+        targetRecordId={isFiltered ? undefined : request?.recordId}
+        header={<FinanceListHeader project={project} filter={filter} onFilterChange={setFilter} />}
+        emptyState={emptyState}
+        renderRow={({ row }) => (
+          <>
+            <Separator className="ml-4" />
+            {row.recordType === "cost" ? (
+              <CostItemRow costItem={row} currency={project.currency} />
+            ) : (
+              <InvoiceRow
+                invoice={row}
+                currency={project.currency}
+                onRecordPayment={() => setPaymentInvoiceId(row.id)}
+              />
+            )}
+          </>
+        )}
+      />
+      <AddRecordButton project={project} />
+      {paymentInvoiceId !== null && (
+        <PaymentSheet
+          project={project}
+          invoiceId={paymentInvoiceId}
+          onClose={() => setPaymentInvoiceId(null)}
+        />
+      )}
+    </>
+  )
 }

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { ListSection } from "@/components/ui/list-section"
+import { Text } from "@/components/ui/text"
+import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
+import { useFormatters } from "@/hooks/use-formatters"
+
+export interface InvoiceFactsProps {
+  invoice: InvoiceWithRelations
+  currency: string
+}
+
+/** The entered fields that the calculation does not show. */
+export function InvoiceFacts({ invoice, currency }: InvoiceFactsProps): ReactElement {
+  const { t } = useTranslation()
+  const { formatDate, formatMoney, formatPercent } = useFormatters()
+  const { dueDate, discountBp, discountDeadline, retentionDueDate, cumulativeNetCents } = invoice
+  const discountText = `${formatPercent(discountBp)} (${formatMoney(invoice.discountCents, currency)})`
+  const facts: [label: string, value: string | null][] = [
+    [t("trades.trade"), invoice.tradeName],
+    [t("finances.fields.number"), invoice.number],
+    [t("finances.fields.invoiceDate"), formatDate(invoice.invoiceDate)],
+    [t("finances.fields.dueDate"), dueDate && formatDate(dueDate)],
+    [
+      t("finances.fields.cumulativeNetAmount"),
+      cumulativeNetCents === null ? null : formatMoney(cumulativeNetCents, currency),
+    ],
+    [t("finances.fields.discountRate"), discountBp === 0 ? null : discountText],
+    [t("finances.fields.discountDeadline"), discountDeadline && formatDate(discountDeadline)],
+    [t("finances.fields.discountRecipient"), invoice.discountRecipient],
+    [t("finances.fields.deductionReason"), invoice.deductionReason],
+    [t("finances.fields.retentionDueDate"), retentionDueDate && formatDate(retentionDueDate)],
+  ]
+
+  return (
+    <ListSection title={t("finances.sections.details")}>
+      {facts.map(
+        ([label, value]) =>
+          value !== null && (
+            <View key={label} accessible className="flex-row flex-wrap gap-x-3 px-4 py-3">
+              <Text tone="muted" className="shrink">
+                {label}
+              </Text>
+              <Text selectable className="shrink grow text-right">
+                {value}
+              </Text>
+            </View>
+          ),
+      )}
+    </ListSection>
+  )
+}

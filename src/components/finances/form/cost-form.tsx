@@ -1,0 +1,104 @@
+import { useMemo, type ReactElement } from "react"
+import { FormProvider, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { AttachmentField } from "@/components/attachments/attachment-field"
+import { TradePickerField } from "@/components/companies/trade-picker-field"
+import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
+import { CalculationPanel } from "@/components/finances/calculation-panel"
+import { CalculationRows } from "@/components/finances/calculation-rows"
+import { AmountFields } from "@/components/finances/form/amount-fields"
+import { GrossModeButton } from "@/components/finances/form/gross-mode-button"
+import { ChoiceField } from "@/components/form/choice-field"
+import { DateField } from "@/components/form/date-field"
+import { FormSection } from "@/components/form/form-section"
+import { TextField } from "@/components/form/text-field"
+import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { deleteCostItem, saveCostItem } from "@/database/repositories/cost-item-repository"
+import { COST_CATEGORIES } from "@/domain/entities/cost-item"
+import type { Project } from "@/domain/entities/project"
+import { listGrossSteps } from "@/domain/finances/calculation-steps"
+import { createCostFormSchema, type CostFormValues } from "@/domain/finances/cost-form"
+import { FieldReader } from "@/domain/finances/field-reader"
+import { readAmountFields } from "@/domain/finances/read-amount-fields"
+import { useDraftForm } from "@/hooks/drafts/use-draft-form"
+import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useFormatters } from "@/hooks/use-formatters"
+
+export interface CostFormProps {
+  project: Project
+  session: FormSession<CostFormValues>
+}
+
+export function CostForm({ project, session }: CostFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { locale } = useFormatters()
+  const { id: projectId, currency } = project
+  const costItemId = session.identity.recordId
+  const draftForm = useDraftForm({
+    session,
+    schema: useMemo(() => createCostFormSchema(projectId, locale), [projectId, locale]),
+    saveRecord: (transaction, input) => saveCostItem(transaction, costItemId, input),
+  })
+  const { form, draft } = draftForm
+  const { control } = form
+  const steps = useWatch({
+    control,
+    compute: (values: CostFormValues) =>
+      listGrossSteps(readAmountFields(values, new FieldReader(locale))),
+  })
+
+  return (
+    <DraftFormScreen
+      draftForm={draftForm}
+      title={costItemId === null ? t("finances.form.newCost") : t("finances.form.editCost")}
+      subtitle={project.name}
+      headerRight={
+        costItemId !== null && (
+          <DeleteRecordButton
+            projectId={projectId}
+            label={t("finances.form.deleteCost")}
+            dialogTitle={t("finances.detail.deleteTitle", { name: session.savedValues.title })}
+            dialogMessage={t("finances.form.deleteCostMessage")}
+            deleteRecord={(transaction) => deleteCostItem(transaction, costItemId)}
+            onDeleted={draft.closeDraft}
+          />
+        )
+      }
+    >
+      <FormSection>
+        <TextField control={control} name="title" label={t("finances.fields.title")} />
+        <ChoiceField
+          control={control}
+          name="category"
+          label={t("finances.fields.category")}
+          options={COST_CATEGORIES.map((value) => ({
+            value,
+            label: t(`finances.categories.${value}`),
+          }))}
+        />
+        <DateField control={control} name="date" label={t("finances.fields.date")} />
+        <TradePickerField control={control} name="tradeId" projectId={projectId} />
+      </FormSection>
+      <FormSection title={t("finances.sections.amount")}>
+        <FormProvider {...form}>
+          <AmountFields currency={currency} />
+          <GrossModeButton />
+        </FormProvider>
+        <CalculationPanel>
+          <CalculationRows steps={steps} currency={currency} />
+        </CalculationPanel>
+      </FormSection>
+      <FormSection title={t("finances.sections.receipts")}>
+        <AttachmentField
+          draft={draft}
+          projectId={projectId}
+          ownerType="cost"
+          kind="receipt"
+          acceptsFiles
+        />
+        <TextField control={control} name="note" label={t("finances.fields.note")} multiline />
+      </FormSection>
+    </DraftFormScreen>
+  )
+}

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from "react"
+import { useFormContext } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { PickerField } from "@/components/form/picker-field"
+import type { Option } from "@/components/ui/option"
+import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+import { useCreditableInvoicesQuery } from "@/hooks/finances/use-invoice-form-queries"
+import { useInvoicePreview } from "@/hooks/finances/use-invoice-preview"
+import { useFormatters } from "@/hooks/use-formatters"
+
+export function CreditedInvoiceField(): ReactElement {
+  const { t } = useTranslation()
+  const { formatMoney } = useFormatters()
+  const { control, setValues } = useFormContext<InvoiceFormValues>()
+  const { project, invoiceId, invoice } = useInvoicePreview()
+  const { creditedInvoiceId } = invoice
+  const invoices = useCreditableInvoicesQuery(invoiceId, invoice).data
+
+  const options = useMemo((): Option[] => {
+    if (invoices === undefined) return []
+    const invoiceOptions = invoices.map(({ id, number, companyName, grossCents }) => ({
+      value: id,
+      label: number,
+      sublabel: [companyName, formatMoney(grossCents, project.currency)]
+        .filter(Boolean)
+        .join(" · "),
+    }))
+    // A restored draft can name an invoice that was deleted since. It must stay clearable.
+    const isDeleted =
+      creditedInvoiceId !== null && !invoices.some(({ id }) => id === creditedInvoiceId)
+    if (!isDeleted) return invoiceOptions
+    return [
+      { value: creditedInvoiceId, label: t("finances.form.deletedInvoice") },
+      ...invoiceOptions,
+    ]
+  }, [invoices, creditedInvoiceId, project.currency, formatMoney, t])
+
+  function copyCompanyAndTrade(selectedId: string): void {
+    const selectedInvoice = invoices?.find(({ id }) => id === selectedId)
+    if (selectedInvoice === undefined) return
+    setValues({
+      companyId: selectedInvoice.companyId ?? "",
+      tradeId: selectedInvoice.tradeId ?? "",
+    })
+  }
+
+  return (
+    <PickerField
+      control={control}
+      name="creditedInvoiceId"
+      label={t("finances.fields.creditedInvoice")}
+      hint={t("finances.form.creditedInvoiceHint")}
+      options={options}
+      isClearable
+      onValueChange={copyCompanyAndTrade}
+    />
+  )
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react"
+import { useFormContext, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { DiscountFigures } from "@/components/finances/form/invoice-figures"
+import { ReductionFields } from "@/components/finances/form/reduction-fields"
+import { DateField } from "@/components/form/date-field"
+import { FormSection } from "@/components/form/form-section"
+import { PercentField } from "@/components/form/percent-field"
+import { TextField } from "@/components/form/text-field"
+import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+
+export interface InvoiceTermsSectionProps {
+  currency: string
+}
+
+export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): ReactElement | null {
+  const { t } = useTranslation()
+  const { control } = useFormContext<InvoiceFormValues>()
+  const [kind, invoiceDate] = useWatch({ control, name: ["kind", "invoiceDate"] })
+  if (kind === "credit_note") return null
+
+  return (
+    <FormSection title={t("finances.sections.terms")}>
+      <DateField
+        control={control}
+        name="dueDate"
+        label={t("finances.fields.dueDate")}
+        isClearable
+        shortcutBaseDate={invoiceDate}
+      />
+      <PercentField
+        control={control}
+        name="discountRate"
+        label={t("finances.fields.discountRate")}
+      />
+      <DiscountFigures />
+      <DateField
+        control={control}
+        name="discountDeadline"
+        label={t("finances.fields.discountDeadline")}
+        isClearable
+        shortcutBaseDate={invoiceDate}
+      />
+      <TextField
+        control={control}
+        name="discountRecipient"
+        label={t("finances.fields.discountRecipient")}
+        autoCapitalize="words"
+      />
+      <ReductionFields currency={currency} />
+    </FormSection>
+  )
+}

@@ -1,0 +1,78 @@
+import { useRef, useState, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable, ScrollView, View } from "react-native"
+import { twMerge } from "tailwind-merge"
+
+import { AmountRow } from "@/components/ui/amount-row"
+import { ListSection } from "@/components/ui/list-section"
+import { Text } from "@/components/ui/text"
+import { getMonthStartDate, type MonthlySpending } from "@/domain/finances/monthly-spending"
+import { useFormatters } from "@/hooks/use-formatters"
+
+const MAX_BAR_HEIGHT = 112
+const MIN_BAR_HEIGHT = 2
+
+export interface SpendingChartProps {
+  series: MonthlySpending[]
+  currency: string
+}
+
+/** One bar per month, opening at the latest. Pressing a bar shows its amount. */
+export function SpendingChart({ series, currency }: SpendingChartProps): ReactElement | null {
+  const { t } = useTranslation()
+  const { formatDate, formatMoney } = useFormatters()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const [selectedMonth, setSelectedMonth] = useState<string | null>(null)
+  const selectedEntry = series.find(({ month }) => month === selectedMonth) ?? series.at(-1)
+  if (selectedEntry === undefined) return null
+  const maxCents = Math.max(1, ...series.map(({ spentCents }) => spentCents))
+
+  return (
+    <ListSection title={t("finances.overview.spending")}>
+      <View className="gap-2 pt-2 pb-3">
+        <AmountRow
+          isTotal
+          label={formatDate(getMonthStartDate(selectedEntry.month), "monthYear")}
+          amount={formatMoney(selectedEntry.spentCents, currency)}
+          className="px-4"
+        />
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow px-2"
+          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        >
+          {series.map(({ month, spentCents }) => {
+            const isSelected = month === selectedEntry.month
+            const height = Math.max((spentCents / maxCents) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT)
+            return (
+              <Pressable
+                key={month}
+                role="button"
+                aria-label={formatDate(getMonthStartDate(month), "monthYear")}
+                aria-valuetext={formatMoney(spentCents, currency)}
+                className="min-w-12 grow items-center gap-1.5 px-1 active:opacity-70"
+                onPress={() => setSelectedMonth(month)}
+              >
+                <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
+                  <View
+                    className={twMerge("w-7 rounded-md", isSelected ? "bg-primary" : "bg-input")}
+                    style={{ height }}
+                  />
+                </View>
+                <Text
+                  variant="caption"
+                  tone={isSelected ? "default" : "muted"}
+                  className={twMerge(isSelected && "font-semibold")}
+                >
+                  {formatDate(getMonthStartDate(month), "month")}
+                </Text>
+              </Pressable>
+            )
+          })}
+        </ScrollView>
+      </View>
+    </ListSection>
+  )
+}

@@ -1,0 +1,131 @@
+import { useMemo, type ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
+import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { CalculationPanel } from "@/components/finances/calculation-panel"
+import { LateDiscountBanner } from "@/components/finances/late-discount-banner"
+import { getPaymentLabels } from "@/components/finances/payment/payment-labels"
+import { AmountField } from "@/components/form/amount-field"
+import { DateField } from "@/components/form/date-field"
+import { SwitchField } from "@/components/form/switch-field"
+import { AmountRow } from "@/components/ui/amount-row"
+import { Button } from "@/components/ui/button"
+import { Text } from "@/components/ui/text"
+import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
+import { recordPayment } from "@/database/repositories/invoice-repository"
+import { FieldReader } from "@/domain/finances/field-reader"
+import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import {
+  createPaymentFormSchema,
+  derivePaymentValues,
+  readPaymentFields,
+  type PaymentFieldName,
+  type PaymentFormValues,
+} from "@/domain/finances/payment-form"
+import { applyPayment } from "@/domain/finances/payment-request"
+import { isDiscountPaidLate } from "@/domain/finances/rule-violations"
+import { useDraftForm } from "@/hooks/drafts/use-draft-form"
+import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
+import { useFormatters } from "@/hooks/use-formatters"
+
+export interface PaymentFormProps {
+  invoice: InvoiceWithRelations
+  currency: string
+  session: FormSession<PaymentFormValues>
+  onSaved: () => void
+}
+
+export function PaymentForm({
+  invoice,
+  currency,
+  session,
+  onSaved,
+}: PaymentFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { formatMoney, locale } = useFormatters()
+  const formatShortDate = useShortDateFormatter()
+  const { form, draft } = useDraftForm({
+    session,
+    schema: useMemo(() => createPaymentFormSchema(invoice, locale), [invoice, locale]),
+    saveRecord: async (transaction, request) => {
+      await recordPayment(transaction, invoice.id, request)
+      return invoice.id
+    },
+  })
+  const { control } = form
+  const request = useWatch({
+    control,
+    compute: (values: PaymentFormValues) => readPaymentFields(values, new FieldReader(locale)),
+  })
+  const paidInvoice = applyPayment(invoice, request)
+  const { openCents, overpaidCents } = calculateUnsignedAmounts(paidInvoice, invoice.creditedCents)
+  const isLate = isDiscountPaidLate(paidInvoice)
+  const labels = getPaymentLabels(invoice.kind, t)
+
+  function handleFieldChange(fieldName: PaymentFieldName): void {
+    form.setValues(derivePaymentValues(invoice, form.getValues(), fieldName, locale))
+  }
+
+  function handleSave(): void {
+    if (isLate) form.setValue("discountTaken", false)
+    draft.submitForm(onSaved)
+  }
+
+  return (
+    <>
+      <Text tone="muted" numberOfLines={2}>
+        {[invoice.companyName, invoice.number].filter(Boolean).join(" · ")}
+      </Text>
+      <DraftRestoredBanner draft={draft} />
+      <AmountField
+        control={control}
+        name="amount"
+        label={labels.amount}
+        currency={currency}
+        onValueChange={() => handleFieldChange("amount")}
+      />
+      <DateField
+        control={control}
+        name="date"
+        label={labels.date}
+        onValueChange={() => handleFieldChange("date")}
+      />
+      {invoice.discountBp > 0 && invoice.discountDeadline !== null && (
+        <SwitchField
+          control={control}
+          name="discountTaken"
+          label={t("finances.fields.discountTaken")}
+          hint={t("finances.payment.discountHint", {
+            amount: formatMoney(invoice.discountCents, currency),
+            date: formatShortDate(invoice.discountDeadline),
+          })}
+          onValueChange={() => handleFieldChange("discountTaken")}
+        />
+      )}
+      <LateDiscountBanner invoice={paidInvoice} />
+      <CalculationPanel>
+        {overpaidCents > 0 ? (
+          <AmountRow
+            label={t("finances.payment.overpaidAfterwards")}
+            amount={formatMoney(overpaidCents, currency)}
+            tone="warning"
+          />
+        ) : (
+          <AmountRow
+            label={t("finances.payment.openAfterwards")}
+            amount={formatMoney(openCents, currency)}
+          />
+        )}
+      </CalculationPanel>
+      <SaveErrorBanner draft={draft} />
+      <Button
+        label={isLate ? t("finances.payment.saveWithoutDiscount") : t("common.save")}
+        isLoading={draft.isSaving}
+        onPress={handleSave}
+      />
+    </>
+  )
+}

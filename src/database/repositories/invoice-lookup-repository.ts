@@ -1,0 +1,105 @@
+import { and, desc, eq, ne, or, sql } from "drizzle-orm"
+
+import type { Executor } from "@/database/database"
+import { getOutdatedInvoiceIds } from "@/database/repositories/billing-series-repository"
+import {
+  findInvoice,
+  type InvoiceWithCreditNotes,
+} from "@/database/repositories/calculated-invoice-repository"
+import { findCompany } from "@/database/repositories/company-repository"
+import { findTrade } from "@/database/repositories/trade-repository"
+import { companies } from "@/database/schema/companies"
+import { invoices } from "@/database/schema/finances"
+import type { Invoice } from "@/domain/entities/invoice"
+import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
+
+export interface InvoiceWithRelations extends InvoiceWithCreditNotes {
+  companyName: string | null
+  tradeName: string | null
+  creditedInvoice: CalculatedInvoice | null
+  /** The invoice is cumulative, and an earlier one has changed. */
+  isOutdated: boolean
+}
+
+export async function findInvoiceWithRelations(
+  executor: Executor,
+  invoiceId: string,
+): Promise<InvoiceWithRelations | null> {
+  const invoice = await findInvoice(executor, invoiceId)
+  if (invoice === null) return null
+
+  const { companyId, tradeId, creditedInvoiceId } = invoice
+  const company = companyId === null ? null : await findCompany(executor, companyId)
+  const trade = tradeId === null ? null : await findTrade(executor, tradeId)
+  const outdatedIds = await getOutdatedInvoiceIds(executor, [invoice])
+  return {
+    ...invoice,
+    companyName: company?.name ?? null,
+    tradeName: trade?.name ?? null,
+    creditedInvoice:
+      creditedInvoiceId === null ? null : await findInvoice(executor, creditedInvoiceId),
+    isOutdated: outdatedIds.has(invoiceId),
+  }
+}
+
+/** Returns the date of another invoice with the same company and number, ignoring case. */
+export async function findDuplicateInvoiceDate(
+  executor: Executor,
+  invoiceId: string | null,
+  { projectId, companyId, number }: Pick<Invoice, "projectId" | "companyId" | "number">,
+): Promise<string | null> {
+  const [duplicate] = await executor
+    .select({ invoiceDate: invoices.invoiceDate })
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.projectId, projectId),
+        sql`${invoices.number} = ${number} collate nocase`,
+        sql`${invoices.companyId} is ${companyId}`,
+        sql`${invoices.id} is not ${invoiceId}`,
+      ),
+    )
+    .limit(1)
+  return duplicate?.invoiceDate ?? null
+}
+
+export interface CreditableInvoice extends Pick<
+  Invoice,
+  "id" | "number" | "companyId" | "tradeId"
+> {
+  companyName: string | null
+  grossCents: number
+}
+
+/**
+ * Returns the invoices that a credit note can be linked to, newest first: those of its company when
+ * it has one, and the invoice that it is linked to now.
+ */
+export async function listCreditableInvoices(
+  executor: Executor,
+  creditNoteId: string | null,
+  creditNote: Pick<Invoice, "projectId" | "companyId" | "creditedInvoiceId">,
+): Promise<CreditableInvoice[]> {
+  const { projectId, companyId, creditedInvoiceId } = creditNote
+  const isLinked = sql`${invoices.id} is ${creditedInvoiceId}`
+  return executor
+    .select({
+      id: invoices.id,
+      number: invoices.number,
+      companyId: invoices.companyId,
+      tradeId: invoices.tradeId,
+      companyName: companies.name,
+      grossCents: invoices.grossCents,
+    })
+    .from(invoices)
+    .leftJoin(companies, eq(companies.id, invoices.companyId))
+    .where(
+      and(
+        eq(invoices.projectId, projectId),
+        ne(invoices.kind, "credit_note"),
+        sql`${invoices.id} is not ${creditNoteId}`,
+        companyId === null ? undefined : or(eq(invoices.companyId, companyId), isLinked),
+      ),
+    )
+    .orderBy(desc(invoices.invoiceDate), desc(invoices.createdAt))
+}

@@ -1,0 +1,108 @@
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query"
+import { useMemo } from "react"
+import type { z } from "zod"
+
+import type { Executor } from "@/database/database"
+import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
+import { getCreditLinks } from "@/database/repositories/calculated-invoice-repository"
+import {
+  findDuplicateInvoiceDate,
+  listCreditableInvoices,
+  type CreditableInvoice,
+} from "@/database/repositories/invoice-lookup-repository"
+import type { Invoice } from "@/domain/entities/invoice"
+import {
+  createInvoiceFormSchema,
+  type InvoiceFormContext,
+} from "@/domain/finances/invoice-form-schema"
+import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import { useDatabaseQuery } from "@/hooks/use-database-query"
+import { useFormatters } from "@/hooks/use-formatters"
+import { useServiceContext } from "@/hooks/use-service-context"
+
+/** The form values that select other records. */
+interface InvoiceReferences extends Pick<
+  Invoice,
+  "projectId" | "companyId" | "tradeId" | "invoiceDate" | "creditedInvoiceId"
+> {
+  isCumulative: boolean
+}
+
+function pickReferences(projectId: string, values: InvoiceFormValues): InvoiceReferences {
+  return {
+    projectId,
+    companyId: values.companyId || null,
+    tradeId: values.tradeId || null,
+    invoiceDate: values.invoiceDate,
+    creditedInvoiceId: values.creditedInvoiceId || null,
+    isCumulative: values.amountMode === "cumulative",
+  }
+}
+
+async function loadFormContext(
+  executor: Executor,
+  invoiceId: string | null,
+  references: InvoiceReferences,
+): Promise<InvoiceFormContext> {
+  const { projectId, isCumulative } = references
+  return {
+    ...(await getCreditLinks(executor, invoiceId, references)),
+    projectId,
+    billedInvoices: isCumulative ? await getBilledInvoices(executor, invoiceId, references) : [],
+  }
+}
+
+export function useInvoiceFormSchema(
+  projectId: string,
+  invoiceId: string | null,
+): z.ZodType<InvoiceInput, InvoiceFormValues> {
+  const { database } = useServiceContext()
+  const { locale } = useFormatters()
+  return useMemo(
+    () =>
+      createInvoiceFormSchema(locale, (values) =>
+        database.runRead((executor) =>
+          loadFormContext(executor, invoiceId, pickReferences(projectId, values)),
+        ),
+      ),
+    [database, locale, projectId, invoiceId],
+  )
+}
+
+export function useInvoiceFormContextQuery(
+  projectId: string,
+  invoiceId: string | null,
+  values: InvoiceFormValues,
+): UseQueryResult<InvoiceFormContext> {
+  const references = pickReferences(projectId, values)
+  return useDatabaseQuery(
+    ["invoiceFormContext", invoiceId, references],
+    (executor) => loadFormContext(executor, invoiceId, references),
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  )
+}
+
+export function useDuplicateInvoiceDateQuery(
+  invoiceId: string | null,
+  invoice: InvoiceInput,
+): UseQueryResult<string | null> {
+  return useDatabaseQuery(
+    ["duplicateInvoiceDate", invoiceId, invoice.projectId, invoice.companyId, invoice.number],
+    (executor) => findDuplicateInvoiceDate(executor, invoiceId, invoice),
+    // Refetching after the save would find the new invoice as its own duplicate.
+    { enabled: invoice.number !== "", staleTime: "static", gcTime: 0 },
+  )
+}
+
+export function useCreditableInvoicesQuery(
+  creditNoteId: string | null,
+  creditNote: InvoiceInput,
+): UseQueryResult<CreditableInvoice[]> {
+  const { projectId, companyId, creditedInvoiceId } = creditNote
+  return useDatabaseQuery(
+    ["creditableInvoices", creditNoteId, projectId, companyId, creditedInvoiceId],
+    (executor) => listCreditableInvoices(executor, creditNoteId, creditNote),
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  )
+}
