@@ -2,8 +2,9 @@ import type { DeviceAdapters } from "@/device/device-adapters"
 import { selectDefaultLanguage } from "@/domain/locale"
 import { startApp } from "@/services/start-app"
 
-import { deleteAllFiles } from "./adapters/browser-file-store"
 import { resetDeviceState } from "./device-state"
+
+const LARGE_RECORD_COUNT = 5000
 
 export type DataAction = "sample" | "large" | "reset"
 
@@ -12,12 +13,12 @@ export function restartWithDataAction(action: DataAction): void {
   location.replace(`/?data=${action}`)
 }
 
-async function resetDevice(): Promise<void> {
+async function resetDevice({ fileStore }: DeviceAdapters): Promise<void> {
   const sqliteRootDirectory = await navigator.storage.getDirectory()
   for await (const entryName of sqliteRootDirectory.keys()) {
     await sqliteRootDirectory.removeEntry(entryName, { recursive: true })
   }
-  await deleteAllFiles()
+  await fileStore.deleteDirectory(fileStore.dataDirectoryUri)
   resetDeviceState()
 }
 
@@ -27,7 +28,7 @@ export async function runRequestedDataAction(adapters: DeviceAdapters): Promise<
   const action = parameters.get("data")
   if (action === null) return
   history.replaceState(null, "", "/")
-  if (action === "reset") return resetDevice()
+  if (action === "reset") return resetDevice(adapters)
 
   const { context, settings } = await startApp(adapters)
   const { languageCodes } = adapters.localization.getDeviceLocale()
@@ -36,6 +37,12 @@ export async function runRequestedDataAction(adapters: DeviceAdapters): Promise<
     if (action === "sample") {
       const { loadSampleProject } = await import("../sample/load-sample-project")
       await loadSampleProject(context, language)
+    } else if (action === "large") {
+      const { loadLargeDataSet } = await import("../large-data/load-large-data-set")
+      await loadLargeDataSet(context, {
+        seed: Number(parameters.get("seed") ?? 1),
+        recordCount: Number(parameters.get("count") ?? LARGE_RECORD_COUNT),
+      })
     }
   } finally {
     await context.database.close()

@@ -167,3 +167,12 @@ dialog.device-ui {
     margin-left: calc(var(--screen-left) + 51px);
   }
 }
+
+/* Yoga's defaults, which react-native-web applies to views but not to text. */
+@layer theme, base;
+@layer base {
+  #root [dir="auto"] {
+    min-width: 0;
+    flex-shrink: 0;
+  }
+}

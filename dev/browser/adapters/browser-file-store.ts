@@ -3,13 +3,17 @@ import { TEMPORARY_DIRECTORY } from "@/services/files/file-locations"
 
 import { getDeviceState } from "../device-state"
 
-// Each file is a Cache API entry under its URI. public/file-store-worker.js serves these entries.
-const CACHE_NAME = "device-files"
+// Each directory is a cache of the Cache API, named by its URI, and each file is an entry in it.
+// public/file-store-worker.js serves these entries.
 const ROOT_URI = `${location.origin}/device-files/`
 const CACHE_DIRECTORY_URI = `${ROOT_URI}cache/`
 
+function getDirectoryUri(fileUri: string): string {
+  return new URL(".", fileUri).href
+}
+
 async function findBlob(uri: string): Promise<Blob | undefined> {
-  const response = await caches.match(uri)
+  const response = await caches.match(uri, { cacheName: getDirectoryUri(uri) })
   return response?.blob()
 }
 
@@ -19,10 +23,10 @@ export async function readBlob(uri: string): Promise<Blob> {
   return blob
 }
 
-async function writeBlob(uri: string, blob: Blob): Promise<void> {
+export async function writeBlob(uri: string, blob: Blob): Promise<void> {
   // The browser detects image formats from their content, but displays a PDF only with its type.
   const contentType = uri.endsWith(".pdf") ? "application/pdf" : "application/octet-stream"
-  const cache = await caches.open(CACHE_NAME)
+  const cache = await caches.open(getDirectoryUri(uri))
   await cache.put(uri, new Response(blob, { headers: { "Content-Type": contentType } }))
 }
 
@@ -33,8 +37,11 @@ export async function writeTemporaryBlob(blob: Blob, extension = ""): Promise<st
   return uri
 }
 
-export async function deleteAllFiles(): Promise<void> {
-  await caches.delete(CACHE_NAME)
+async function deleteDirectory(directoryUri: string): Promise<void> {
+  const prefix = directoryUri.endsWith("/") ? directoryUri : `${directoryUri}/`
+  for (const cacheName of await caches.keys()) {
+    if (cacheName.startsWith(prefix)) await caches.delete(cacheName)
+  }
 }
 
 function assertFreeStorage(uri: string): void {
@@ -42,23 +49,13 @@ function assertFreeStorage(uri: string): void {
 }
 
 async function copyToNewUri(sourceUri: string, destinationUri: string): Promise<void> {
-  if (await caches.match(destinationUri)) throw new Error(`A file exists at ${destinationUri}`)
+  if (await findBlob(destinationUri)) throw new Error(`A file exists at ${destinationUri}`)
   await writeBlob(destinationUri, await readBlob(sourceUri))
 }
 
 async function deleteFile(uri: string): Promise<void> {
-  const cache = await caches.open(CACHE_NAME)
+  const cache = await caches.open(getDirectoryUri(uri))
   if (!(await cache.delete(uri))) throw new Error(`No file exists at ${uri}`)
-}
-
-/** Returns the URI and the relative path of every file below `directoryUri`, at any depth. */
-async function listDescendants(directoryUri: string): Promise<{ uri: string; path: string }[]> {
-  const prefix = directoryUri.endsWith("/") ? directoryUri : `${directoryUri}/`
-  const cache = await caches.open(CACHE_NAME)
-  const requests = await cache.keys()
-  return requests
-    .filter(({ url }) => url.startsWith(prefix))
-    .map(({ url }) => ({ uri: url, path: url.slice(prefix.length) }))
 }
 
 async function convertToBytes(blob: Blob): Promise<Uint8Array> {
@@ -78,10 +75,9 @@ export const browserFileStore: FileStore = {
   },
 
   async listFileNames(directoryUri) {
-    const files = await listDescendants(directoryUri)
-    return files
-      .filter(({ path }) => !path.includes("/"))
-      .map(({ path }) => decodeURIComponent(path))
+    const cache = await caches.open(directoryUri)
+    const requests = await cache.keys()
+    return requests.map(({ url }) => decodeURIComponent(url.slice(directoryUri.length)))
   },
 
   readBytes: async (uri) => convertToBytes(await readBlob(uri)),
@@ -125,8 +121,5 @@ export const browserFileStore: FileStore = {
   },
 
   deleteFile,
-
-  async deleteDirectory(directoryUri) {
-    for (const { uri } of await listDescendants(directoryUri)) await deleteFile(uri)
-  },
+  deleteDirectory,
 }
