@@ -62,5 +62,7 @@ export async function listEmbeddedXmlFiles(pdfBytes: Uint8Array): Promise<Embedd
     parseSpeed: ParseSpeeds.Fast,
     updateMetadata: false,
   })
+  // `load` accepts a file that ends after its header.
+  if (pdfDocument.getPageCount() === 0) throw new Error("The PDF has 0 pages")
   return listFileSpecifications(pdfDocument).flatMap((file) => readXmlFile(file) ?? [])
 }

@@ -1,8 +1,10 @@
 import { html, type Html } from "@/formats/pdf/html"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 
-/** Content up to this height moves to the next page whole. Taller content may span pages. */
-export const MAX_UNBROKEN_HEIGHT_PX = 480
+const HALF_PAGE_HEIGHT_PX = 480
+
+/** Columns that are taller than this continue in a further fragment. */
+const MAX_COLUMN_CHUNK_HEIGHT_PX = 280
 
 /** Markup that is never split across pages, with an upper bound for its height. */
 export interface Fragment {
@@ -13,7 +15,7 @@ export interface Fragment {
 /** Lays content out at a given width. A page may end between any two of the fragments. */
 export type Block = (widthPx: number) => Fragment[]
 
-export const EMPTY_BLOCK: Block = () => []
+const EMPTY_BLOCK: Block = () => []
 
 export function sumHeightsPx(fragments: Fragment[]): number {
   return fragments.reduce((totalPx, fragment) => totalPx + fragment.heightPx, 0)
@@ -26,13 +28,16 @@ function joinFragments(fragments: Fragment[]): Fragment {
   }
 }
 
-/** Joins neighbours into as few fragments as `MAX_UNBROKEN_HEIGHT_PX` allows. */
+/** Joins neighbours into as few fragments as `MAX_COLUMN_CHUNK_HEIGHT_PX` allows. */
 function chunkFragments(fragments: Fragment[]): Fragment[] {
   const chunks: Fragment[][] = []
   for (const fragment of fragments) {
     const chunk = chunks.at(-1)
-    if (chunk && sumHeightsPx([...chunk, fragment]) <= MAX_UNBROKEN_HEIGHT_PX) chunk.push(fragment)
-    else chunks.push([fragment])
+    if (chunk && sumHeightsPx(chunk) + fragment.heightPx <= MAX_COLUMN_CHUNK_HEIGHT_PX) {
+      chunk.push(fragment)
+    } else {
+      chunks.push([fragment])
+    }
   }
   return chunks.map(joinFragments)
 }
@@ -108,11 +113,11 @@ export function addRuleBelow(block: Block, color: ColorName, spacePx: number): B
     )
 }
 
-/** Forbids page breaks inside `block`, unless it is taller than `MAX_UNBROKEN_HEIGHT_PX`. */
-export function keepTogether(block: Block): Block {
+/** Forbids page breaks inside `block`, unless it is taller than `maxHeightPx`. */
+export function keepTogether(block: Block, maxHeightPx = HALF_PAGE_HEIGHT_PX): Block {
   return (widthPx) => {
     const fragments = block(widthPx)
-    const isJoinable = fragments.length > 1 && sumHeightsPx(fragments) <= MAX_UNBROKEN_HEIGHT_PX
+    const isJoinable = fragments.length > 1 && sumHeightsPx(fragments) <= maxHeightPx
     return isJoinable ? [joinFragments(fragments)] : fragments
   }
 }

@@ -2,6 +2,8 @@ import type { Point, VectorGraphic } from "@/domain/vector-graphic"
 import { html, type Html } from "@/formats/pdf/html"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 
+const BAR_RADIUS_PX = 2
+
 export interface Size {
   width: number
   height: number
@@ -20,6 +22,16 @@ export function renderRectangle(
     rx="${radius}"
     fill="${COLORS[color]}"
   />`
+}
+
+/** `fraction` is clamped to the range 0 to 1. */
+export function renderProgressBar(track: Point & Size, fraction: number, color: ColorName): Html {
+  const bar = { ...track, width: track.width * Math.min(Math.max(fraction, 0), 1) }
+  const rectangles = [
+    renderRectangle(track, "separator", BAR_RADIUS_PX),
+    renderRectangle(bar, color, BAR_RADIUS_PX),
+  ]
+  return html`${rectangles}`
 }
 
 /** Stretches photo markup or a signature to `size`. */

@@ -14,6 +14,9 @@ import { estimateTextWidthPx } from "@/formats/pdf/text-metrics"
 const COLUMN_GAP_PX = 12
 const ROW_PADDING_PX = 5
 
+/** A taller row does not fit on one page together with the titles and the header above it. */
+const MAX_UNBROKEN_ROW_HEIGHT_PX = 780
+
 export type TableCell = Block | string | null
 
 export interface TableColumn {
@@ -78,7 +81,10 @@ export function createTable(columns: TableColumn[], rows: TableRow[]): Section {
     const cellRow = createCellRow(sizedColumns, cells, { font: isTotal ? "strong" : "body" })
     const content = createStack([cellRow, createText(note, CAPTION_STYLE)], 2)
     const ruleColor = isTotal || rows[index + 1]?.isTotal ? "foreground" : "separator"
-    return keepTogether(addRuleBelow(content, ruleColor, ROW_PADDING_PX))
+    return keepTogether(
+      addRuleBelow(content, ruleColor, ROW_PADDING_PX),
+      MAX_UNBROKEN_ROW_HEIGHT_PX,
+    )
   })
   const body = createStack(rowBlocks, ROW_PADDING_PX)
   return createSection(addHeading(header, body, ROW_PADDING_PX), header)

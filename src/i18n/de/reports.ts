@@ -58,6 +58,7 @@ export const reports: typeof english = {
     settlement: "Zahlungsstand",
     openItems: "Offene Posten",
     total: "Gesamt",
+    budget: "Budget nach Gewerk (brutto)",
     invoices: "Rechnungen",
     allInvoices: "Alle Rechnungen",
     costItems: "Nebenkosten und sonstige Kosten",

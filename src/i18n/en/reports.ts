@@ -52,6 +52,7 @@ export const reports = {
     settlement: "Settlement",
     openItems: "Open items",
     total: "Total",
+    budget: "Budget by trade (gross)",
     invoices: "Invoices",
     allInvoices: "All invoices",
     costItems: "Additional and miscellaneous costs",

@@ -9,26 +9,22 @@ import type { ProjectTotals } from "@/domain/finances/project-totals"
 import { negateCents } from "@/domain/money"
 import type { DocumentContext } from "@/formats/document-context"
 import { createGrid, createStack, createSvg, type Block } from "@/formats/pdf/blocks"
-import { html } from "@/formats/pdf/html"
 import { addSectionTitle, createSection, type Section } from "@/formats/pdf/sections"
-import { renderRectangle } from "@/formats/pdf/shapes"
+import { renderProgressBar } from "@/formats/pdf/shapes"
 import type { ColorName } from "@/formats/pdf/styles"
 import { createTable, type TableRow } from "@/formats/pdf/table"
-import { createFactGrid, createText, type Fact } from "@/formats/pdf/text-blocks"
+import { createFactGrid, createText, joinTexts, type Fact } from "@/formats/pdf/text-blocks"
 
-const BAR_ROW_HEIGHT_PX = 17
-const BAR_SHAPE = { x: 0, y: 5, height: 7 }
-const BAR_RADIUS_PX = 2
+const BAR_HEIGHT_PX = 5
+const BUDGET_BAR_TOP_PX = 1
+const SPENDING_BAR_TOP_PX = 6
 
 type AmountName = Exclude<keyof ProjectTotals, "recordCount">
 
-function createBar(fraction: number, color: ColorName): Block {
-  const clampedFraction = Math.min(Math.max(fraction, 0), 1)
-  return createSvg(BAR_ROW_HEIGHT_PX, (width) => {
-    const track = renderRectangle({ ...BAR_SHAPE, width }, "fill", BAR_RADIUS_PX)
-    const barShape = { ...BAR_SHAPE, width: width * clampedFraction }
-    return html`${track}${renderRectangle(barShape, color, BAR_RADIUS_PX)}`
-  })
+function createBar(fraction: number, color: ColorName, topPx: number): Block {
+  return createSvg(topPx + BAR_HEIGHT_PX, (width) =>
+    renderProgressBar({ x: 0, y: topPx, width, height: BAR_HEIGHT_PX }, fraction, color),
+  )
 }
 
 /** The totals of the Overview tab, and how they add up to gross. */
@@ -77,19 +73,22 @@ function createBudgetRow(
   { t, formatAmount }: DocumentContext,
   name: string,
   usage: BudgetUsage,
+  { isTotal = false } = {},
 ): TableRow {
   const { budgetCents, invoicedCents, paidCents } = usage
   const remainingCents = calculateRemainingCents(usage)
   const isOverrun = remainingCents !== null && remainingCents < 0
-  const bar = budgetCents ? createBar(invoicedCents / budgetCents, "foreground") : null
-  const overrunLabel = createText(t("finances.overview.overrun"), {
-    font: "strong",
-    color: "destructive",
-  })
+  const color = isOverrun ? "destructive" : "foreground"
+  const label = joinTexts([name, isOverrun && t("finances.overview.overrun")])
+  const bar = budgetCents ? createBar(invoicedCents / budgetCents, color, BUDGET_BAR_TOP_PX) : null
+  const nameCell = createStack([
+    createText(label, { font: isTotal ? "strong" : "body", color }),
+    bar,
+  ])
   const amounts = [budgetCents, invoicedCents, paidCents, remainingCents].map((cents) =>
     cents === null ? "–" : formatAmount(cents),
   )
-  return { cells: [name, isOverrun ? overrunLabel : bar, ...amounts] }
+  return { cells: [nameCell, ...amounts], isTotal }
 }
 
 export function createBudgetSections(
@@ -98,11 +97,12 @@ export function createBudgetSections(
 ): Section[] {
   if (usages.every((usage) => usage.tradeId === null)) return []
   const { t } = context
-  const totalRow = createBudgetRow(context, t("reports.project.total"), sumBudgetUsages(usages))
+  const totalRow = createBudgetRow(context, t("reports.project.total"), sumBudgetUsages(usages), {
+    isTotal: true,
+  })
   const table = createTable(
     [
       { header: t("trades.trade") },
-      { header: null },
       { header: t("finances.overview.budget"), isNumeric: true },
       { header: t("finances.overview.invoiced"), isNumeric: true },
       { header: t("reports.amounts.paidCents"), isNumeric: true },
@@ -112,7 +112,7 @@ export function createBudgetSections(
       ...usages.map((usage) =>
         createBudgetRow(context, usage.tradeName ?? t("companies.noTrade"), usage),
       ),
-      { ...totalRow, isTotal: true },
+      totalRow,
     ],
   )
   return [addSectionTitle(t("reports.project.budget"), table)]
@@ -134,7 +134,7 @@ export function createSpendingSections(
     months.map(({ month, spentCents }) => ({
       cells: [
         formatters.formatDate(`${month}-01`, "monthYear"),
-        createBar(spentCents / maxSpentCents, "foreground"),
+        createBar(spentCents / maxSpentCents, "foreground", SPENDING_BAR_TOP_PX),
         formatAmount(spentCents),
       ],
     })),

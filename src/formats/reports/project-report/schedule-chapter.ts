@@ -10,7 +10,7 @@ import type { DocumentContext } from "@/formats/document-context"
 import { createGrid, createSvg, type Block } from "@/formats/pdf/blocks"
 import { html, type Html } from "@/formats/pdf/html"
 import { createChapter, type Section } from "@/formats/pdf/sections"
-import { renderRectangle } from "@/formats/pdf/shapes"
+import { renderProgressBar, renderRectangle } from "@/formats/pdf/shapes"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 import { createDetailCell, createTable, type TableRow } from "@/formats/pdf/table"
 import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
@@ -19,7 +19,6 @@ import { describeTruncation } from "@/formats/reports/project-report/truncation-
 const CHART_WIDTH_PX = 290
 const CHART_ROW_HEIGHT_PX = 31
 const BAR_SHAPE = { y: 10, height: 10 }
-const BAR_RADIUS_PX = 2
 const MIN_BAR_WIDTH_PX = 2
 
 const STATUS_COLORS: Record<PhaseStatus, ColorName> = {
@@ -36,11 +35,7 @@ function renderPhaseShape(timeline: Timeline, phase: PhaseRecord, color: ColorNa
   }
   const span = getRangeSpan(timeline, phase)
   const track = { ...BAR_SHAPE, x: span.x, width: Math.max(span.width, MIN_BAR_WIDTH_PX) }
-  const progress = { ...track, width: (track.width * phase.percentDone) / COMPLETE_PERCENT }
-  return html`${[
-    renderRectangle(track, "separator", BAR_RADIUS_PX),
-    renderRectangle(progress, color, BAR_RADIUS_PX),
-  ]}`
+  return renderProgressBar(track, phase.percentDone / COMPLETE_PERCENT, color)
 }
 
 function renderTodayLine(timeline: Timeline, today: string): Html | null {
