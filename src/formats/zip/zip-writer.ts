@@ -71,9 +71,10 @@ export class ZipWriter {
       mtime: Math.min(Math.max(Date.parse(entry.modifiedAt), MIN_TIME_MS), MAX_TIME_MS),
     }
     this.zip.add(file)
-    for (const header of this.drainOutput()) {
-      await this.writeBytes(completeLocalHeader(header, entry))
-    }
+    // fflate emits the local header together with the first chunk.
+    file.ondata?.(null, EMPTY_CHUNK, false)
+    const [header = EMPTY_CHUNK] = this.drainOutput()
+    await this.writeBytes(completeLocalHeader(header, entry))
 
     let offsetBytes = 0
     while (offsetBytes < entry.sizeBytes) {
