@@ -30,6 +30,8 @@ export interface PagedListProps<Row> {
   estimatedRowHeight: number
   /** The list opens at this record's row and highlights it. */
   targetRecordId?: string
+  /** False when a row holds several records and highlights the target itself. */
+  hasRowHighlight?: boolean
   header?: ReactElement
   emptyState: ReactNode
 }
@@ -92,6 +94,7 @@ function PagedRow<Row>({
   rows,
   renderRow,
   estimatedRowHeight,
+  hasRowHighlight = true,
   rowIndex,
   isTarget,
 }: PagedListProps<Row> & { rowIndex: number; isTarget: boolean }): ReactElement {
@@ -99,10 +102,11 @@ function PagedRow<Row>({
   if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />
   if (row === undefined) return <View style={{ height: estimatedRowHeight }} />
 
+  const isHighlighted = isTarget && hasRowHighlight
   return (
-    <View testID={isTarget ? "target-row" : undefined} className={isTarget ? "bg-muted" : ""}>
+    <View testID={isTarget ? "target-row" : undefined} className={isHighlighted ? "bg-muted" : ""}>
       {renderRow({ row, previousRow, isTarget })}
-      {isTarget && <View className="absolute top-0 bottom-0 left-0 w-1 bg-primary" />}
+      {isHighlighted && <View className="absolute top-0 bottom-0 left-0 w-1 bg-primary" />}
     </View>
   )
 }
