@@ -66,7 +66,10 @@ function AppContent({
     <RestartContext value={onRetry}>
       <DataProvider startup={startup.result}>
         <LockGate>
-          <AppNavigation interruptedDraft={startup.result.interruptedDraft} />
+          <AppNavigation
+            interruptedDraft={startup.result.interruptedDraft}
+            interruptedTarget={startup.result.settings.pendingPhotoTarget}
+          />
         </LockGate>
       </DataProvider>
     </RestartContext>

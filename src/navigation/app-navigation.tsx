@@ -5,15 +5,20 @@ import { MutationErrorToast } from "@/components/query/mutation-error-toast"
 import { ReminderEffects } from "@/components/reminders/reminder-effects"
 import { UiProvider } from "@/components/ui/ui-provider"
 import { useThemeColor } from "@/components/ui/use-theme-color"
+import type { AttachmentTarget } from "@/domain/entities/attachment"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import { buildInitialState } from "@/navigation/initial-state"
 import { StackNavigator } from "@/navigation/stack-navigator"
 
 export interface AppNavigationProps {
   interruptedDraft: DraftIdentity | null
+  interruptedTarget: AttachmentTarget | null
 }
 
-export function AppNavigation({ interruptedDraft }: AppNavigationProps): ReactElement {
+export function AppNavigation({
+  interruptedDraft,
+  interruptedTarget,
+}: AppNavigationProps): ReactElement {
   const background = useThemeColor("background")
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card: background } }),
@@ -23,7 +28,7 @@ export function AppNavigation({ interruptedDraft }: AppNavigationProps): ReactEl
   return (
     <NavigationContainer
       theme={theme}
-      initialState={buildInitialState(interruptedDraft)}
+      initialState={buildInitialState(interruptedDraft, interruptedTarget)}
       documentTitle={{ enabled: false }}
     >
       <UiProvider>

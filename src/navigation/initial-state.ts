@@ -1,5 +1,6 @@
 import type { InitialState } from "@react-navigation/native"
 
+import type { AttachmentTarget } from "@/domain/entities/attachment"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import type { ProjectTab } from "@/domain/project-tabs"
 import type { StackParams } from "@/navigation/routes"
@@ -30,20 +31,30 @@ function findFormLocation(
   }
 }
 
-/** Reopens the form whose camera was open when the process died, above its project. */
-export function buildInitialState(
-  interruptedDraft: DraftIdentity | null,
-): InitialState | undefined {
-  if (!interruptedDraft?.projectId) return undefined
-  const { projectId } = interruptedDraft
-  const formLocation = findFormLocation(interruptedDraft, projectId)
-  if (formLocation === null) return undefined
-
-  const [tab, formRoute] = formLocation
+function buildProjectState(
+  projectId: string,
+  tab: ProjectTab,
+  ...topRoutes: StackRoute[]
+): InitialState {
   const routes: StackRoute[] = [
     { name: "Home", params: undefined },
     { name: "Project", params: { projectId, tabRequest: { tab } } },
-    formRoute,
+    ...topRoutes,
   ]
   return { index: routes.length - 1, routes }
+}
+
+/**
+ * Shows the photo of a pick during which the process died: in its form, or in the Documents tab when
+ * the pick belonged to no form.
+ */
+export function buildInitialState(
+  interruptedDraft: DraftIdentity | null,
+  interruptedTarget: AttachmentTarget | null,
+): InitialState | undefined {
+  if (interruptedDraft?.projectId) {
+    const formLocation = findFormLocation(interruptedDraft, interruptedDraft.projectId)
+    if (formLocation !== null) return buildProjectState(interruptedDraft.projectId, ...formLocation)
+  }
+  return interruptedTarget ? buildProjectState(interruptedTarget.projectId, "documents") : undefined
 }

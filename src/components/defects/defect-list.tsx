@@ -52,7 +52,7 @@ export function DefectList({
         variant="ghost"
         size="compact"
         icon={FileText}
-        label={t("defects.notice")}
+        label={t("reports.notice.title")}
         className="shrink"
         onPress={onCreateNotice}
       />

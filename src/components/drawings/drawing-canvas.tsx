@@ -1,14 +1,8 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react"
+import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit"
 
+import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { DrawingImage } from "@/components/drawings/drawing-image"
 import {
   DRAWING_MARGIN,
@@ -42,19 +36,16 @@ export interface DrawingCanvasProps {
 
 /** Fills the available space with a drawing that can be pinched, panned and tapped. */
 export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
-  const [containerSize, setContainerSize] = useState<Size | null>(null)
-
-  function handleLayout({ width, height }: Size): void {
-    if (Math.min(width, height) > 2 * DRAWING_MARGIN) setContainerSize({ width, height })
-  }
+  const [containerSize, handleLayout] = useLayoutSize()
+  const hasRoom = Math.min(containerSize.width, containerSize.height) > 2 * DRAWING_MARGIN
 
   return (
     <View
       testID="drawing-canvas"
       className="flex-1 overflow-hidden bg-muted"
-      onLayout={(event) => handleLayout(event.nativeEvent.layout)}
+      onLayout={handleLayout}
     >
-      {containerSize && <ZoomableDrawing {...props} containerSize={containerSize} />}
+      {hasRoom && <ZoomableDrawing {...props} containerSize={containerSize} />}
     </View>
   )
 }

@@ -9,7 +9,7 @@ import { calculateDrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
 import { getDrawingSize, type DrawingWithImage } from "@/domain/drawings/drawing-image"
 import type { PinPosition } from "@/domain/entities/drawing"
 
-const ASPECT_RATIO = 16 / 9
+const ASPECT_RATIO = 3 / 2
 
 export interface DrawingExcerptCardProps {
   drawing: DrawingWithImage

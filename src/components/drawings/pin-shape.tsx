@@ -15,12 +15,12 @@ import { useToday } from "@/hooks/use-today"
 export const PIN_WIDTH = 72
 export const PIN_HEIGHT = 48
 
-const COLOR_CLASS_NAMES: Record<BadgeTone, string> = {
-  muted: "bg-muted-foreground",
-  success: "bg-success",
-  warning: "bg-warning",
-  info: "bg-info",
-  destructive: "bg-destructive",
+const COLOR_CLASS_NAMES: Record<BadgeTone, { head: string; tip: string }> = {
+  muted: { head: "bg-muted-foreground", tip: "border-t-muted-foreground" },
+  success: { head: "bg-success", tip: "border-t-success" },
+  warning: { head: "bg-warning", tip: "border-t-warning" },
+  info: { head: "bg-info", tip: "border-t-info" },
+  destructive: { head: "bg-destructive", tip: "border-t-destructive" },
 }
 
 export type PinDefect = Pick<Defect, "number" | "status" | "deadline">
@@ -46,12 +46,9 @@ export function PinShape({ defect, isHighlighted = false }: PinShapeProps): Reac
   return (
     <View className="items-center justify-end" style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}>
       <View
-        className={twMerge("absolute bottom-[3px] size-3.5 rotate-45", COLOR_CLASS_NAMES[tone])}
-      />
-      <View
         className={twMerge(
-          "mb-1.5 h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-white px-1.5",
-          COLOR_CLASS_NAMES[tone],
+          "h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-white px-1.5",
+          COLOR_CLASS_NAMES[tone].head,
           isHighlighted && "h-9 min-w-9 border-[3px] border-black px-2",
         )}
       >
@@ -62,6 +59,12 @@ export function PinShape({ defect, isHighlighted = false }: PinShapeProps): Reac
           </Text>
         )}
       </View>
+      <View
+        className={twMerge(
+          "-mt-px border-t-[10px] border-r-[6px] border-l-[6px] border-r-transparent border-l-transparent",
+          COLOR_CLASS_NAMES[tone].tip,
+        )}
+      />
     </View>
   )
 }

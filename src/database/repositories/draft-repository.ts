@@ -1,7 +1,10 @@
 import { and, eq, type SQL } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
-import { deleteAttachments } from "@/database/repositories/attachment-repository"
+import {
+  deleteAttachments,
+  listDraftAttachments,
+} from "@/database/repositories/attachment-repository"
 import { attachments } from "@/database/schema/attachments"
 import { drafts } from "@/database/schema/drafts"
 import { isInList } from "@/database/sql-expressions"
@@ -67,6 +70,18 @@ export async function listLinkedPhotos(
   const draft = await findDraft(executor, draftKey)
   if (!draft?.linkedPhotoIds.length) return []
   return executor.select().from(attachments).where(buildLinkedPhotoCondition(draft))
+}
+
+/** Returns the linked photos and the added attachments, in the order of addition. */
+export async function listUnsavedAttachments(
+  executor: Executor,
+  draftKey: string,
+): Promise<Attachment[]> {
+  const linkedPhotos = await listLinkedPhotos(executor, draftKey)
+  const addedAttachments = await listDraftAttachments(executor, draftKey)
+  return [...linkedPhotos, ...addedAttachments].sort(
+    (first, second) => first.sortIndex - second.sortIndex,
+  )
 }
 
 async function assignLinkedPhotos(

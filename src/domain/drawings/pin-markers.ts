@@ -13,7 +13,7 @@ const MIN_SCALE_WITHOUT_CLUSTERS = 8
 const CLUSTER_CELL_LENGTH = 64
 const OFFSCREEN_MARGIN = 120
 const TOUCH_RADIUS = 28
-const PIN_HEAD_OFFSET = 20
+const PIN_HEAD_OFFSET = 23
 
 export interface PinMarker<Pin> {
   kind: "pin"

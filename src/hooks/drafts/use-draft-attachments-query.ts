@@ -1,7 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
-import { listDraftAttachments } from "@/database/repositories/attachment-repository"
-import { listLinkedPhotos } from "@/database/repositories/draft-repository"
+import { listUnsavedAttachments } from "@/database/repositories/draft-repository"
 import type { Attachment } from "@/domain/entities/attachment"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 
@@ -9,11 +8,7 @@ export function useDraftAttachmentsQuery(draftKey: string): UseQueryResult<Attac
   // The next new record reuses the key, and must not briefly show this one's photos.
   return useDatabaseQuery(
     ["draftAttachments", draftKey],
-    async (executor) =>
-      [
-        ...(await listLinkedPhotos(executor, draftKey)),
-        ...(await listDraftAttachments(executor, draftKey)),
-      ].sort((first, second) => first.sortIndex - second.sortIndex),
+    (executor) => listUnsavedAttachments(executor, draftKey),
     { gcTime: 0 },
   )
 }

@@ -67,7 +67,7 @@ interface SaveRequest<Input> {
 
 /** A react-hook-form form whose values and attachments survive process death until it is saved. */
 export function useDraftForm<Values extends FormValues, Input>({
-  session: { identity, savedValues, restoredDraft },
+  session: { identity, savedValues, restoredDraft, unsavedAttachments },
   schema,
   saveRecord,
   displaySaveError,
@@ -87,7 +87,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   const [hasSaveFailed, setHasSaveFailed] = useState(false)
   const [attachmentMutex] = useState(() => new Mutex())
   const statusRef = useRef<"editing" | "saving" | "closed">("editing")
-  const addedAttachments = useDraftAttachmentsQuery(key).data ?? []
+  const addedAttachments = useDraftAttachmentsQuery(key).data ?? unsavedAttachments
   const hasEdits = useWatch({
     control: form.control,
     compute: (values: Values) => hasChangedValues(baseValues, values),

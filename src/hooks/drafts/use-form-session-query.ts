@@ -2,9 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query"
 import { useId } from "react"
 
 import type { Executor } from "@/database/database"
-import { listDraftAttachments } from "@/database/repositories/attachment-repository"
-import { findDraft } from "@/database/repositories/draft-repository"
+import { findDraft, listUnsavedAttachments } from "@/database/repositories/draft-repository"
 import { buildDraftKey, hasChangedValues, restoreDraftValues } from "@/domain/drafts"
+import type { Attachment } from "@/domain/entities/attachment"
 import type { DraftIdentity, FormValues } from "@/domain/entities/draft"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 
@@ -15,6 +15,7 @@ export interface FormSession<Values extends FormValues> {
   savedValues: Values
   /** Null when there is no draft, or the draft changes nothing. */
   restoredDraft: { values: Values; removedAttachmentIds: string[] } | null
+  unsavedAttachments: Attachment[]
 }
 
 /** Loads a form's saved values and its draft once per mount, never from the cache. */
@@ -27,17 +28,20 @@ export function useFormSessionQuery<Values extends FormValues>(
   async function loadSession(executor: Executor): Promise<FormSession<Values>> {
     const savedValues = await loadSavedValues(executor)
     const draft = await findDraft(executor, draftKey)
-    if (draft === null) return { identity, savedValues, restoredDraft: null }
+    if (draft === null)
+      return { identity, savedValues, restoredDraft: null, unsavedAttachments: [] }
 
     const values = restoreDraftValues(savedValues, draft)
     const { removedAttachmentIds } = draft
-    const addedAttachments = await listDraftAttachments(executor, draftKey)
+    const unsavedAttachments = await listUnsavedAttachments(executor, draftKey)
+    // A linked photo alone is no earlier draft: the user has just chosen this form for it.
+    const addedAttachments = unsavedAttachments.filter(({ ownerType }) => ownerType !== "project")
     const hasEdits =
       hasChangedValues(draft.baseValues, draft.editedValues) &&
       hasChangedValues(savedValues, values)
     const hasContent = hasEdits || removedAttachmentIds.length + addedAttachments.length > 0
     const restoredDraft = hasContent ? { values, removedAttachmentIds } : null
-    return { identity, savedValues, restoredDraft }
+    return { identity, savedValues, restoredDraft, unsavedAttachments }
   }
 
   return useDatabaseQuery(["formSession", draftKey, useId()], loadSession, {

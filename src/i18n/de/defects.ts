@@ -15,7 +15,6 @@ export const defects: typeof english = {
   defectCount_other: "{{count}} Mängel",
   unresolvedCount_one: "{{count}} Mangel zu beheben",
   unresolvedCount_other: "{{count}} Mängel zu beheben",
-  notice: "Mängelanzeige",
   noDeadline: "Keine Frist",
   overdueCount_one: "{{count}} überfälliger Mangel",
   overdueCount_other: "{{count}} überfällige Mängel",

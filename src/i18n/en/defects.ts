@@ -13,7 +13,6 @@ export const defects = {
   defectCount_other: "{{count}} defects",
   unresolvedCount_one: "{{count}} defect to be fixed",
   unresolvedCount_other: "{{count}} defects to be fixed",
-  notice: "Defect notice",
   noDeadline: "No deadline",
   overdueCount_one: "{{count}} overdue defect",
   overdueCount_other: "{{count}} overdue defects",

@@ -1,38 +1,54 @@
-import type { AttachmentContent } from "@/database/repositories/attachment-repository"
-import { insertDrawing } from "@/database/repositories/drawing-repository"
 import type { DeviceAdapters } from "@/device/device-adapters"
 import type { JpegOptions } from "@/device/image-processor"
 import type { PickedPhoto } from "@/device/photo-picker"
-import { listAttachmentFileUris } from "@/domain/attachment-files"
 import { DRAWING_LONG_EDGE_PIXELS } from "@/domain/drawings/drawing-image"
-import type { Drawing } from "@/domain/entities/drawing"
-import { convertToJpeg, stageImage } from "@/services/attachments/stage-attachment"
-import { runWriteTransaction } from "@/services/files/write-transaction"
+import { buildPageTitle } from "@/domain/drawings/drawing-import"
+import { convertToJpeg } from "@/services/attachments/stage-attachment"
+import {
+  storeDrawings,
+  type DrawingBatch,
+  type DrawingPage,
+} from "@/services/drawings/store-drawings"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
 const DRAWING_OPTIONS: JpegOptions = { maxEdgePixels: DRAWING_LONG_EDGE_PIXELS, quality: 0.85 }
 
-export async function stageDrawingImage(
+type PhotoDrawingOptions = Pick<DrawingBatch, "projectId" | "signal"> & { title: string }
+
+export function buildImagePage(
   adapters: DeviceAdapters,
-  { uri, takenAt }: PickedPhoto,
-): Promise<AttachmentContent> {
-  return stageImage(adapters, await convertToJpeg(adapters, uri, DRAWING_OPTIONS), takenAt)
+  imageUri: string,
+  title: string,
+): DrawingPage {
+  return {
+    title,
+    pageNumber: null,
+    createJpeg: () => convertToJpeg(adapters, imageUri, DRAWING_OPTIONS),
+  }
 }
 
-/** Stores a camera or gallery image as a drawing and deletes the picker's copy. Returns its id. */
+/** Stores camera or gallery images as drawings and deletes the picker's copies. Returns the ids. */
+export async function addDrawingsFromPhotos(
+  context: ServiceContext,
+  { title, ...batchOptions }: PhotoDrawingOptions,
+  photos: PickedPhoto[],
+): Promise<string[]> {
+  const { adapters } = context
+  const pages = photos.map(({ uri }, index) =>
+    buildImagePage(adapters, uri, buildPageTitle(title, index + 1, photos.length)),
+  )
+  const drawingIds = await storeDrawings(context, { ...batchOptions, pages })
+  for (const { uri } of photos) await ignoreFailure(adapters.fileStore.deleteFile(uri))
+  return drawingIds
+}
+
 export async function addDrawingFromPhoto(
   context: ServiceContext,
-  { projectId, title }: Pick<Drawing, "projectId" | "title">,
+  options: Omit<PhotoDrawingOptions, "signal">,
   photo: PickedPhoto,
 ): Promise<string> {
-  const image = await stageDrawingImage(context.adapters, photo)
-  const input = { projectId, title, sourceAttachmentId: null, pageNumber: null }
-  const drawingId = await runWriteTransaction(
-    context,
-    { changedProjectId: projectId, stagedFileUris: listAttachmentFileUris(image) },
-    (transaction) => insertDrawing(transaction, input, image),
-  )
-  await ignoreFailure(context.adapters.fileStore.deleteFile(photo.uri))
+  const [drawingId] = await addDrawingsFromPhotos(context, options, [photo])
+  if (drawingId === undefined) throw new Error(`No drawing was stored for ${photo.uri}`)
   return drawingId
 }

@@ -1,12 +1,11 @@
 import { updateSettings } from "@/database/repositories/settings-repository"
 import type { AttachmentSource } from "@/services/attachments/pick-attachments"
-import { addDrawingFromPhoto } from "@/services/drawings/add-drawing-from-photo"
+import { addDrawingsFromPhotos } from "@/services/drawings/add-drawings-from-photos"
 import { DrawingImportError } from "@/services/drawings/drawing-import-error"
 import {
   importDrawingFile,
   type DrawingImportOptions,
 } from "@/services/drawings/import-drawing-file"
-import { buildPageTitle } from "@/domain/drawings/drawing-import"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
@@ -41,13 +40,7 @@ async function pickPhotos(
   if (pick.status === "cancelled") return []
 
   onPicked()
-  const drawingIds: string[] = []
-  for (const [index, photo] of pick.photos.entries()) {
-    if (signal.aborted) break
-    const title = buildPageTitle(defaultTitle, index + 1, pick.photos.length)
-    drawingIds.push(await addDrawingFromPhoto(context, { projectId, title }, photo))
-  }
-  return drawingIds
+  return addDrawingsFromPhotos(context, { projectId, title: defaultTitle, signal }, pick.photos)
 }
 
 /**

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
+
+import { createTestContext, type TestContext } from "@test/create-test-context"
+import { createDefectFixture } from "@test/fixtures/defect-fixture"
+import { createDrawingFixture, createPinFixture } from "@test/fixtures/drawing-fixture"
+import { createProjectFixture } from "@test/fixtures/project-fixture"
+import { renderApp } from "@test/render-app"
+import { fillField, openProjectTab, pressButton, selectOption, selectTab } from "@test/user-actions"
+
+let context: TestContext
+let projectId: string
+
+beforeEach(async () => {
+  context = await createTestContext()
+  projectId = await createProjectFixture(context)
+})
+
+/** Lays the canvas out so that the drawing is 400 by 300 with a margin of 16. */
+async function measureCanvas() {
+  const layout = { width: 432, height: 332 }
+  await fireEvent(await screen.findByTestId("drawing-canvas"), "layout", {
+    nativeEvent: { layout },
+  })
+}
+
+async function tapDrawing(x: number, y: number) {
+  await act(() => fireGestureHandler(getByGestureTestId("tap"), [{ x: x + 16, y: y + 16 }]))
+}
+
+async function openDrawingView() {
+  await renderApp(context.adapters)
+  await openProjectTab("Defects")
+  await selectTab("Plan")
+}
+
+async function createPinnedDefect() {
+  const drawingId = await createDrawingFixture(context, projectId)
+  const defectId = await createDefectFixture(context, projectId)
+  await createPinFixture(context, { defectId, drawingId })
+  return drawingId
+}
+
+function listPinPositions() {
+  return context.adapters.sqlDriver.selectRows("select x_fraction, y_fraction from defect_pins")
+}
+
+test("a tap on the plan creates a defect pinned at that position", async () => {
+  await createDrawingFixture(context, projectId)
+  await openDrawingView()
+  await measureCanvas()
+
+  await tapDrawing(100, 225)
+  await fillField("Title", "Loose socket")
+  await pressButton("Save")
+
+  expect(await screen.findByRole("button", { name: "Pin #1" })).toBeOnTheScreen()
+  expect(listPinPositions()).toEqual([[0.25, 0.75]])
+})
+
+test("the form of a new defect keeps its text while its pin is placed", async () => {
+  await createDrawingFixture(context, projectId)
+  await renderApp(context.adapters)
+  await openProjectTab("Defects")
+  await pressButton("New defect")
+  await fillField("Title", "Loose socket")
+
+  await pressButton("Place on plan")
+  await measureCanvas()
+  await tapDrawing(40, 60)
+  await pressButton("Save position")
+  await pressButton("Save")
+
+  expect(await screen.findByRole("button", { name: "#1 Loose socket" })).toBeOnTheScreen()
+  expect(listPinPositions()).toEqual([[0.1, 0.2]])
+})
+
+test("a pin is moved from its sheet", async () => {
+  await createPinnedDefect()
+  await openDrawingView()
+  await measureCanvas()
+
+  await tapDrawing(200, 130)
+  await pressButton("Move pin")
+  await screen.findByRole("button", { name: "Save position" })
+  await measureCanvas()
+  await tapDrawing(300, 75)
+  await pressButton("Save position")
+
+  await screen.findByRole("button", { name: "Pin #1" })
+  expect(listPinPositions()).toEqual([[0.75, 0.25]])
+})
+
+test("the pins follow the status filter", async () => {
+  const drawingId = await createPinnedDefect()
+  const defectId = await createDefectFixture(context, projectId, { status: "fixed" })
+  await createPinFixture(context, { defectId, drawingId })
+  await openDrawingView()
+  await measureCanvas()
+  await screen.findByRole("button", { name: "Pin #1" })
+
+  await selectOption("Fixed")
+
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Pin #1" })).toBeNull())
+  expect(screen.getByRole("button", { name: "Pin #2" })).toBeOnTheScreen()
+})
+
+test("a plan is renamed from its screen", async () => {
+  await createDrawingFixture(context, projectId)
+  await openDrawingView()
+  await pressButton("Full screen")
+
+  await pressButton("Rename plan")
+  await fillField("Title", "Basement")
+  await pressButton("Save")
+
+  expect(await screen.findByRole("heading", { name: "Basement" })).toBeOnTheScreen()
+})
+
+test("an encrypted PDF gets a message that names the cause", async () => {
+  const { documentPicker, pdfRasterizer } = context.adapters
+  await openDrawingView()
+  documentPicker.queueDocument({ fileName: "Plan.pdf", bytes: new Uint8Array([1]) })
+  pdfRasterizer.failure = "encrypted"
+
+  await pressButton("Add plan")
+  await pressButton("PDF or image file")
+
+  expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen()
+})
