@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
+import FileText from "lucide-react-native/icons/file-text"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Plus from "lucide-react-native/icons/plus"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
 import StickyNote from "lucide-react-native/icons/sticky-note"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 
 import { ContactRow } from "@/components/companies/contact-row"
+import { DefectNoticeSheet } from "@/components/reports/defect-notice-sheet"
 import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
 import { Text } from "@/components/ui/text"
@@ -24,6 +26,7 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatMoney, formatNumber } = useFormatters()
+  const [isNoticeSheetOpen, setIsNoticeSheetOpen] = useState(false)
   const { id: companyId, projectId, address, note } = company
 
   function openContactForm(contactId?: string): void {
@@ -49,6 +52,13 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
           label={t("companies.openDefects")}
           value={formatNumber(company.openDefectCount)}
         />
+        {company.openDefectCount > 0 && (
+          <ListRow
+            icon={FileText}
+            label={t("reports.notice.create")}
+            onPress={() => setIsNoticeSheetOpen(true)}
+          />
+        )}
       </ListSection>
       <ListSection title={t("companies.contact.contacts")}>
         {company.contacts.map((contact) => (
@@ -77,6 +87,12 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
           )}
         </ListSection>
       )}
+      <DefectNoticeSheet
+        isOpen={isNoticeSheetOpen}
+        projectId={projectId}
+        companyId={companyId}
+        onClose={() => setIsNoticeSheetOpen(false)}
+      />
     </ScrollView>
   )
 }

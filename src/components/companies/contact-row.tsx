@@ -29,7 +29,11 @@ export function ContactRow({
         className="min-h-16 flex-1 justify-center gap-0.5 py-2.5 pr-2 pl-4 active:opacity-60"
         onPress={onPress}
       >
-        <Text variant={isDetailed ? "body" : "label"} className="font-medium">
+        <Text
+          variant={isDetailed ? "body" : "label"}
+          numberOfLines={isDetailed ? undefined : 2}
+          className="font-medium"
+        >
           {contact.name}
         </Text>
         {detailsText !== "" && (

@@ -8,7 +8,7 @@ import { parseCalendarDate } from "@/domain/calendar-date"
 import type { AxisCell, TimelineAxis } from "@/domain/schedule/timeline-axis"
 import { useFormatters } from "@/hooks/use-formatters"
 
-const STICKY_LABEL_WIDTH = 72
+const STICKY_LABEL_WIDTH = 64
 
 export interface ChartAxisProps {
   axis: TimelineAxis

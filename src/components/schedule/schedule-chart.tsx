@@ -26,6 +26,7 @@ import { useToday } from "@/hooks/use-today"
 /** The rows take at most this part of the screen, which leaves the list below them in view. */
 const MAX_HEIGHT_FRACTION = 0.46
 const NAME_COLUMN_FRACTION = 0.36
+const MIN_NAME_COLUMN_WIDTH = 132
 const MAX_NAME_COLUMN_WIDTH = 200
 /** The rendered rows move in steps, and reach at least one step beyond the visible ones. */
 const WINDOW_STEP_ROW_COUNT = 4
@@ -63,7 +64,11 @@ export function ScheduleChart({
   const { formatDate } = useFormatters()
   const today = useToday()
 
-  const nameColumnWidth = Math.min(Math.round(width * NAME_COLUMN_FRACTION), MAX_NAME_COLUMN_WIDTH)
+  const nameColumnWidth = clamp(
+    Math.round(width * NAME_COLUMN_FRACTION),
+    MIN_NAME_COLUMN_WIDTH,
+    MAX_NAME_COLUMN_WIDTH,
+  )
   const viewportWidth = width - nameColumnWidth
   const timeline = createTimeline(extendRangeToToday(summary, today), zoom, viewportWidth)
   const scroll = useTimelineScroll(timeline, viewportWidth, today)
@@ -75,9 +80,10 @@ export function ScheduleChart({
     clamp(
       summary.startedPhaseCount - LEADING_STARTED_ROW_COUNT,
       0,
-      summary.phaseCount - visibleRowCount,
+      Math.floor(summary.phaseCount - visibleRowCount),
     )
   const rowScrollViewRef = useRef<ScrollView>(null)
+  const hasMeasuredRowsRef = useRef(false)
   const [windowOffset, setWindowOffset] = useState(getWindowOffset(todayScrollY))
   const phaseWindow = usePhaseWindowQuery(projectId, {
     offset: windowOffset,
@@ -86,6 +92,11 @@ export function ScheduleChart({
 
   function scrollRowsToToday(): void {
     rowScrollViewRef.current?.scrollTo({ y: todayScrollY, animated: false })
+  }
+
+  function handleRowsMeasured(): void {
+    if (!hasMeasuredRowsRef.current) scrollRowsToToday()
+    hasMeasuredRowsRef.current = true
   }
 
   function handleTodayPress(): void {
@@ -125,7 +136,7 @@ export function ScheduleChart({
           bounces={false}
           scrollsToTop={false}
           scrollEventThrottle={16}
-          onContentSizeChange={scrollRowsToToday}
+          onContentSizeChange={handleRowsMeasured}
           onScroll={(event) => setWindowOffset(getWindowOffset(event.nativeEvent.contentOffset.y))}
         >
           <View

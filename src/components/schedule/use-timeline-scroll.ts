@@ -76,7 +76,7 @@ export function useTimelineScroll(
     scrollViewProps: {
       ref: scrollViewRef,
       onScroll,
-      onContentSizeChange: (width) => setContentWidth(width),
+      onContentSizeChange: (width) => setContentWidth(width || contentWidth),
     },
   }
 }

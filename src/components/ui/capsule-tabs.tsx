@@ -1,12 +1,27 @@
 import { type ReactElement, useEffect, useRef, useState } from "react"
-import { type LayoutRectangle, ScrollView, View } from "react-native"
+import { type LayoutRectangle, type NativeScrollEvent, ScrollView, View } from "react-native"
 import Animated, { useAnimatedStyle, useReducedMotion, withSpring } from "react-native-reanimated"
 import { twMerge } from "tailwind-merge"
 
 import { SPRING_CONFIG } from "@/components/ui/motion"
 import type { Option } from "@/components/ui/option"
+import { OverflowIndicator } from "@/components/ui/overflow-indicator"
 import { PressableScale } from "@/components/ui/pressable-scale"
 import { Text } from "@/components/ui/text"
+
+const EDGE_TOLERANCE = 8
+
+type ScrollEdge = "start" | "end" | null
+
+function getScrollEdge({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): ScrollEdge {
+  if (contentOffset.x < EDGE_TOLERANCE) return "start"
+  const remainingWidth = contentSize.width - layoutMeasurement.width - contentOffset.x
+  return remainingWidth < EDGE_TOLERANCE ? "end" : null
+}
 
 export interface CapsuleTabsProps<TValue extends string> {
   options: readonly Option<TValue>[]
@@ -25,7 +40,15 @@ export function CapsuleTabs<TValue extends string>({
   const isMotionReduced = useReducedMotion()
   const [viewportWidth, setViewportWidth] = useState(0)
   const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>({})
+  const [contentWidth, setContentWidth] = useState(0)
+  const [scrollEdge, setScrollEdge] = useState<ScrollEdge>("start")
   const selectedLayout = tabLayouts[value]
+  const isScrollable = contentWidth > viewportWidth + EDGE_TOLERANCE
+
+  function handleTabLayout(tabValue: TValue, layout: LayoutRectangle): void {
+    // A covered screen can report no width, which would move the highlight to the start.
+    if (layout.width > 0) setTabLayouts((layouts) => ({ ...layouts, [tabValue]: layout }))
+  }
 
   useEffect(() => {
     if (!selectedLayout) return
@@ -41,6 +64,9 @@ export function CapsuleTabs<TValue extends string>({
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
         onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        scrollEventThrottle={16}
+        onScroll={(event) => setScrollEdge(getScrollEdge(event.nativeEvent))}
       >
         <View role="tablist" className="grow flex-row">
           {selectedLayout && <TabHighlight x={selectedLayout.x} width={selectedLayout.width} />}
@@ -53,9 +79,7 @@ export function CapsuleTabs<TValue extends string>({
               hasHaptic
               className="min-h-12 grow items-center justify-center px-4 py-2"
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
-              }
+              onLayout={(event) => handleTabLayout(option.value, event.nativeEvent.layout)}
             >
               <Text
                 variant="label"
@@ -68,6 +92,8 @@ export function CapsuleTabs<TValue extends string>({
           ))}
         </View>
       </ScrollView>
+      {isScrollable && scrollEdge !== "start" && <OverflowIndicator side="left" />}
+      {isScrollable && scrollEdge !== "end" && <OverflowIndicator side="right" />}
     </View>
   )
 }

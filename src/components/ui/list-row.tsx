@@ -44,21 +44,24 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone ?? "muted"} />}
-      <View className="flex-1 gap-0.5">
-        <Text tone={tone} className="font-medium">
-          {label}
-        </Text>
-        {sublabel ? (
-          <Text variant="secondary" tone="muted">
-            {sublabel}
+      {/* A value that needs more than half of the row wraps under the label. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="grow basis-[45%] gap-0.5">
+          <Text tone={tone} className="font-medium">
+            {label}
+          </Text>
+          {sublabel ? (
+            <Text variant="secondary" tone="muted">
+              {sublabel}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text tone="muted" isTabular className="max-w-full text-right">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text tone="muted" isTabular className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   )

@@ -14,7 +14,7 @@ export interface SectionHeadingProps {
 export function SectionHeading({ title, detail, className }: SectionHeadingProps): ReactElement {
   return (
     <View className={twMerge("flex-row items-center justify-between gap-3", className)}>
-      <Text role="heading" variant="overline" tone="muted" className="shrink">
+      <Text role="heading" variant="overline" tone="muted" numberOfLines={2} className="shrink">
         {title}
       </Text>
       {detail ? (

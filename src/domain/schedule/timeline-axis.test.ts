@@ -55,7 +55,7 @@ test("five years in one viewport are labelled by year", () => {
 
 test("every cell has room for its label, for any project of up to ten years", () => {
   const dayCounts = integer({ min: 0, max: 3652 })
-  const viewportWidths = integer({ min: 200, max: 600 })
+  const viewportWidths = integer({ min: 180, max: 600 })
   assert(
     property(
       dayCounts,

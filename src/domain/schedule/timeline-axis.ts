@@ -47,7 +47,7 @@ const COARSEST_SCALE: AxisScale = {
 
 const AXIS_SCALES: AxisScale[] = [
   { minDayWidth: 20, majorUnit: "month", minorUnit: "day", minorStep: 1 },
-  { minDayWidth: 11, majorUnit: "month", minorUnit: "day", minorStep: 2 },
+  { minDayWidth: 10, majorUnit: "month", minorUnit: "day", minorStep: 2 },
   { minDayWidth: 3.2, majorUnit: "month", minorUnit: "week", minorStep: 1 },
   { minDayWidth: 1, majorUnit: "year", minorUnit: "month", minorStep: 1 },
   { minDayWidth: 0.35, majorUnit: "year", minorUnit: "month", minorStep: 3 },
