@@ -45,7 +45,6 @@ async function selectSeriesInvoices(
       tradeId: invoices.tradeId,
       kind: invoices.kind,
       number: invoices.number,
-      invoiceDate: invoices.invoiceDate,
       cumulativeNetCents: invoices.cumulativeNetCents,
       totalNetCents: invoices.totalNetCents,
     })

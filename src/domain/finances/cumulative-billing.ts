@@ -9,7 +9,7 @@ import { sumCents } from "@/domain/money"
 
 export interface SeriesInvoice extends Pick<
   Invoice,
-  "id" | "kind" | "number" | "invoiceDate" | "cumulativeNetCents"
+  "id" | "kind" | "number" | "cumulativeNetCents"
 > {
   /** Negative for a credit note. */
   totalNetCents: number

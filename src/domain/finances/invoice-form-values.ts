@@ -70,6 +70,7 @@ function buildPaymentRows(payments: PaymentInput[], locale: string): PaymentRowF
 
 export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): InvoiceFormValues {
   const { cumulativeNetCents, discountBp } = invoice
+  const hasDeduction = invoice.deductionCents > 0 || invoice.deductionReason !== null
   return {
     ...buildAmountFormValues(invoice, locale),
     kind: invoice.kind,
@@ -90,8 +91,8 @@ export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): I
     discountDeadline: invoice.discountDeadline ?? "",
     discountRecipient: invoice.discountRecipient ?? "",
     discountTaken: invoice.discountTaken,
-    hasDeduction: invoice.deductionCents > 0 || invoice.deductionReason !== null,
-    deductionAmount: formatOptionalAmountInput(invoice.deductionCents, locale),
+    hasDeduction,
+    deductionAmount: hasDeduction ? formatAmountInput(invoice.deductionCents, locale) : "",
     deductionReason: invoice.deductionReason ?? "",
     retentionMode: invoice.retentionCents > 0 ? "amount" : "none",
     retentionRate: "",

@@ -1,8 +1,8 @@
 import type { z } from "zod"
 
 import { formatAmountInput } from "@/domain/amount-input"
-import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
 import { createReaderSchema, FieldReader } from "@/domain/finances/field-reader"
+import type { CreditedInvoiceInput } from "@/domain/finances/invoice-input"
 import {
   applyPayment,
   calculateSettlementCents,
@@ -43,7 +43,7 @@ export function readPaymentFields(values: PaymentFormValues, reader: FieldReader
 
 /** Returns the values that follow from a change of `fieldName`. A typed amount is never replaced. */
 export function derivePaymentValues(
-  invoice: CalculatedInvoice,
+  invoice: CreditedInvoiceInput,
   values: PaymentFormValues,
   fieldName: PaymentFieldName,
   locale: string,
@@ -59,7 +59,7 @@ export function derivePaymentValues(
 }
 
 export function createPaymentFormSchema(
-  invoice: CalculatedInvoice,
+  invoice: CreditedInvoiceInput,
   locale: string,
 ): z.ZodType<PaymentRequest, PaymentFormValues> {
   return createReaderSchema(locale, (values: PaymentFormValues, reader) => {
@@ -69,7 +69,7 @@ export function createPaymentFormSchema(
     const violations = listInvoiceViolations(applyPayment(invoice, request), invoice.creditedCents)
     // An amount of 0 claims the discount for payments that were recorded without it.
     const claimsDiscount =
-      request.discountTaken && !invoice.discountTaken && invoice.paidDate !== null
+      request.discountTaken && !invoice.discountTaken && violations.length === 0
     if (request.amountCents === 0 && !claimsDiscount) {
       reader.addIssue("amount", "finances.errors.paymentAmountZero")
     }

@@ -1,4 +1,3 @@
-import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
 import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
 import type { CreditedInvoiceInput, InvoiceInput } from "@/domain/finances/invoice-input"
 import { listInvoiceViolations } from "@/domain/finances/rule-violations"
@@ -24,28 +23,35 @@ export function calculateSettlementCents(
   return calculateUnsignedAmounts({ ...invoice, discountTaken }, invoice.creditedCents).openCents
 }
 
-/** Proposes to settle the invoice on `date`, with the discount whenever the rules allow it. */
-export function proposePayment(invoice: CalculatedInvoice, date: string): PaymentRequest {
-  const buildRequest = (discountTaken: boolean): PaymentRequest => ({
-    date,
-    discountTaken,
-    amountCents: calculateSettlementCents(invoice, discountTaken),
-  })
-  const discountedInvoice = applyPayment(invoice, buildRequest(true))
-  return buildRequest(listInvoiceViolations(discountedInvoice, invoice.creditedCents).length === 0)
+function canSettleWithDiscount(invoice: CreditedInvoiceInput, date: string): boolean {
+  const amountCents = calculateSettlementCents(invoice, true)
+  const settledInvoice = applyPayment(invoice, { date, amountCents, discountTaken: true })
+  return listInvoiceViolations(settledInvoice, invoice.creditedCents).length === 0
 }
 
 /**
- * Infers whether a typed payment takes the discount: it has to settle the discounted amount, but not
- * the full one. A discount that is already taken stays taken.
+ * Proposes to settle the invoice on `date`, with the discount whenever the rules allow it. A discount
+ * that is already taken stays taken after its deadline, so that the user is warned before losing it.
  */
+export function proposePayment(invoice: CreditedInvoiceInput, date: string): PaymentRequest {
+  const isDiscounted = canSettleWithDiscount(invoice, date)
+  return {
+    date,
+    amountCents: calculateSettlementCents(invoice, isDiscounted),
+    discountTaken: isDiscounted || invoice.discountTaken,
+  }
+}
+
+/** A typed payment takes the discount when it settles the discounted amount, but not the full one. */
 export function inferDiscountTaken(
-  invoice: CalculatedInvoice,
+  invoice: CreditedInvoiceInput,
   date: string,
   amountCents: number,
 ): boolean {
   if (invoice.discountTaken) return true
-  const proposal = proposePayment(invoice, date)
-  const isDiscountedAmount = amountCents >= proposal.amountCents && amountCents < invoice.openCents
-  return proposal.discountTaken && isDiscountedAmount
+  return (
+    canSettleWithDiscount(invoice, date) &&
+    amountCents >= calculateSettlementCents(invoice, true) &&
+    amountCents < calculateSettlementCents(invoice, false)
+  )
 }

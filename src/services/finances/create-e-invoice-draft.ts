@@ -38,7 +38,8 @@ export async function hasNewInvoiceDraft(executor: Executor, projectId: string):
   const draft = await findDraft(executor, buildDraftKey(buildNewInvoiceIdentity(projectId)))
   if (draft === null) return false
   const attachments = await listDraftAttachments(executor, draft.key)
-  return attachments.length > 0 || hasChangedValues(draft.baseValues, draft.editedValues)
+  const fileCount = attachments.length + draft.linkedPhotoIds.length
+  return fileCount > 0 || hasChangedValues(draft.baseValues, draft.editedValues)
 }
 
 async function loadStatedValues(

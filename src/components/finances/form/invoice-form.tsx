@@ -55,24 +55,24 @@ export function InvoiceForm({ project, session }: InvoiceFormProps): ReactElemen
       footer={<InvoiceSaveButton draftForm={draftForm} currency={currency} />}
     >
       <FormProvider {...form}>
-        {isImported && <ImportedFileSection project={project} />}
         <InvoicePreviewProvider project={project} invoiceId={invoiceId}>
+          {isImported && <ImportedFileSection project={project} />}
           <InvoiceIdentitySection projectId={projectId} />
           <InvoiceAmountSection currency={currency} />
           <InvoiceTermsSection currency={currency} />
           <InvoicePaymentsSection currency={currency} />
+          <FormSection title={t("finances.sections.receipts")}>
+            <AttachmentField
+              draft={draft}
+              projectId={projectId}
+              ownerType="invoice"
+              kind="receipt"
+              acceptsFiles
+            />
+            <TextField control={control} name="note" label={t("finances.fields.note")} multiline />
+          </FormSection>
         </InvoicePreviewProvider>
       </FormProvider>
-      <FormSection title={t("finances.sections.receipts")}>
-        <AttachmentField
-          draft={draft}
-          projectId={projectId}
-          ownerType="invoice"
-          kind="receipt"
-          acceptsFiles
-        />
-        <TextField control={control} name="note" label={t("finances.fields.note")} multiline />
-      </FormSection>
     </DraftFormScreen>
   )
 }

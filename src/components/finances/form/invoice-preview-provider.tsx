@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from "react"
 import { useFormContext, useWatch } from "react-hook-form"
 
+import { QueryBoundary } from "@/components/query/query-boundary"
 import type { Project } from "@/domain/entities/project"
 import { calculateCreditedCents } from "@/domain/finances/calculated-invoice"
 import { FieldReader } from "@/domain/finances/field-reader"
 import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import type { InvoiceFormContext } from "@/domain/finances/invoice-form-schema"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import { readInvoiceFields } from "@/domain/finances/read-invoice-fields"
 import { useInvoiceFormContextQuery } from "@/hooks/finances/use-invoice-form-queries"
-import { InvoicePreviewContext } from "@/hooks/finances/use-invoice-preview"
+import { InvoicePreviewContext, type InvoicePreview } from "@/hooks/finances/use-invoice-preview"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface InvoicePreviewProviderProps {
@@ -28,20 +30,20 @@ export function InvoicePreviewProvider({
   // `useWatch` subscribes, but types every field as optional.
   useWatch({ control })
   const values = getValues()
-  const { billedInvoices = [], creditNotes = [] } =
-    useInvoiceFormContextQuery(project.id, invoiceId, values).data ?? {}
+  const contextQuery = useInvoiceFormContextQuery(project.id, invoiceId, values)
 
-  const input = readInvoiceFields(values, new FieldReader(locale), {
-    projectId: project.id,
-    billedInvoices,
-  })
-  const invoice = {
-    ...input,
-    ...calculateUnsignedAmounts(input, calculateCreditedCents(creditNotes)),
+  function buildPreview(context: InvoiceFormContext): InvoicePreview {
+    const input = readInvoiceFields(values, new FieldReader(locale), context)
+    const amounts = calculateUnsignedAmounts(input, calculateCreditedCents(context.creditNotes))
+    const { billedInvoices } = context
+    return { project, invoiceId, invoice: { ...input, ...amounts }, billedInvoices }
   }
+
   return (
-    <InvoicePreviewContext value={{ project, invoiceId, invoice, billedInvoices }}>
-      {children}
-    </InvoicePreviewContext>
+    <QueryBoundary query={contextQuery}>
+      {(context) => (
+        <InvoicePreviewContext value={buildPreview(context)}>{children}</InvoicePreviewContext>
+      )}
+    </QueryBoundary>
   )
 }

@@ -67,7 +67,7 @@ CREATE TABLE payments (
   amount_cents INTEGER NOT NULL CHECK (amount_cents BETWEEN 0 AND 100000000000),
   is_retention_payout INTEGER NOT NULL CHECK (is_retention_payout IN (0, 1))
 ) STRICT;
-CREATE INDEX payments_by_invoice ON payments (invoice_id, sort_index);
+CREATE INDEX payments_by_invoice ON payments (invoice_id, date, amount_cents);
 
 CREATE TABLE cost_items (
   id TEXT PRIMARY KEY,

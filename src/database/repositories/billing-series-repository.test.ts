@@ -1,0 +1,142 @@
+import {
+  getBilledInvoices,
+  getOutdatedInvoiceIds,
+} from "@/database/repositories/billing-series-repository"
+import { listProjectInvoices } from "@/database/repositories/calculated-invoice-repository"
+import {
+  deleteInvoice,
+  recalculateCumulativeInvoice,
+  saveInvoice,
+} from "@/database/repositories/invoice-repository"
+import { calculateNetCents } from "@/domain/finances/cumulative-billing"
+import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import { createTestContext, type TestContext } from "@test/create-test-context"
+import { createCompanyFixture, createTradeFixture } from "@test/fixtures/company-fixtures"
+import { buildInvoiceFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
+import { createProjectFixture } from "@test/fixtures/project-fixture"
+
+let context: TestContext
+let projectId: string
+let companyId: string
+
+beforeEach(async () => {
+  context = await createTestContext()
+  projectId = await createProjectFixture(context)
+  companyId = await createCompanyFixture(context, projectId)
+})
+
+/** Saves a progress invoice as the form does. All invoices share one date unless overridden. */
+function saveCumulativeInvoice(
+  cumulativeNetCents: number,
+  overrides: Partial<InvoiceInput> = {},
+  invoiceId: string | null = null,
+) {
+  const input = buildInvoiceFixture({
+    projectId,
+    companyId,
+    kind: "progress",
+    cumulativeNetCents,
+    ...overrides,
+  })
+  return context.runWrite(async (transaction) => {
+    const billedInvoices = await getBilledInvoices(transaction.executor, invoiceId, input)
+    return saveInvoice(transaction, invoiceId, {
+      ...input,
+      netCents: calculateNetCents(input, billedInvoices),
+    })
+  })
+}
+
+async function listNetCents() {
+  const invoices = await context.database.runRead((executor) =>
+    listProjectInvoices(executor, projectId),
+  )
+  return invoices.map((invoice) => invoice.totalNetCents)
+}
+
+function listOutdatedIds() {
+  return context.database.runRead(async (executor) => [
+    ...(await getOutdatedInvoiceIds(executor, await listProjectInvoices(executor, projectId))),
+  ])
+}
+
+test("each invoice stores its difference, and a final invoice ends the series", async () => {
+  await saveCumulativeInvoice(1_000_000)
+  await saveCumulativeInvoice(2_500_000)
+  await saveCumulativeInvoice(4_000_000, { kind: "final" })
+  await saveCumulativeInvoice(500_000)
+
+  expect(await listNetCents()).toEqual([1_000_000, 1_500_000, 1_500_000, 500_000])
+  expect(await listOutdatedIds()).toEqual([])
+})
+
+test("a progress invoice that was typed as a plain net is subtracted too", async () => {
+  await createInvoiceFixture(context, projectId, { companyId, kind: "progress" })
+  await saveCumulativeInvoice(250_000)
+
+  expect(await listNetCents()).toEqual([100_000, 150_000])
+})
+
+test("standard invoices, other companies and other trades are not subtracted", async () => {
+  await createInvoiceFixture(context, projectId, { companyId })
+  await saveCumulativeInvoice(100_000, { companyId: null })
+  await saveCumulativeInvoice(100_000, { tradeId: await createTradeFixture(context, projectId) })
+  await saveCumulativeInvoice(250_000)
+
+  expect((await listNetCents()).at(-1)).toBe(250_000)
+})
+
+test("a credit note for a negative difference counts in the next subtraction", async () => {
+  await saveCumulativeInvoice(1_000_000)
+  await saveCumulativeInvoice(800_000, { kind: "credit_note" })
+  await saveCumulativeInvoice(1_500_000)
+
+  expect(await listNetCents()).toEqual([1_000_000, -200_000, 700_000])
+})
+
+describe("a series of 10,000, 25,000 and 40,000", () => {
+  let firstId: string
+  let secondId: string
+
+  beforeEach(async () => {
+    firstId = await saveCumulativeInvoice(1_000_000)
+    secondId = await saveCumulativeInvoice(2_500_000)
+    await saveCumulativeInvoice(4_000_000)
+  })
+
+  function recalculateSecondInvoice() {
+    return context.runWrite((transaction) => recalculateCumulativeInvoice(transaction, secondId))
+  }
+
+  test("flags only the second invoice when the first changes", async () => {
+    await saveCumulativeInvoice(1_200_000, {}, firstId)
+
+    expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("flags the second invoice when the first is deleted", async () => {
+    await context.runWrite((transaction) => deleteInvoice(transaction, firstId))
+
+    expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("flags the first invoice when an older one is added", async () => {
+    await saveCumulativeInvoice(300_000, { invoiceDate: "2027-02-01" })
+
+    expect(await listOutdatedIds()).toEqual([firstId])
+  })
+
+  test("is consistent again after one recalculation", async () => {
+    await saveCumulativeInvoice(1_200_000, {}, firstId)
+    await recalculateSecondInvoice()
+
+    expect(await listNetCents()).toEqual([1_200_000, 1_300_000, 1_500_000])
+    expect(await listOutdatedIds()).toEqual([])
+  })
+
+  test("refuses a recalculation to a negative net", async () => {
+    await saveCumulativeInvoice(3_000_000, {}, firstId)
+
+    await expect(recalculateSecondInvoice()).rejects.toThrow("negative_net")
+  })
+})

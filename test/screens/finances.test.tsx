@@ -1,0 +1,168 @@
+import { act, screen } from "@testing-library/react-native"
+
+import { expectAmount, renderFinancesTab, startNewRecord } from "@test/finances/finance-actions"
+import { buildPaymentFixture } from "@test/fixtures/finance-fixtures"
+import { fillField, pressButton, selectOption, selectTab, toggleSwitch } from "@test/user-actions"
+
+describe("the Finances tab", () => {
+  test("records the discounted payment in two taps", async () => {
+    await renderFinancesTab({ discountBp: 300, discountDeadline: "2027-03-18" })
+    await screen.findByText("Save €35.70 until Mar 18")
+
+    await pressButton("Record payment: R-1001")
+    await pressButton("Save")
+
+    expect(await screen.findByText("€35.70 saved")).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "R-1001" })).toHaveTextContent(/Paid/)
+  })
+
+  test("lists the invoices behind a figure of the Overview", async () => {
+    await renderFinancesTab({ retentionCents: 5950 }, { number: "R-1002" })
+    await selectTab("Overview")
+
+    await pressButton("Retained")
+
+    await expectAmount("Retained · 1 entry", "€59.50")
+    expect(screen.queryByRole("button", { name: "R-1002" })).toBeNull()
+  })
+
+  test("shows an invoice as overdue on the day after its due date", async () => {
+    const { clock, appLifecycle } = await renderFinancesTab({ dueDate: "2027-03-15" })
+    await selectOption("Overdue")
+    await screen.findByText("Nothing matches this filter")
+
+    await act(() => appLifecycle.setState("background"))
+    clock.setCurrentDate("2027-03-16")
+    await act(() => appLifecycle.setState("active"))
+
+    await expectAmount("Overdue · 1 entry", "€1,190.00")
+  })
+})
+
+describe("an invoice", () => {
+  test("is recalculated in one tap after an earlier one has changed", async () => {
+    await renderFinancesTab(
+      { kind: "progress", number: "A-1", netCents: 1_200_000 },
+      { kind: "progress", number: "A-2", netCents: 1_500_000, cumulativeNetCents: 2_500_000 },
+    )
+    await pressButton("A-2")
+
+    await pressButton("Recalculate")
+
+    await expectAmount("Net", "€13,000.00")
+  })
+
+  test("is deleted after a question that names its payments and receipts", async () => {
+    await renderFinancesTab({})
+    await pressButton("R-1001")
+    await pressButton("Delete invoice")
+    await screen.findByText("Its payments and receipts are deleted with it.")
+
+    await pressButton("Delete")
+
+    expect(await screen.findByText("No invoices or costs yet")).toBeOnTheScreen()
+  })
+})
+
+describe("the invoice form", () => {
+  test("warns of a repeated number and still saves", async () => {
+    await renderFinancesTab({})
+    await startNewRecord("Invoice")
+    await fillField("Invoice number", "R-1001")
+    await fillField("Net amount", "100")
+    await screen.findByText(/already has an invoice with this number, dated Mar 1, 2027/)
+
+    await pressButton("Save")
+
+    await expectAmount("Gross total · 2 entries", "€1,309.00")
+  })
+
+  test("saves a late payment without the discount", async () => {
+    await renderFinancesTab({ discountBp: 300, discountDeadline: "2027-03-14" })
+    await pressButton("R-1001")
+    await pressButton("Edit invoice")
+    await toggleSwitch("Discount taken")
+    await pressButton("Save")
+
+    await pressButton("Save without discount")
+
+    expect(await screen.findByText("€35.70 open")).toBeOnTheScreen()
+  })
+
+  test("clears a rule's error when another field fixes it", async () => {
+    await renderFinancesTab({ retentionCents: 5950 })
+    await pressButton("R-1001")
+    await pressButton("Edit invoice")
+    await fillField("Net amount", "10")
+    await pressButton("Save")
+    await screen.findByText(/exceed the gross/)
+
+    await fillField("Net amount", "100")
+
+    await expectAmount("Amount due", "€59.50")
+    expect(screen.queryByText(/exceed the gross/)).toBeNull()
+  })
+
+  test("removes the first of two payments", async () => {
+    await renderFinancesTab({
+      payments: [buildPaymentFixture(50_000), buildPaymentFixture(19_000)],
+    })
+    await pressButton("R-1001")
+    await pressButton("Edit invoice")
+
+    await pressButton("Remove Payment")
+    await pressButton("Save")
+
+    expect(await screen.findByText("€1,000.00 open")).toBeOnTheScreen()
+  })
+
+  test("links a credit note to an invoice", async () => {
+    await renderFinancesTab({})
+    await startNewRecord("Invoice")
+    await fillField("Invoice number", "G-1")
+    await fillField("Net amount", "100")
+    await pressButton("Type")
+    await selectOption("Credit note")
+    await pressButton("Credited invoice")
+    await selectOption(/R-1001/)
+
+    await pressButton("Save")
+
+    expect(await screen.findByText("€1,071.00 open")).toBeOnTheScreen()
+  })
+
+  test("offers a credit note for a negative cumulative difference", async () => {
+    await renderFinancesTab({ kind: "progress" })
+    await startNewRecord("Invoice")
+    await fillField("Invoice number", "S-1")
+    await pressButton("Type")
+    await selectOption("Final invoice")
+    await toggleSwitch("Cumulative billing")
+    await fillField("Cumulative net", "800")
+    await expectAmount("Net of this invoice", "-€200.00")
+
+    await pressButton("Make it a credit note")
+    await pressButton("Save")
+
+    await expectAmount("Gross total · 2 entries", "€952.00")
+  })
+})
+
+test("a receipt of 9.99 gross is saved as a cost with its photo", async () => {
+  const { photoPicker, sqlDriver } = await renderFinancesTab()
+  await startNewRecord("Cost")
+  await fillField("Title", "Screws")
+  await pressButton("Enter from gross")
+  await fillField("Gross amount", "9.99")
+  await expectAmount("VAT 19%", "€1.60")
+  photoPicker.queuePhoto()
+  await pressButton("Take photo")
+  await screen.findByLabelText("Photo 1")
+
+  await pressButton("Save")
+
+  await expectAmount("Gross total · 1 entry", "€9.99")
+  expect(sqlDriver.selectRows("SELECT owner_type, kind, draft_key FROM attachments")).toEqual([
+    ["cost", "receipt", null],
+  ])
+})
