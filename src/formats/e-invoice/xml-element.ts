@@ -1,6 +1,5 @@
 import { EntityDecoder } from "@nodable/entities"
 import { XMLParser } from "fast-xml-parser"
-import { SyntaxValidator } from "fast-xml-validator"
 
 import { EInvoiceError } from "@/domain/e-invoice/e-invoice-error"
 
@@ -50,8 +49,10 @@ export function parseXmlDocument(bytes: Uint8Array): XmlElement {
     throw new EInvoiceError("doctype", "The XML document has a DOCTYPE declaration")
   }
   try {
-    SyntaxValidator.validate(xml, { multipleRoots: false })
-    return parser.parse(xml)
+    // The second argument turns validation on. Its successor, fast-xml-validator, throws on import
+    // on a phone, because it needs a windows-1252 TextDecoder and Expo provides only UTF-8.
+    // oxlint-disable-next-line typescript/no-deprecated
+    return parser.parse(xml, true)
   } catch (cause) {
     throw new EInvoiceError("malformed_xml", "The XML document is not well-formed", { cause })
   }

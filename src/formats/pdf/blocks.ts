@@ -1,7 +1,8 @@
 import { html, type Html } from "@/formats/pdf/html"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 
-const HALF_PAGE_HEIGHT_PX = 480
+/** Moving taller content to the next page would leave most of a page empty. */
+const MAX_UNBROKEN_HEIGHT_PX = 560
 
 /** Columns that are taller than this continue in a further fragment. */
 const MAX_COLUMN_CHUNK_HEIGHT_PX = 280
@@ -15,7 +16,7 @@ export interface Fragment {
 /** Lays content out at a given width. A page may end between any two of the fragments. */
 export type Block = (widthPx: number) => Fragment[]
 
-const EMPTY_BLOCK: Block = () => []
+export const EMPTY_BLOCK: Block = () => []
 
 export function sumHeightsPx(fragments: Fragment[]): number {
   return fragments.reduce((totalPx, fragment) => totalPx + fragment.heightPx, 0)
@@ -114,7 +115,7 @@ export function addRuleBelow(block: Block, color: ColorName, spacePx: number): B
 }
 
 /** Forbids page breaks inside `block`, unless it is taller than `maxHeightPx`. */
-export function keepTogether(block: Block, maxHeightPx = HALF_PAGE_HEIGHT_PX): Block {
+export function keepTogether(block: Block, maxHeightPx = MAX_UNBROKEN_HEIGHT_PX): Block {
   return (widthPx) => {
     const fragments = block(widthPx)
     const isJoinable = fragments.length > 1 && sumHeightsPx(fragments) <= maxHeightPx

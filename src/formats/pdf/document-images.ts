@@ -7,6 +7,3 @@ export interface DocumentImages {
   excerptsByDefectId: ImageMap
   overviewsByDrawingId: ImageMap
 }
-
-/** Three tiles and their gaps fill the page width. */
-export const TILE_SIZE = { width: 220, height: 156 }

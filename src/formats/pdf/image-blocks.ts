@@ -2,13 +2,21 @@ import { buildMarkupGraphic } from "@/domain/attachments/markup-graphic"
 import type { Photo } from "@/domain/attachments/photo"
 import type { PixelSize } from "@/domain/drawings/drawing-image"
 import type { PinPosition } from "@/domain/entities/drawing"
-import { createGrid, createStack, keepTogether, type Block } from "@/formats/pdf/blocks"
-import { TILE_SIZE } from "@/formats/pdf/document-images"
+import {
+  createColumns,
+  createGrid,
+  createStack,
+  EMPTY_BLOCK,
+  keepTogether,
+  type Block,
+} from "@/formats/pdf/blocks"
 import { html, type Html } from "@/formats/pdf/html"
 import { renderVectorGraphic, type Size } from "@/formats/pdf/shapes"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 
+/** Three tiles and their gaps fill the page width. */
+export const TILE_SIZE: Size = { width: 220, height: 156 }
 const TILES_PER_ROW = 3
 const TILE_GAP_PX = 10
 const MIN_PIN_RADIUS_PX = 10
@@ -31,35 +39,38 @@ function fitImage({ widthPixels, heightPixels }: PixelSize, frame: Size): Size {
   return { width: Math.round(widthPixels * scale), height: Math.round(heightPixels * scale) }
 }
 
-/** Centres the whole image in a frame, with an overlay of the same size above it. */
+/** Fits the whole image into the available width and `maxHeightPx`, under an overlay of its size. */
 function createFigure(
   { jpegBase64, missingText, caption }: Figure,
   imageSize: PixelSize,
-  heightPx: number,
+  maxHeightPx: number,
   renderOverlay: (size: Size) => Html | null,
 ): Block {
   const frame: Block = (widthPx) => {
-    const size = fitImage(imageSize, { width: widthPx, height: heightPx })
+    const size = fitImage(imageSize, { width: widthPx, height: maxHeightPx })
     const content =
       jpegBase64 === null
         ? html`<p class="caption muted placeholder">${missingText}</p>`
-        : html`<img
-              width="${size.width}"
-              height="${size.height}"
-              src="data:image/jpeg;base64,${jpegBase64}"
-            />${renderOverlay(size)}`
-    const markup = html`<div class="frame" style="height:${heightPx}px">${content}</div>`
-    return [{ markup, heightPx }]
+        : html`<img src="data:image/jpeg;base64,${jpegBase64}" />${renderOverlay(size)}`
+    const { width, height } = jpegBase64 === null ? TILE_SIZE : size
+    const style = `width:${width}px;height:${height}px`
+    return [
+      { markup: html`<div class="frame" style="${style}">${content}</div>`, heightPx: height },
+    ]
   }
   return keepTogether(createStack([frame, createText(caption, CAPTION_STYLE)], 3))
 }
 
-export function createPhotoFigure(figure: Figure, photo: Photo): Block {
+export function createPhotoFigure(
+  figure: Figure,
+  photo: Photo,
+  maxHeightPx = TILE_SIZE.height,
+): Block {
   const graphic = buildMarkupGraphic(photo)
   return createFigure(
     figure,
     photo,
-    TILE_SIZE.height,
+    maxHeightPx,
     (size) => graphic && renderVectorGraphic(graphic, size),
   )
 }
@@ -69,28 +80,30 @@ function renderPin({ xFraction, yFraction, number, color }: PinMarker, size: Siz
   const x = (xFraction * size.width).toFixed(2)
   const y = (yFraction * size.height).toFixed(2)
   const radius = Math.max(MIN_PIN_RADIUS_PX, String(number).length * PIN_RADIUS_PER_DIGIT_PX)
-  return html`<circle
-      cx="${x}"
-      cy="${y}"
-      r="${radius}"
-      fill="${COLORS[color]}"
-      stroke="${COLORS.paper}"
-      stroke-width="1.5"
-    /><text class="pin" x="${x}" y="${y}" dy="0.35em">${number}</text>`
+  const circle = html`<circle cx="${x}" cy="${y}" r="${radius}" fill="${COLORS[color]}" />`
+  return html`<g class="pin">${circle}<text x="${x}" y="${y}" dy="0.35em">${number}</text></g>`
 }
 
 export function createDrawingFigure(
   figure: Figure,
   imageSize: PixelSize,
-  heightPx: number,
+  maxHeightPx: number,
   pins: PinMarker[],
 ): Block {
-  return createFigure(figure, imageSize, heightPx, (size) => {
+  return createFigure(figure, imageSize, maxHeightPx, (size) => {
     const pinMarkup = pins.map((pin) => renderPin(pin, size))
     return html`<svg width="${size.width}" height="${size.height}">${pinMarkup}</svg>`
   })
 }
 
-export function createGallery(tiles: Block[]): Block {
-  return createGrid(tiles, TILES_PER_ROW, TILE_GAP_PX)
+/** Places `aside` beside the last row of tiles when that row is not full, and below it otherwise. */
+export function createGallery(tiles: Block[], aside: Block = EMPTY_BLOCK): Block {
+  const fullRowTileCount = tiles.length - (tiles.length % TILES_PER_ROW)
+  const fullRows = createGrid(tiles.slice(0, fullRowTileCount), TILES_PER_ROW, TILE_GAP_PX)
+  const lastTiles = tiles
+    .slice(fullRowTileCount)
+    .map((block) => ({ block, widthPx: TILE_SIZE.width }))
+  const lastRow =
+    lastTiles.length === 0 ? aside : createColumns([...lastTiles, { block: aside }], TILE_GAP_PX)
+  return createStack([fullRows, lastRow], TILE_GAP_PX)
 }

@@ -9,7 +9,7 @@ import {
 import type { ColorName } from "@/formats/pdf/styles"
 import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 
-const SECTION_SPACE_PX = 20
+const SECTION_SPACE_PX = 18
 const CHAPTER_SPACE_PX = 36
 const STATUS_WIDTH_PX = 150
 

@@ -41,14 +41,11 @@ export function renderVectorGraphic(graphic: VectorGraphic, { width, height }: S
       html`<path d="${pathData}" stroke="${color}" stroke-width="${strokeWidth}" />`,
   )
   return html`<svg
+    class="strokes"
     width="${width}"
     height="${height}"
     viewBox="0 0 ${graphic.width} ${graphic.height}"
     preserveAspectRatio="none"
-    fill="none"
-    stroke-linecap="round"
-    stroke-linejoin="round"
-    style="overflow: hidden"
   >
     ${paths}
   </svg>`

@@ -8,7 +8,6 @@ export const COLORS = {
   muted: "#525252",
   border: "#8a8a8a",
   separator: "#d9d9d9",
-  fill: "#f5f5f5",
   paper: "#ffffff",
   success: "#166534",
   warning: "#92400e",

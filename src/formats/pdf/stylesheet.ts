@@ -15,7 +15,12 @@ function buildTextRules(): string {
 export function renderStylesheet(): Html {
   return html`<style>
     * { box-sizing: border-box; }
-    body { width: ${PAGE_WIDTH_PX}px; margin: 0; font-family: Helvetica, Arial, sans-serif; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+    body {
+      width: ${PAGE_WIDTH_PX}px;
+      margin: 0;
+      font-family: Helvetica, Arial, sans-serif;
+      -webkit-text-size-adjust: 100%;
+    }
     section + section { page-break-before: always; }
     section > * { page-break-inside: avoid; }
     p { margin: 0; overflow-wrap: break-word; }
@@ -23,12 +28,24 @@ export function renderStylesheet(): Html {
     .right { text-align: right; }
     .columns { display: flex; justify-content: space-between; }
     .columns > * { flex: none; }
-    .frame { position: relative; background: ${COLORS.fill}; outline: 1px solid ${COLORS.separator}; }
-    .frame > * { position: absolute; top: 0; right: 0; bottom: 0; left: 0; margin: auto; }
-    .placeholder { height: 0; text-align: center; }
-    .pin { fill: ${COLORS.paper}; font-size: 11px; font-weight: 700; text-anchor: middle; }
-    .form { display: flex; align-items: flex-end; padding: 0 4px 7px 10px; border: 1px solid ${COLORS.border}; border-radius: 6px; white-space: nowrap; }
-    .checkbox { width: 14px; height: 14px; margin-right: 8px; border: 1px solid ${COLORS.foreground}; }
+
+    .frame { position: relative; }
+    .frame > * { position: absolute; width: 100%; height: 100%; }
+    .frame > :first-child { outline: 1px solid ${COLORS.separator}; outline-offset: -1px; }
+    .placeholder { display: flex; align-items: center; justify-content: center; }
+    .strokes { overflow: hidden; fill: none; stroke-linecap: round; stroke-linejoin: round; }
+    .pin circle { stroke: ${COLORS.paper}; stroke-width: 1.5px; }
+    .pin text { fill: ${COLORS.paper}; font-size: 11px; font-weight: 700; text-anchor: middle; }
+
+    .form {
+      display: flex;
+      align-items: flex-end;
+      padding: 0 4px 7px 10px;
+      border: 1px solid ${COLORS.border};
+      border-radius: 6px;
+      white-space: nowrap;
+    }
+    .checkbox { width: 14px; height: 14px; margin-right: 8px; border: 1px solid; }
     .blank { flex: 1; margin: 0 8px 2px; border-bottom: 1px solid ${COLORS.border}; }
     .blank.wide { flex: 2.5; }
     ${buildTextRules()}

@@ -87,5 +87,5 @@ export function createTable(columns: TableColumn[], rows: TableRow[]): Section {
     )
   })
   const body = createStack(rowBlocks, ROW_PADDING_PX)
-  return createSection(addHeading(header, body, ROW_PADDING_PX), header)
+  return createSection(keepTogether(addHeading(header, body, ROW_PADDING_PX)), header)
 }

@@ -12,7 +12,7 @@ import { createDrawingChapter, createExcerptTile } from "@/formats/reports/drawi
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"
 import type { ReportContext } from "@/formats/reports/report-context"
 
-const CONFIRMATION_HEIGHT_PX = 40
+const CONFIRMATION_HEIGHT_PX = 36
 
 /** Shorter notices are read at a glance and need no summary table. */
 const MIN_DEFECT_COUNT_FOR_SUMMARY = 3
@@ -77,7 +77,7 @@ export function renderDefectNotice(
   const hasSummary = defects.length >= MIN_DEFECT_COUNT_FOR_SUMMARY
   const defectSections = defects.map((defect) =>
     createDefectSection(context, defect, [
-      createPhotoGallery(context, defect.photos, createExcerptTile(context, defect)),
+      createPhotoGallery(context, defect.photos, { lastTile: createExcerptTile(context, defect) }),
       createConfirmationBox(context),
     ]),
   )

@@ -1,6 +1,12 @@
 import { buildSignatureGraphic, SIGNATURE_ASPECT_RATIO } from "@/domain/diary/signature-graphic"
 import type { DiaryAddition, DiaryEntryDetails } from "@/domain/entities/diary-entry"
-import { addRuleBelow, createGrid, createStack, type Block } from "@/formats/pdf/blocks"
+import {
+  addRuleBelow,
+  createColumns,
+  createStack,
+  EMPTY_BLOCK,
+  type Block,
+} from "@/formats/pdf/blocks"
 import { createRecordSection, type Section } from "@/formats/pdf/sections"
 import { renderVectorGraphic } from "@/formats/pdf/shapes"
 import { COLORS } from "@/formats/pdf/styles"
@@ -15,7 +21,8 @@ import {
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"
 import type { ReportContext } from "@/formats/reports/report-context"
 
-const SIGNATURE_HEIGHT_PX = 72
+const SIGNATURE_HEIGHT_PX = 90
+const SIGNATURE_LINE_WIDTH_PX = 220
 
 function listEntryFacts({ t, formatters }: ReportContext, entry: DiaryEntryDetails): Fact[] {
   const { author, weather, temperatureC, workers } = entry
@@ -35,8 +42,8 @@ function listEntryFacts({ t, formatters }: ReportContext, entry: DiaryEntryDetai
 function createSignatureBlock(
   { t, formatters }: ReportContext,
   { signature, signerName, signedAt }: DiaryEntryDetails,
-): Block | null {
-  if (signature === null || signedAt === null) return null
+): Block {
+  if (signature === null || signedAt === null) return EMPTY_BLOCK
   const size = { width: SIGNATURE_HEIGHT_PX * SIGNATURE_ASPECT_RATIO, height: SIGNATURE_HEIGHT_PX }
   const markup = renderVectorGraphic(buildSignatureGraphic(signature, COLORS.foreground), size)
   const strokes: Block = () => [{ markup, heightPx: SIGNATURE_HEIGHT_PX }]
@@ -48,7 +55,10 @@ function createSignatureBlock(
     ],
     3,
   )
-  return createGrid([content], 3, 10)
+  return createColumns(
+    [{ block: EMPTY_BLOCK }, { block: content, widthPx: SIGNATURE_LINE_WIDTH_PX }],
+    0,
+  )
 }
 
 function createAdditionBlock(
@@ -77,8 +87,9 @@ export function createDiaryEntrySection(context: ReportContext, entry: DiaryEntr
       createFact({ label: t("diary.attendance.title"), value: joinTexts(attendances) }),
       createFact({ label: t("diary.workDone"), value: entry.workDone }),
       createFact({ label: t("diary.incidents"), value: entry.incidents }),
-      createPhotoGallery(context, entry.attachments),
-      createSignatureBlock(context, entry),
+      createPhotoGallery(context, entry.attachments, {
+        aside: createSignatureBlock(context, entry),
+      }),
       ...entry.additions.map((addition) => createAdditionBlock(context, addition)),
     ],
   )

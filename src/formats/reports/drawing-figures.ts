@@ -1,27 +1,21 @@
-import type { DefectDetails, PinWithDrawing } from "@/domain/defects/defect-details"
-import { calculateDrawingExcerpt, type DrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
+import type { DefectDetails } from "@/domain/defects/defect-details"
+import { calculateDrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
 import { getDrawingSize } from "@/domain/drawings/drawing-image"
 import type { DefectStatus } from "@/domain/entities/defect"
 import { groupByKey } from "@/domain/group-by-key"
 import type { Block } from "@/formats/pdf/blocks"
-import { TILE_SIZE } from "@/formats/pdf/document-images"
-import { createDrawingFigure } from "@/formats/pdf/image-blocks"
+import { createDrawingFigure, TILE_SIZE } from "@/formats/pdf/image-blocks"
 import { createChapter, createSection, type Section } from "@/formats/pdf/sections"
 import type { ColorName } from "@/formats/pdf/styles"
 import type { ReportContext } from "@/formats/reports/report-context"
 
-const OVERVIEW_HEIGHT_PX = 420
+const OVERVIEW_HEIGHT_PX = 480
 
 export const DEFECT_STATUS_COLORS: Record<DefectStatus, ColorName> = {
   open: "warning",
   in_progress: "info",
   fixed: "success",
   accepted: "muted",
-}
-
-export function calculateTileExcerpt(pin: PinWithDrawing): DrawingExcerpt {
-  const aspectRatio = TILE_SIZE.width / TILE_SIZE.height
-  return calculateDrawingExcerpt(getDrawingSize(pin.drawing), pin, aspectRatio)
 }
 
 /** Returns null for a defect without a pin, and for one whose excerpt exceeds the PDF's limit. */
@@ -32,7 +26,7 @@ export function createExcerptTile(
   const jpegBase64 = images.excerptsByDefectId.get(id)
   if (pin === null || jpegBase64 === undefined) return null
 
-  const excerpt = calculateTileExcerpt(pin)
+  const excerpt = calculateDrawingExcerpt(getDrawingSize(pin.drawing), pin)
   const caption = t("reports.pdf.drawing", { title: pin.drawing.title })
   const figure = { jpegBase64, missingText: t("reports.pdf.drawingMissing"), caption }
   const marker = { ...excerpt.pin, number, color: DEFECT_STATUS_COLORS[status] }

@@ -17,11 +17,18 @@ function createPhotoTile({ t, formatters, images }: ReportContext, photo: Photo)
   return createPhotoFigure({ jpegBase64, missingText, caption }, photo)
 }
 
-/** Shows the embedded photos followed by `lastTile`, and says where the other photos are. */
+interface GalleryOptions {
+  /** Follows the photos. */
+  lastTile?: Block | null
+  /** Fills the rest of the last row. */
+  aside?: Block
+}
+
+/** Shows the embedded photos, and says where the other photos are. */
 export function createPhotoGallery(
   context: ReportContext,
   attachments: Attachment[],
-  lastTile: Block | null = null,
+  { lastTile = null, aside }: GalleryOptions = {},
 ): Block {
   const photoTiles = attachments.filter(isPhoto).map((photo) => createPhotoTile(context, photo))
   const count = photoTiles.filter((tile) => tile === null).length
@@ -29,6 +36,6 @@ export function createPhotoGallery(
     count > 0
       ? context.t(`reports.pdf.omittedPhotos.${context.omittedPhotoLocation}`, { count })
       : null
-  const gallery = createGallery([...photoTiles, lastTile].filter((tile) => tile !== null))
-  return createStack([gallery, createText(omissionNote, CAPTION_STYLE)], 4)
+  const tiles = [...photoTiles, lastTile].filter((tile) => tile !== null)
+  return createStack([createGallery(tiles, aside), createText(omissionNote, CAPTION_STYLE)], 4)
 }

@@ -69,6 +69,8 @@ export const reports: typeof english = {
     discountOffer: "{{amount}} Skonto bis {{date}}",
     retentionDue: "Einbehalt fällig am {{date}}",
     schedule: "Bauzeitenplan",
+    scheduleLegend:
+      "Die Füllung zeigt den Fortschritt, eine senkrechte Linie den Stand des Berichts.",
     otherPhotos: "Weitere Fotos",
     truncated:
       "Aufgeführt sind die letzten {{listed}} von {{total}}. Die Datei project.json im Projektarchiv enthält alle.",

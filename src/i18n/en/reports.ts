@@ -63,6 +63,7 @@ export const reports = {
     discountOffer: "Discount of {{amount}} until {{date}}",
     retentionDue: "Retention due {{date}}",
     schedule: "Schedule",
+    scheduleLegend: "Bars are filled to the percent done. A vertical line marks the report’s date.",
     otherPhotos: "Other photos",
     truncated:
       "The last {{listed}} of {{total}} are listed. The file project.json in the project archive holds all of them.",

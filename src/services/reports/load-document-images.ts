@@ -2,12 +2,13 @@ import type { DeviceAdapters } from "@/device/device-adapters"
 import type { JpegFile, JpegOptions } from "@/device/image-processor"
 import type { Photo } from "@/domain/attachments/photo"
 import type { PinWithDrawing } from "@/domain/defects/defect-details"
+import { calculateDrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
+import { getDrawingSize } from "@/domain/drawings/drawing-image"
 import type { Attachment } from "@/domain/entities/attachment"
 import { groupByKey } from "@/domain/group-by-key"
 import { BYTES_PER_MEGABYTE } from "@/domain/limits"
 import { selectPhotos } from "@/domain/reports/photo-selection"
 import type { DocumentImages } from "@/formats/pdf/document-images"
-import { calculateTileExcerpt } from "@/formats/reports/drawing-figures"
 import { resolveStoredUri } from "@/services/files/file-locations"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ProgressListener } from "@/services/reports/shareable-file"
@@ -63,7 +64,7 @@ async function readExcerpts(
 ): Promise<string[]> {
   const files = await adapters.imageProcessor.createCroppedJpegs(
     resolveStoredUri(adapters.fileStore, image.fileUri),
-    pins.map((pin) => calculateTileExcerpt(pin).region),
+    pins.map((pin) => calculateDrawingExcerpt(getDrawingSize(pin.drawing), pin).region),
     EXCERPT_OPTIONS,
   )
   return Promise.all(files.map((file) => readAndDeleteJpeg(adapters, file)))

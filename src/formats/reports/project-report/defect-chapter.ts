@@ -2,7 +2,7 @@ import type { DefectDetails, DefectHistoryEntry } from "@/domain/defects/defect-
 import { isDefectOverdue } from "@/domain/defects/defect-status"
 import { DEFECT_STATUSES } from "@/domain/entities/defect"
 import { listAllDefectPhotos, selectListedRecords } from "@/domain/reports/project-report-data"
-import { addHeading, createColumns, createStack, type Block } from "@/formats/pdf/blocks"
+import { addHeading, createStack, type Block } from "@/formats/pdf/blocks"
 import { createChapter, type Section } from "@/formats/pdf/sections"
 import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
 import { createDefectSection } from "@/formats/reports/defect-section"
@@ -12,19 +12,12 @@ import { describeTruncation } from "@/formats/reports/project-report/truncation-
 import type { ReportContext } from "@/formats/reports/report-context"
 import { describeDefectEvent } from "@/i18n/describe-defect-event"
 
-const TIME_COLUMN_WIDTH_PX = 124
-
 function createHistory({ t, formatters }: ReportContext, history: DefectHistoryEntry[]): Block {
   const rows = history.map((entry) => {
-    const time = createText(formatters.formatInstant(entry.at), CAPTION_STYLE)
     const text = joinTexts([describeDefectEvent(entry, t, formatters), entry.comment], ": ")
-    const columns = [
-      { block: time, widthPx: TIME_COLUMN_WIDTH_PX },
-      { block: createText(text, { font: "caption" }) },
-    ]
-    return createColumns(columns, 8)
+    return createText(joinTexts([formatters.formatInstant(entry.at), text]), { font: "caption" })
   })
-  return addHeading(createText(t("defects.history.title"), CAPTION_STYLE), createStack(rows, 1), 1)
+  return addHeading(createText(t("defects.history.title"), CAPTION_STYLE), createStack(rows, 3), 2)
 }
 
 function describeStatusCounts({ t, today }: ReportContext, defects: DefectDetails[]): string {
@@ -43,8 +36,10 @@ function describeStatusCounts({ t, today }: ReportContext, defects: DefectDetail
 export function createDefectChapter(context: ReportContext, defects: DefectDetails[]): Section[] {
   const sections = selectListedRecords(defects).map((defect) =>
     createDefectSection(context, defect, [
-      createPhotoGallery(context, listAllDefectPhotos(defect), createExcerptTile(context, defect)),
-      createHistory(context, defect.history),
+      createPhotoGallery(context, listAllDefectPhotos(defect), {
+        lastTile: createExcerptTile(context, defect),
+        aside: createHistory(context, defect.history),
+      }),
     ]),
   )
   const notes = [describeStatusCounts(context, defects), describeTruncation(context, defects)]

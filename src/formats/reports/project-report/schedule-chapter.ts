@@ -91,5 +91,6 @@ export function createScheduleChapter(context: DocumentContext, phases: PhaseRec
     ],
     listedPhases.map((phase) => createPhaseRow(context, timeline, phase)),
   )
-  return createChapter(t("reports.project.schedule"), describeTruncation(context, phases), [table])
+  const notes = [t("reports.project.scheduleLegend"), describeTruncation(context, phases)]
+  return createChapter(t("reports.project.schedule"), joinTexts(notes, "\n"), [table])
 }
