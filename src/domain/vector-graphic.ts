@@ -1,5 +1,3 @@
-const MIN_POINT_DISTANCE_FRACTION = 0.003
-
 export interface Point {
   x: number
   y: number
@@ -52,16 +50,4 @@ export function buildCurvePathData(points: Point[]): string {
       return [`Q${formatPoint(point)} ${formatPoint(midpoint)}`]
     })
     .join(" ")
-}
-
-function normalizeFraction(value: number): number {
-  return Math.round(Math.min(Math.max(value, 0), 1) * 10_000) / 10_000
-}
-
-/** Appends a touch position, clamped to the surface, unless the finger has hardly moved. */
-export function appendStrokePoint(points: Point[], { x, y }: Point): Point[] {
-  const point = { x: normalizeFraction(x), y: normalizeFraction(y) }
-  const lastPoint = points.at(-1)
-  const isRedundant = lastPoint && calculateDistance(lastPoint, point) < MIN_POINT_DISTANCE_FRACTION
-  return isRedundant ? points : [...points, point]
 }

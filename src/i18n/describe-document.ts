@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next"
 
 import { getAttachmentDate, type AttachmentDetails } from "@/domain/documents/attachment-details"
-import { getFileExtension, sanitizeFileStem } from "@/domain/file-names"
+import { sanitizeFileStem } from "@/domain/file-names"
 import type { Formatters } from "@/i18n/formatters"
 
 /** Names the attachment's record. Returns null for a standalone document and in a draft. */
@@ -33,17 +33,16 @@ export function describeAttachmentTime(
     : t("attachments.viewer.takenAt", { time: formatInstant(takenAt) })
 }
 
-/** Returns the name under which another app receives the file. */
-export function buildSharedFileName(
+/** Returns the name, without extension, under which another app receives the file. */
+export function buildSharedFileStem(
   attachment: AttachmentDetails,
   t: TFunction,
   formatters: Formatters,
 ): string {
   const kindName = t(`documents.kinds.${attachment.kind}`)
-  const extension = getFileExtension(attachment.fileUri)
-  if (attachment.title !== null) return sanitizeFileStem(attachment.title, kindName) + extension
+  if (attachment.title !== null) return sanitizeFileStem(attachment.title, kindName)
 
   const stem = sanitizeFileStem(describeAttachmentOwner(attachment, t, formatters) ?? "", kindName)
   // The number keeps the untitled photos of one record and day from overwriting each other.
-  return `${stem} ${getAttachmentDate(attachment)} (${attachment.sortIndex + 1})${extension}`
+  return `${stem} ${getAttachmentDate(attachment)} (${attachment.sortIndex + 1})`
 }

@@ -1,10 +1,11 @@
-import { useMemo, useRef, useState, type ReactElement } from "react"
+import { useMemo, useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 
 import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { VectorOverlay } from "@/components/attachments/vector-overlay"
-import { appendStrokePoint, type Point, type VectorGraphic } from "@/domain/vector-graphic"
+import { StrokeRecorder } from "@/domain/attachments/stroke-recorder"
+import type { Point, VectorGraphic } from "@/domain/vector-graphic"
 
 export interface StrokeSurfaceProps {
   label: string
@@ -21,20 +22,18 @@ export function StrokeSurface({
   onStrokeEnd,
 }: StrokeSurfaceProps): ReactElement {
   const [size, handleLayout] = useLayoutSize()
-  // Several touch events can arrive between two renders, so the handlers cannot read the state.
-  const pointsRef = useRef<Point[]>([])
+  // Several touch events can arrive between two renders, so `previewPoints` can be incomplete.
+  const [recorder] = useState(() => new StrokeRecorder())
   const [previewPoints, setPreviewPoints] = useState<Point[]>([])
 
   const panGesture = useMemo(() => {
     function addPoint({ x, y }: Point): void {
-      const point = { x: x / size.width, y: y / size.height }
-      pointsRef.current = appendStrokePoint(pointsRef.current, point)
-      setPreviewPoints(pointsRef.current)
+      setPreviewPoints(recorder.addPoint({ x: x / size.width, y: y / size.height }))
     }
 
     function endStroke(): void {
-      if (pointsRef.current.length > 0) onStrokeEnd(pointsRef.current)
-      pointsRef.current = []
+      const points = recorder.finishStroke()
+      if (points.length > 0) onStrokeEnd(points)
       setPreviewPoints([])
     }
 
@@ -48,7 +47,7 @@ export function StrokeSurface({
       .onBegin(addPoint)
       .onUpdate(addPoint)
       .onFinalize(endStroke)
-  }, [size, onStrokeEnd])
+  }, [recorder, size, onStrokeEnd])
 
   return (
     <GestureDetector gesture={panGesture}>

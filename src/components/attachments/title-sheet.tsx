@@ -25,24 +25,22 @@ export interface TitleSheetProps<Title> {
 }
 
 /** Edits the title of an attachment or a plan. */
-export function TitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <Sheet isOpen={props.isOpen} title={t("documents.editTitle")} onClose={props.onClose}>
-      <TitleSession {...props} />
-    </Sheet>
-  )
+export function TitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement | null {
+  return props.isOpen ? <OpenTitleSheet {...props} /> : null
 }
 
-function TitleSession<Title>(props: TitleSheetProps<Title>): ReactElement {
-  const { projectId, recordId, savedTitle } = props
+function OpenTitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement {
+  const { projectId, recordId, savedTitle, onClose } = props
+  const { t } = useTranslation()
   const sessionQuery = useFormSessionQuery({ formName: "title", projectId, recordId }, () => ({
     title: savedTitle ?? "",
   }))
   return (
-    <QueryBoundary query={sessionQuery}>
-      {(session) => <TitleForm {...props} session={session} />}
-    </QueryBoundary>
+    <Sheet isOpen={!sessionQuery.isPending} title={t("documents.editTitle")} onClose={onClose}>
+      <QueryBoundary query={sessionQuery}>
+        {(session) => <TitleForm {...props} session={session} />}
+      </QueryBoundary>
+    </Sheet>
   )
 }
 

@@ -5,7 +5,7 @@ import type { AttachmentDetails } from "@/domain/documents/attachment-details"
 import { useExportAuthorization } from "@/hooks/lock/use-export-authorization"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useServiceMutation, type Mutation } from "@/hooks/use-service-mutation"
-import { buildSharedFileName } from "@/i18n/describe-document"
+import { buildSharedFileStem } from "@/i18n/describe-document"
 import { exportAttachment, type ExportDestination } from "@/services/attachments/export-attachment"
 
 /** Passes the attachment to another app after authorization, and shows a toast on failure. */
@@ -18,8 +18,8 @@ export function useAttachmentExport(attachment: AttachmentDetails): Mutation<Exp
   return useServiceMutation(
     async ({ adapters }, destination: ExportDestination) => {
       if (!(await authorizeExport())) return
-      const fileName = buildSharedFileName(attachment, t, formatters)
-      const result = await exportAttachment(adapters, { attachment, fileName, destination })
+      const fileStem = buildSharedFileStem(attachment, t, formatters)
+      const result = await exportAttachment(adapters, { attachment, fileStem, destination })
       if (result === "missing_file") showToast(t("attachments.missingFile"), "error")
     },
     { onError: () => showToast(t("documents.shareFailed"), "error") },

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
 import PenLine from "lucide-react-native/icons/pen-line"
-import Share from "lucide-react-native/icons/share"
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { ShareAttachmentButton } from "@/components/attachments/share-attachment-button"
 import { TitleSheet } from "@/components/attachments/title-sheet"
 import { ToolButton } from "@/components/attachments/tool-button"
-import { useAttachmentExport } from "@/components/attachments/use-attachment-export"
 import { Text } from "@/components/ui/text"
 import { setAttachmentTitle } from "@/database/repositories/attachment-repository"
 import { isPhoto } from "@/domain/attachments/photo"
@@ -22,19 +21,12 @@ export interface ViewerActionsProps {
 export function ViewerActions({ attachment }: ViewerActionsProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const attachmentExport = useAttachmentExport(attachment)
   const [isTitleSheetOpen, setIsTitleSheetOpen] = useState(false)
   const canEdit = canEditAttachment(attachment)
 
   return (
     <View className="flex-row gap-2 border-t border-border px-4">
-      <ToolButton
-        variant="ghost"
-        icon={Share}
-        label={t("common.share")}
-        disabled={attachmentExport.isPending}
-        onPress={() => attachmentExport.mutate("share_sheet")}
-      />
+      <ShareAttachmentButton attachment={attachment} />
       {canEdit && isPhoto(attachment) && (
         <ToolButton
           variant="ghost"

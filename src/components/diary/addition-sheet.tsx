@@ -17,25 +17,18 @@ import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 
 export interface AdditionSheetProps {
   entry: DiaryEntry
-  isOpen: boolean
   onClose: () => void
 }
 
-export function AdditionSheet(props: AdditionSheetProps): ReactElement {
+export function AdditionSheet({ entry, onClose }: AdditionSheetProps): ReactElement {
   const { t } = useTranslation()
+  const sessionQuery = useAdditionFormSessionQuery(entry)
   return (
-    <Sheet isOpen={props.isOpen} title={t("diary.addition.add")} onClose={props.onClose}>
-      <AdditionSession {...props} />
+    <Sheet isOpen={!sessionQuery.isPending} title={t("diary.addition.add")} onClose={onClose}>
+      <QueryBoundary query={sessionQuery}>
+        {(session) => <AdditionForm entry={entry} session={session} onClose={onClose} />}
+      </QueryBoundary>
     </Sheet>
-  )
-}
-
-function AdditionSession(props: AdditionSheetProps): ReactElement {
-  const sessionQuery = useAdditionFormSessionQuery(props.entry)
-  return (
-    <QueryBoundary query={sessionQuery}>
-      {(session) => <AdditionForm {...props} session={session} />}
-    </QueryBoundary>
   )
 }
 

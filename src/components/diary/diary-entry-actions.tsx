@@ -42,11 +42,9 @@ export function DiaryEntryActions({ entry }: DiaryEntryActionsProps): ReactEleme
           onPress={() => setIsAdditionSheetOpen(true)}
         />
       )}
-      <AdditionSheet
-        entry={entry}
-        isOpen={isAdditionSheetOpen}
-        onClose={() => setIsAdditionSheetOpen(false)}
-      />
+      {isAdditionSheetOpen && (
+        <AdditionSheet entry={entry} onClose={() => setIsAdditionSheetOpen(false)} />
+      )}
     </View>
   )
 }

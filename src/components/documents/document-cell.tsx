@@ -39,8 +39,8 @@ export function DocumentCell({
         className="gap-1.5 active:opacity-70"
         onPress={onOpen}
       >
-        <View>
-          <AttachmentThumbnail attachment={attachment} className="aspect-square size-auto" />
+        <View style={{ aspectRatio: 1 }}>
+          <AttachmentThumbnail attachment={attachment} className="size-full" />
           {isHighlighted && (
             <View className="absolute inset-0 rounded-xl border-3 border-primary" />
           )}

@@ -84,6 +84,7 @@ export function DocumentGrid({
       }}
       estimatedRowHeight={ESTIMATED_BLOCK_HEIGHT}
       targetRecordId={targetAttachmentId}
+      hasRowHighlight={false}
       header={header}
       emptyState={emptyState}
       renderRow={({ row: block }) => block.map(renderLine)}

@@ -1,5 +1,3 @@
-import { eq } from "drizzle-orm"
-
 import {
   deleteAttachments,
   reassignAttachment,
@@ -19,12 +17,9 @@ import type { Transaction } from "@/database/database"
 import { diaryAdditions, diaryAttendances, diaryEntries } from "@/database/schema/diary"
 import { buildDraftKey } from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
+import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { createTestContext, type TestContext } from "@test/create-test-context"
-import {
-  buildAttachmentTarget,
-  createPhotoFixture,
-  RED_ARROW,
-} from "@test/fixtures/attachment-fixture"
+import { createPhotoFixture, RED_ARROW } from "@test/fixtures/attachment-fixture"
 import { createCompanyFixture } from "@test/fixtures/company-fixtures"
 import {
   buildDiaryEntryInput,
@@ -171,7 +166,8 @@ describe("a signed entry", () => {
     ["the deletion of its photo", (transaction) => deleteAttachments(transaction, [photo.id])],
     [
       "another owner for its photo",
-      (transaction) => reassignAttachment(transaction, photo.id, buildAttachmentTarget(projectId)),
+      (transaction) =>
+        reassignAttachment(transaction, photo.id, buildStandaloneTarget(projectId, "photo")),
     ],
   ])("rejects %s", async (_change, writeChange) => {
     await expect(context.runWrite(writeChange)).rejects.toHaveProperty(

@@ -100,7 +100,7 @@ function createTemperatureField(locale: string): FieldSchema<number> {
 const workerCountField = z
   .string()
   .trim()
-  .regex(/^\d{1,4}$/, "diary.errors.workerCount")
+  .regex(/^\d{1,4}$/, { error: "diary.errors.workerCount", abort: true })
   .transform(Number)
 
 export function createDiaryFormSchema(locale: string): z.ZodType<DiaryFormOutput, DiaryFormValues> {

@@ -40,6 +40,8 @@ export const attachments: typeof english = {
   markup: {
     title: "Zeichnen",
     canvas: "Zeichenfläche",
+    shareMarked: "Mit Zeichnung (PDF)",
+    shareOriginal: "Ohne Zeichnung (JPEG)",
     undo: "Rückgängig",
     tool: "Werkzeug",
     color: "Farbe",

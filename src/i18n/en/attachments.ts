@@ -34,6 +34,8 @@ export const attachments = {
   markup: {
     title: "Mark up",
     canvas: "Drawing area",
+    shareMarked: "With markup (PDF)",
+    shareOriginal: "Without markup (JPEG)",
     undo: "Undo",
     tool: "Tool",
     color: "Colour",

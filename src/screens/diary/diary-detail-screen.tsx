@@ -1,4 +1,5 @@
-import type { ReactElement } from "react"
+import FileText from "lucide-react-native/icons/file-text"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 
@@ -6,6 +7,8 @@ import { DiaryEntryActions } from "@/components/diary/diary-entry-actions"
 import { DiaryEntryContent } from "@/components/diary/diary-entry-content"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
 import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { DiaryPdfSheet } from "@/components/reports/diary-pdf-sheet"
+import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { deleteDiaryEntry } from "@/database/repositories/diary-repository"
@@ -21,6 +24,7 @@ export function DiaryDetailScreen({
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const entryQuery = useDiaryEntryQuery(diaryEntryId)
+  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false)
 
   return (
     <ScreenQueryBoundary query={entryQuery}>
@@ -32,6 +36,11 @@ export function DiaryDetailScreen({
               subtitle={entry.signedAt === null ? t("diary.unsigned") : t("diary.signed")}
               right={
                 <>
+                  <IconButton
+                    icon={FileText}
+                    label={t("reports.diary.create")}
+                    onPress={() => setIsPdfSheetOpen(true)}
+                  />
                   {entry.signedAt === null && (
                     <DeleteRecordButton
                       projectId={projectId}
@@ -49,6 +58,12 @@ export function DiaryDetailScreen({
               <DiaryEntryContent entry={entry} />
             </ScrollView>
             <DiaryEntryActions entry={entry} />
+            <DiaryPdfSheet
+              isOpen={isPdfSheetOpen}
+              projectId={projectId}
+              date={entry.date}
+              onClose={() => setIsPdfSheetOpen(false)}
+            />
           </Screen>
         )
       }

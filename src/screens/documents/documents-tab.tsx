@@ -1,10 +1,13 @@
 import FolderOpen from "lucide-react-native/icons/folder-open"
+import MapIcon from "lucide-react-native/icons/map"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { PickFailureBanner } from "@/components/attachments/pick-failure-banner"
 import { SOURCE_ICONS } from "@/components/attachments/source-icons"
 import { DocumentGrid } from "@/components/documents/document-grid"
+import { AddDrawingFlow } from "@/components/drawings/add-drawing-flow"
+import { DrawingsSection } from "@/components/drawings/drawings-section"
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet"
 import { Banner } from "@/components/ui/banner"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -14,6 +17,7 @@ import { useToast } from "@/components/ui/toast"
 import type { DocumentFilter } from "@/domain/attachments/photo"
 import { ATTACHMENT_KINDS } from "@/domain/entities/attachment"
 import type { ProjectTabProps } from "@/domain/project-tabs"
+import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
 import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
 
@@ -35,23 +39,22 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
   })
 
   function buildSourceAction(source: AttachmentSource): SheetAction {
+    const target = buildStandaloneTarget(project.id, source === "files" ? "document" : "photo")
     return {
       label: t(`attachments.sources.${source}`),
       icon: SOURCE_ICONS[source],
-      onPress: () =>
-        picker.openPicker(source, {
-          projectId: project.id,
-          ownerType: "project",
-          ownerId: null,
-          kind: source === "files" ? "document" : "photo",
-          draftKey: null,
-        }),
+      onPress: () => picker.openPicker(source, target),
     }
   }
 
   function handleKindChange(selectedKind: DocumentFilter["kind"]): void {
     setKind(selectedKind)
     setTargetId(undefined)
+  }
+
+  function handleAddDrawing(): void {
+    handleKindChange("all")
+    setOpenSheet("drawing")
   }
 
   return (
@@ -69,6 +72,11 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
       <DocumentGrid
         filter={{ projectId: project.id, kind }}
         targetAttachmentId={targetId}
+        header={
+          kind === "all" ? (
+            <DrawingsSection project={project} targetDrawingId={targetId} />
+          ) : undefined
+        }
         emptyState={
           <EmptyState
             icon={FolderOpen}
@@ -86,7 +94,15 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
       <ActionSheet
         isOpen={openSheet === "source"}
         title={t("documents.add")}
-        actions={ATTACHMENT_SOURCES.map(buildSourceAction)}
+        actions={[
+          ...ATTACHMENT_SOURCES.map(buildSourceAction),
+          { label: t("drawings.add"), icon: MapIcon, onPress: handleAddDrawing },
+        ]}
+        onClose={() => setOpenSheet(null)}
+      />
+      <AddDrawingFlow
+        projectId={project.id}
+        isOpen={openSheet === "drawing"}
         onClose={() => setOpenSheet(null)}
       />
     </>

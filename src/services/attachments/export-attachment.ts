@@ -1,28 +1,29 @@
 import type { DeviceAdapters } from "@/device/device-adapters"
 import type { Attachment } from "@/domain/entities/attachment"
+import { getFileExtension } from "@/domain/file-names"
 import { createTemporaryUri, resolveStoredUri } from "@/services/files/file-locations"
 
 export type ExportDestination = "share_sheet" | "external_viewer"
 
 export interface AttachmentExport {
   attachment: Attachment
-  fileName: string
+  fileStem: string
   destination: ExportDestination
 }
 
 /**
- * Passes a copy named `fileName` to another app, through the share sheet when no viewer accepts it.
+ * Passes a copy named `fileStem` to another app, through the share sheet when no viewer accepts it.
  * The copy stays until the next launch, because the other app may read it after this call.
  */
 export async function exportAttachment(
   adapters: DeviceAdapters,
-  { attachment: { fileUri, mimeType }, fileName, destination }: AttachmentExport,
+  { attachment: { fileUri, mimeType }, fileStem, destination }: AttachmentExport,
 ): Promise<"exported" | "missing_file"> {
   const { fileStore, fileViewer, shareSheet } = adapters
   const storedUri = resolveStoredUri(fileStore, fileUri)
   if ((await fileStore.getFileSizeBytes(storedUri)) === null) return "missing_file"
 
-  const copyUri = createTemporaryUri(adapters, fileName)
+  const copyUri = createTemporaryUri(adapters, fileStem + getFileExtension(fileUri))
   await fileStore.copyFile(storedUri, copyUri)
   const isOpened =
     destination === "external_viewer" &&

@@ -82,7 +82,7 @@ async function pickFile(context: ServiceContext, target: AttachmentTarget): Prom
   }
 }
 
-function setPendingPhotoTarget(
+export function setPendingPhotoTarget(
   { database }: ServiceContext,
   pendingPhotoTarget: AttachmentTarget | null,
 ): Promise<void> {
