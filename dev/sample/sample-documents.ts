@@ -2,7 +2,7 @@ import { PageSizes, PDFDocument } from "@cantoo/pdf-lib"
 
 import { PDF_MIME_TYPE } from "@/domain/entities/attachment"
 import { addDocument } from "@/services/attachments/add-attachment"
-import { addDrawingFromPhoto } from "@/services/drawings/add-drawing-from-photo"
+import { addDrawingsFromPhotos } from "@/services/drawings/add-drawings-from-photos"
 
 import { writeTemporaryBlob } from "../browser/adapters/browser-file-store"
 import { renderFloorPlan } from "../pictures/floor-plan"
@@ -55,5 +55,9 @@ export async function addSampleDrawing(context: SampleContext): Promise<string> 
   const { language, projectId } = context
   const title = { en: "Ground floor", de: "Erdgeschoss" }[language]
   const uri = await writeTemporaryBlob(await renderFloorPlan(language, `${title} · 1:50`))
-  return addDrawingFromPhoto(context, { projectId, title }, { uri, takenAt: null })
+  const [drawingId] = await addDrawingsFromPhotos(context, { projectId, title }, [
+    { uri, takenAt: null },
+  ])
+  if (drawingId === undefined) throw new Error(`No drawing was added for ${uri}`)
+  return drawingId
 }
