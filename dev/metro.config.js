@@ -14,6 +14,7 @@ config.watchFolders.push(path.join(__dirname, "../src"), path.join(__dirname, ".
 // The web build of expo-sqlite loads SQLite as a WebAssembly asset.
 config.resolver.assetExts.push("wasm")
 
+// oxlint-disable-next-line typescript/no-deprecated -- Expo CLI accepts middleware only here.
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
   handlePrintRequest(request, response, () => metroMiddleware(request, response, next))
 

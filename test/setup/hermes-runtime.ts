@@ -30,3 +30,11 @@ const unsupportedMethods: [owner: object, methodNames: string[]][] = [
 for (const [owner, methodNames] of unsupportedMethods) {
   for (const methodName of methodNames) Reflect.deleteProperty(owner, methodName)
 }
+
+// Expo's polyfill decodes only UTF-8.
+globalThis.TextDecoder = class extends TextDecoder {
+  constructor(label?: string, options?: TextDecoderOptions) {
+    super(label, options)
+    if (this.encoding !== "utf-8") throw new RangeError(`label must name UTF-8, got "${label}"`)
+  }
+}
