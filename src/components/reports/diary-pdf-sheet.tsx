@@ -4,12 +4,14 @@ import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { DateField } from "@/components/form/date-field"
+import { QueryBoundary } from "@/components/query/query-boundary"
 import { ShareFileButton } from "@/components/reports/share-file-button"
 import { CapsuleTabs } from "@/components/ui/capsule-tabs"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { addCalendarDays } from "@/domain/calendar-date"
 import { diaryPeriodSchema } from "@/domain/reports/diary-period"
+import { useLastDiaryEntryQuery } from "@/hooks/diary/use-diary-queries"
 import type { FileCreator } from "@/hooks/reports/use-file-sharing"
 import { useDiaryEntryCountQuery } from "@/hooks/reports/use-report-queries"
 import { useToday } from "@/hooks/use-today"
@@ -21,7 +23,7 @@ export interface DiaryPdfSheetProps {
   isOpen: boolean
   onClose: () => void
   projectId: string
-  /** The preselected day. Defaults to today. */
+  /** The preselected day. Defaults to that of the last entry. */
   date?: string
 }
 
@@ -29,19 +31,34 @@ export function DiaryPdfSheet({ isOpen, ...formProps }: DiaryPdfSheetProps): Rea
   const { t } = useTranslation()
   return (
     <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t("reports.diary.sheetTitle")}>
-      <DiaryPdfForm {...formProps} />
+      <InitialDateLoader {...formProps} />
     </Sheet>
   )
 }
 
-function DiaryPdfForm({
-  projectId,
+/** Mounted inside the sheet, so that the query runs only while the sheet is open. */
+function InitialDateLoader({
   date,
-  onClose,
+  ...formProps
 }: Omit<DiaryPdfSheetProps, "isOpen">): ReactElement {
-  const { t } = useTranslation()
   const today = useToday()
-  const initialDate = date ?? today
+  const lastEntryQuery = useLastDiaryEntryQuery(formProps.projectId, today)
+  return (
+    <QueryBoundary query={lastEntryQuery}>
+      {(lastEntry) => {
+        const initialDate = date ?? lastEntry?.date ?? today
+        return <DiaryPdfForm key={initialDate} {...formProps} initialDate={initialDate} />
+      }}
+    </QueryBoundary>
+  )
+}
+
+interface DiaryPdfFormProps extends Pick<DiaryPdfSheetProps, "projectId" | "onClose"> {
+  initialDate: string
+}
+
+function DiaryPdfForm({ projectId, initialDate, onClose }: DiaryPdfFormProps): ReactElement {
+  const { t } = useTranslation()
   const [mode, setMode] = useState<(typeof MODES)[number]>("day")
   const { control, trigger, clearErrors } = useForm({
     resolver: zodResolver(diaryPeriodSchema),

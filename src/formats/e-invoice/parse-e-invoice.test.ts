@@ -26,6 +26,10 @@ describe.each([
     ["numeric character references", xml.replace("ü", "&#252;").replace("ö", "&#xF6;")],
     ["a CDATA section", xml.replace("&amp; Söhne", "<![CDATA[& Söhne]]>")],
     ["a comment that mentions a DOCTYPE", xml.replace("?>", "?><!-- <!DOCTYPE html> -->")],
+    [
+      "a Peppol envelope",
+      `${xml.replace("?>", "?><StandardBusinessDocument>")}</StandardBusinessDocument>`,
+    ],
     ["white space around a value", xml.replace(">00417<", ">\n  00417\n<")],
   ])("is read alike with %s", async (_variation, variedXml) => {
     expect(await parseXml(variedXml)).toEqual(STATED_INVOICE)

@@ -24,12 +24,14 @@ function hasPdfHeader(bytes: Uint8Array): boolean {
 /** Returns null when the root element belongs to no EN 16931 syntax. */
 function parseInvoiceXml(bytes: Uint8Array): EInvoice | null {
   const xmlDocument = parseXmlDocument(bytes)
+  // Peppol access points deliver an invoice inside an envelope.
+  const [container = xmlDocument] = findElements(xmlDocument, "StandardBusinessDocument")
   for (const rootName of UBL_ROOT_NAMES) {
-    const [root] = findElements(xmlDocument, rootName)
+    const [root] = findElements(container, rootName)
     // ebInterface and other formats also have a root element named Invoice.
     if (root?.LegalMonetaryTotal) return readUblInvoice(root, rootName)
   }
-  const [ciiInvoice] = findElements(xmlDocument, "CrossIndustryInvoice")
+  const [ciiInvoice] = findElements(container, "CrossIndustryInvoice")
   return ciiInvoice ? readCiiInvoice(ciiInvoice) : null
 }
 

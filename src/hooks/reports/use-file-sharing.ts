@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react"
 
 import { useExportAuthorization } from "@/hooks/lock/use-export-authorization"
+import { useLockController } from "@/hooks/lock/use-lock-controller"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import type { ProgressListener, ShareableFile } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
@@ -21,6 +22,7 @@ export interface FileSharing {
 /** Authorizes the export, creates a file and opens the share sheet. Unmounting cancels it. */
 export function useFileSharing(onShared: () => void): FileSharing {
   const authorizeExport = useExportAuthorization()
+  const lockController = useLockController()
   const [progressFraction, setProgressFraction] = useState<number | null>(null)
   const [hasFailed, setHasFailed] = useState(false)
   const isMountedRef = useRef(false)
@@ -44,6 +46,8 @@ export function useFileSharing(onShared: () => void): FileSharing {
 
     const file = await createFile(context, handleProgress)
     if (!isMountedRef.current) return
+    // The app can lock during a long print job, and the share sheet would open above the lock.
+    if (lockController.getState().isLocked && !(await authorizeExport())) return
     await context.adapters.shareSheet.shareFile(file.uri, file.mimeType)
     onShared()
   }

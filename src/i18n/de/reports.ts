@@ -95,7 +95,7 @@ export const reports: typeof english = {
     companySummary_other: "Die Anzeige enthält {{count}} zu behebende Mängel und keine Preise.",
     noCompanies:
       "Keine Firma hat zu behebende Mängel. Weisen Sie zuerst einem Mangel eine Firma zu.",
-    chooseCompany: "Wählen Sie die Firma, an die die Anzeige geht.",
+    chooseCompany: "Wählen Sie den Empfänger der Anzeige.",
     noDefects: "Diese Firma hat keine zu behebenden Mängel.",
     senderMissing: "Die Anzeige hat keinen Absender, weil Ihre Angaben noch fehlen.",
     addSender: "Absender eingeben",
@@ -119,9 +119,9 @@ export const reports: typeof english = {
     format: "Tabellenformat",
     dialects: { english: "Englisch", german: "Deutsch", swiss: "Schweizerisch" },
     examples: {
-      english: "1234.50, getrennt durch Kommas",
-      german: "1234,50, getrennt durch Semikolons",
-      swiss: "1234.50, getrennt durch Semikolons",
+      english: "1234.50 · Trennzeichen Komma",
+      german: "1234,50 · Trennzeichen Semikolon",
+      swiss: "1234.50 · Trennzeichen Semikolon",
     },
     share: "CSV teilen",
   },
