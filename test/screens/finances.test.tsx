@@ -16,6 +16,20 @@ describe("the Finances tab", () => {
     expect(screen.getByRole("button", { name: "R-1001" })).toHaveTextContent(/Paid/)
   })
 
+  test("warns that a late second payment loses the discount", async () => {
+    await renderFinancesTab({
+      discountBp: 300,
+      discountDeadline: "2027-03-14",
+      discountTaken: true,
+      payments: [buildPaymentFixture(50_000)],
+    })
+
+    await pressButton("Record payment: R-1001")
+
+    expect(await screen.findByRole("button", { name: "Save without discount" })).toBeOnTheScreen()
+    await expectAmount("Open afterwards", "€0.00")
+  })
+
   test("lists the invoices behind a figure of the Overview", async () => {
     await renderFinancesTab({ retentionCents: 5950 }, { number: "R-1002" })
     await selectTab("Overview")

@@ -26,7 +26,7 @@ export function InvoiceHintList({ hints, currency }: InvoiceHintListProps): Reac
   const { formatMoney } = useFormatters()
   const formatShortDate = useShortDateFormatter()
   return hints.map(({ name, cents = 0, date }) => (
-    <Text key={name} variant="secondary" tone={HINT_TONES[name]} isTabular>
+    <Text key={name} variant="secondary" tone={HINT_TONES[name]} isTabular className="shrink">
       {t(`finances.hints.${name}`, {
         amount: formatMoney(cents, currency),
         date: date && formatShortDate(date),

@@ -23,6 +23,7 @@ export function pickPrepaymentValues(values: InvoiceFormValues): Partial<Invoice
     vatAdjustment: values.vatAdjustment,
     furtherVatLines: values.furtherVatLines,
     discountRate: values.discountRate,
+    discountDeadline: values.discountDeadline,
     payments: values.payments,
   }
 }

@@ -3,6 +3,7 @@ import fc from "fast-check"
 import { listCalculationSteps } from "@/domain/finances/calculation-steps"
 import { calculateInvoiceAmounts } from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
+import { sumCents } from "@/domain/money"
 import { divideExactly } from "@test/finances/exact-arithmetic"
 import { creditNoteArbitrary, invoiceArbitrary } from "@test/finances/invoice-arbitraries"
 import { buildInvoiceFixture, buildPaymentFixture } from "@test/fixtures/finance-fixtures"
@@ -108,10 +109,10 @@ test("gross and discount equal exact arithmetic", () => {
 test("each total of the displayed calculation is the sum of the steps above it", () => {
   fc.assert(
     fc.property(fc.oneof(invoiceArbitrary, creditNoteArbitrary), (invoice) => {
-      let runningCents = 0
-      for (const { cents, isTotal } of listCalculationSteps({ ...invoice, creditedCents: 0 })) {
-        if (isTotal) expect(cents).toBe(runningCents)
-        else runningCents += cents
+      const steps = listCalculationSteps({ ...invoice, creditedCents: 0 })
+      for (const total of steps.filter((step) => step.isTotal)) {
+        const addends = steps.slice(0, steps.indexOf(total)).filter((step) => !step.isTotal)
+        expect(total.cents).toBe(sumCents(addends.map((step) => step.cents)))
       }
     }),
     { seed: 2, numRuns: 500 },

@@ -61,8 +61,9 @@ export function PaymentForm({
     compute: (values: PaymentFormValues) => readPaymentFields(values, new FieldReader(locale)),
   })
   const paidInvoice = applyPayment(invoice, request)
-  const { openCents, overpaidCents } = calculateUnsignedAmounts(paidInvoice, invoice.creditedCents)
   const isLate = isDiscountPaidLate(paidInvoice)
+  const savedInvoice = isLate ? { ...paidInvoice, discountTaken: false } : paidInvoice
+  const { openCents, overpaidCents } = calculateUnsignedAmounts(savedInvoice, invoice.creditedCents)
   const labels = getPaymentLabels(invoice.kind, t)
 
   function handleFieldChange(fieldName: PaymentFieldName): void {
