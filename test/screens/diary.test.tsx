@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { Mutex } from "async-mutex"
 
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { drawStroke } from "@test/draw-stroke"
@@ -93,6 +94,24 @@ describe("a new entry", () => {
     await pressButton("Open settings")
 
     expect(context.adapters.linkOpener.systemSettingsOpenCount).toBe(1)
+  })
+
+  test("keeps a photo that is still being stored when Save is pressed", async () => {
+    const { photoPicker, fileStore } = context.adapters
+    photoPicker.queuePhoto()
+    await openNewEntryForm()
+    await fillField("Work done", WORK_DONE)
+    const fileMutex = new Mutex()
+    await fileMutex.acquire()
+    fileStore.interceptor = () => fileMutex.waitForUnlock()
+
+    await pressButton("Take photo")
+    await pressButton("Save")
+    await screen.findByRole("button", { name: "Save", busy: true })
+    fileMutex.release()
+    await findEntryRow()
+
+    expect(screen.getByRole("button", { name: "Photo 1" })).toBeOnTheScreen()
   })
 
   test("stores a photo on retry after its write failed", async () => {

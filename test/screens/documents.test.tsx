@@ -194,6 +194,17 @@ describe("a photo of a signed diary entry", () => {
     expect(await screen.findByText("Poured the floor slab")).toBeOnTheScreen()
   })
 
+  test("has a link that replaces the viewer with the entry", async () => {
+    await pressButton(/^Photo, Diary/)
+    await screen.findByRole("img", { name: "Photo" })
+
+    await pressButton(/^Diary, /)
+    await screen.findByText("Poured the floor slab")
+    await pressButton("Back")
+
+    expect(await screen.findByRole("tab", { name: "Documents" })).toBeOnTheScreen()
+  })
+
   test("offers no action that would change it", async () => {
     await pressButton(/^Photo, Diary/)
     await screen.findByRole("button", { name: "Share" })

@@ -76,7 +76,6 @@ function TitleForm<Title>({
         control={form.control}
         name="title"
         label={t("documents.title")}
-        autoFocus
         returnKeyType="done"
         onSubmitEditing={handleSave}
       />

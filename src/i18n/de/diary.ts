@@ -12,7 +12,7 @@ export const diary: typeof english = {
   entryCount_other: "{{formattedCount}} Einträge",
   photoAdded: "Foto zum heutigen Eintrag hinzugefügt",
   copyLast: "Vom letzten Eintrag kopieren",
-  copied: "Leere Felder für Arbeitskräfte und Arbeiten wurden vom {{date}} übernommen.",
+  copied: "Vom {{date}} übernommen",
   date: "Datum",
   author: "Verfasser",
   conditions: "Witterung",

@@ -10,7 +10,7 @@ export const diary = {
   entryCount_other: "{{formattedCount}} entries",
   photoAdded: "Photo added to today’s diary entry",
   copyLast: "Copy from last entry",
-  copied: "Empty fields for workers and work done were filled from {{date}}.",
+  copied: "Copied from {{date}}",
   date: "Date",
   author: "Author",
   conditions: "Conditions",

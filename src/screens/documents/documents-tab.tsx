@@ -15,10 +15,12 @@ import { FilterCapsules } from "@/components/ui/filter-capsules"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { useToast } from "@/components/ui/toast"
 import type { DocumentFilter } from "@/domain/attachments/photo"
+import { EMPTY_DEFECT_FILTER } from "@/domain/defects/defect-filter"
 import { ATTACHMENT_KINDS } from "@/domain/entities/attachment"
 import type { ProjectTabProps } from "@/domain/project-tabs"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
+import { useDrawingSummariesQuery } from "@/hooks/drawings/use-drawing-queries"
 import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
 
 const KIND_FILTERS = ["all", ...ATTACHMENT_KINDS] as const
@@ -29,6 +31,9 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
   const [kind, setKind] = useState<DocumentFilter["kind"]>("all")
   const [targetId, setTargetId] = useState(request?.recordId)
   const [openSheet, setOpenSheet] = useState<"source" | "drawing" | null>(null)
+  // Loading the plans here, before the grid's rows, keeps their section from shifting the grid.
+  const drawings = useDrawingSummariesQuery(project.id, EMPTY_DEFECT_FILTER).data ?? []
+  const showsDrawings = kind === "all" && drawings.length > 0
   const picker = useAttachmentPicker({
     // A gallery photo is listed under the day it was taken, which can be far down the grid.
     onAdded: (attachments) => {
@@ -73,7 +78,7 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
         filter={{ projectId: project.id, kind }}
         targetAttachmentId={targetId}
         header={
-          kind === "all" ? (
+          showsDrawings ? (
             <DrawingsSection project={project} targetDrawingId={targetId} />
           ) : undefined
         }
