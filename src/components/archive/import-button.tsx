@@ -1,4 +1,3 @@
-import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -10,12 +9,7 @@ export function ImportButton(): ReactElement {
   return (
     <ImportFlow>
       {(pickArchive) => (
-        <Button
-          variant="ghost"
-          icon={ArchiveRestore}
-          label={t("archive.import.title")}
-          onPress={pickArchive}
-        />
+        <Button variant="ghost" label={t("archive.import.title")} onPress={pickArchive} />
       )}
     </ImportFlow>
   )

@@ -77,7 +77,9 @@ function ProjectPreviewRow({ project, ...switchProps }: ProjectPreviewRowProps):
     .map(({ collectionName, count }) => t(`projects.recordCounts.${collectionName}`, { count }))
   if (sizeBytes > 0) contents.push(formatFileSize(sizeBytes))
 
-  const lines = [contents.join(" · ") || t("archive.import.noRecords")]
+  const lines = [
+    contents.map((item) => item.replace(" ", "\u00a0")).join(", ") || t("archive.import.noRecords"),
+  ]
   if (localCopy) {
     const time = formatInstant(localCopy.updatedAt)
     lines.push(t(`archive.import.localCopy.${localCopy.age}`, { time }))

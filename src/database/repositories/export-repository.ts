@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, isNull, sql, type SQL } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, isNull, sql, type Column, type SQL } from "drizzle-orm"
 import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 import type { z } from "zod"
 
@@ -12,32 +12,43 @@ import { projects } from "@/database/schema/projects"
 import { schedulePhases } from "@/database/schema/schedule"
 import { exportedRecordsSchema, type ExportedRecords } from "@/domain/archive/project-records"
 
-type ParentTable = typeof companies | typeof invoices | typeof defects | typeof diaryEntries
+function encodeJsonValue(column: Column): SQL | Column {
+  if (column.dataType === "boolean") return sql`json(iif(${column}, 'true', 'false'))`
+  if (column.dataType === "json") return sql`json(${column})`
+  // json_object rounds a REAL to 15 digits, whereas quote keeps as many as the value needs.
+  return column.getSQLType() === "real" ? sql`json(lower(quote(${column})))` : column
+}
+
+/** Returns the expression of a JSON object with the columns that `rowSchema` has as fields. */
+function buildJsonObject(table: SQLiteTable, rowSchema: z.ZodObject): SQL {
+  const properties = Object.entries(getTableColumns(table))
+    .filter(([fieldName]) => fieldName in rowSchema.shape)
+    .flatMap(([fieldName, column]) => [sql.raw(`'${fieldName}'`), encodeJsonValue(column)])
+  return sql`json_object(${sql.join(properties, sql.raw(","))})`
+}
 
 /** Returns the project with all its child rows, except drafts and their attachments. */
 export async function getExportedRecords(
   executor: Executor,
   projectId: string,
 ): Promise<ExportedRecords> {
-  /** Selects the fields of `rowSchema`, in the order in which the rows were inserted. */
+  /**
+   * Returns rows in the order of their insertion. SQLite serializes them, because one native
+   * `JSON.parse` is much faster on Hermes than Drizzle's mapping of every value.
+   */
   async function selectRows<Schema extends z.ZodObject>(
     table: SQLiteTable & { $inferSelect: z.infer<Schema> },
     rowSchema: Schema,
     condition: SQL | undefined,
   ): Promise<z.infer<Schema>[]> {
-    const columns = Object.entries(getTableColumns(table)).filter(
-      ([fieldName]) => fieldName in rowSchema.shape,
+    const rows = await executor.values<[json: string]>(
+      sql`select ${buildJsonObject(table, rowSchema)} from ${table} where ${condition} order by rowid`,
     )
-    const rows = await executor
-      .select(Object.fromEntries(columns))
-      .from(table)
-      .where(condition)
-      .orderBy(sql`rowid`)
-    return rows as z.infer<Schema>[]
+    return rows.map(([json]) => JSON.parse(json) as z.infer<Schema>)
   }
 
-  function selectParentIds(table: ParentTable): SQL {
-    return sql`(select ${table.id} from ${table} where ${eq(table.projectId, projectId)})`
+  function selectParentIds(table: SQLiteTable): SQL {
+    return sql`(select id from ${table} where project_id = ${projectId})`
   }
 
   const { shape } = exportedRecordsSchema

@@ -7,7 +7,7 @@ export const archive = {
   moreFiles_other: "and {{count}} more files",
   export: {
     title: "Export project",
-    description: "One zip with data, files and a PDF report",
+    description: "Data, files and PDF report in one zip",
     chooseProject: "Choose a project",
     running: "Packing files…",
     created: "The archive is ready. It leaves this phone only when you share or save it.",
@@ -86,11 +86,11 @@ export const archive = {
   },
   storage: {
     title: "Storage",
-    description: "Space per project, and a check of your files",
+    description: "Space per project, file check",
     usage: "Photos and files",
     total: "All projects",
     check: "Check stored files",
-    checkDescription: "Verifies every photo, every file and the database",
+    checkDescription: "Verifies photos, files and database",
     checking: "Checking…",
     checkFailed: "The check could not finish. Restart the app and try again.",
     intactTitle: "No problems found",

@@ -29,6 +29,7 @@ export function StorageScreen({ navigation }: StackScreenProps<"Storage">): Reac
               icon={ShieldCheck}
               label={t("archive.storage.check")}
               sublabel={t("archive.storage.checkDescription")}
+              hasChevron={false}
               onPress={() => setCheckCount(checkCount + 1)}
             />
           </ListSection>
