@@ -33,7 +33,7 @@ function calculateContrast(theme: string, text: string, fill: string, surface = 
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05)
 }
 
-test("the contrast of #525252 on white is the 7.81 that the WCAG formula gives", () => {
+test("calculateContrast returns 7.81 for #525252 on white", () => {
   expect(calculateContrast("light", "muted-foreground", "background")).toBeCloseTo(7.81)
 })
 

@@ -80,10 +80,10 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
       {(address !== null || note !== null) && (
         <ListSection title={t("companies.details")}>
           {address !== null && (
-            <ListRow icon={MapPin} label={t("companies.address")} sublabel={address} />
+            <ListRow icon={MapPin} label={address} sublabel={t("companies.address")} />
           )}
           {note !== null && (
-            <ListRow icon={StickyNote} label={t("companies.note")} sublabel={note} />
+            <ListRow icon={StickyNote} label={note} sublabel={t("companies.note")} />
           )}
         </ListSection>
       )}

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { HeadlineAmount } from "@/components/finances/headline-amount"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/ui/floating-button"
 import { ListRow } from "@/components/ui/list-row"
@@ -12,6 +13,7 @@ import { Separator } from "@/components/ui/separator"
 import { Text } from "@/components/ui/text"
 import type { Project } from "@/domain/entities/project"
 import type { Trade } from "@/domain/entities/trade"
+import { sumCents } from "@/domain/money"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface TradeListProps {
@@ -23,7 +25,7 @@ export function TradeList({ project, trades }: TradeListProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatMoney } = useFormatters()
-  const totalBudgetCents = trades.reduce((total, trade) => total + (trade.budgetCents ?? 0), 0)
+  const totalBudgetCents = sumCents(trades.map((trade) => trade.budgetCents ?? 0))
 
   function openForm(tradeId?: string): void {
     navigation.navigate("TradeForm", { projectId: project.id, tradeId })
@@ -43,9 +45,7 @@ export function TradeList({ project, trades }: TradeListProps): ReactElement {
               <Text variant="overline" tone="muted">
                 {t("trades.totalBudget")}
               </Text>
-              <Text variant="headline" isTabular numberOfLines={1} adjustsFontSizeToFit>
-                {formatMoney(totalBudgetCents, project.currency)}
-              </Text>
+              <HeadlineAmount amount={formatMoney(totalBudgetCents, project.currency)} />
             </View>
           ) : null
         }

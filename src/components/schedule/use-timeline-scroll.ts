@@ -76,6 +76,7 @@ export function useTimelineScroll(
     scrollViewProps: {
       ref: scrollViewRef,
       onScroll,
+      // A covered screen can report no width, which is not a change of scale.
       onContentSizeChange: (width) => setContentWidth(width || contentWidth),
     },
   }

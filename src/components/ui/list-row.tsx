@@ -44,9 +44,9 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone ?? "muted"} />}
-      {/* A value that needs more than half of the row wraps under the label. */}
+      {/* A value that does not fit beside the label wraps under it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="grow basis-[45%] gap-0.5">
+        <View className={twMerge("max-w-full grow gap-0.5", sublabel && "basis-[40%]")}>
           <Text tone={tone} className="font-medium">
             {label}
           </Text>

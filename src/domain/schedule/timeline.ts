@@ -33,7 +33,7 @@ export interface Timeline extends DateRange {
   width: number
 }
 
-export function countDaysInRange({ start, end }: DateRange): number {
+function countDaysInRange({ start, end }: DateRange): number {
   return countDaysBetween(start, end) + 1
 }
 

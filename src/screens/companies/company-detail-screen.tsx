@@ -29,17 +29,17 @@ export function CompanyDetailScreen({
         right={
           companyQuery.data && (
             <>
+              <IconButton
+                icon={Pencil}
+                label={t("companies.editTitle")}
+                onPress={() => navigation.navigate("CompanyForm", { projectId, companyId })}
+              />
               <DeleteRecordButton
                 projectId={projectId}
                 label={t("companies.delete")}
                 dialogTitle={t("companies.deleteTitle", { name: companyQuery.data.name })}
                 dialogMessage={t("companies.deleteMessage")}
                 deleteRecord={(transaction) => deleteCompany(transaction, companyId)}
-              />
-              <IconButton
-                icon={Pencil}
-                label={t("companies.editTitle")}
-                onPress={() => navigation.navigate("CompanyForm", { projectId, companyId })}
               />
             </>
           )
