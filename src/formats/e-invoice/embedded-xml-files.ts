@@ -16,7 +16,7 @@ import { MAX_E_INVOICE_BYTES } from "@/domain/e-invoice/e-invoice"
 export interface EmbeddedFile {
   /** In lower case. */
   fileName: string
-  /** Cut one byte past `MAX_E_INVOICE_BYTES`, so that a small stream cannot inflate without bound. */
+  /** Cut one byte past `MAX_E_INVOICE_BYTES`, so that inflation is bounded. */
   bytes: Uint8Array
 }
 
@@ -30,7 +30,7 @@ function listDictionaries(array: PDFObject | undefined): PDFDict[] {
   return items.filter((item) => item instanceof PDFDict)
 }
 
-/** `PDFDocument.getAttachments` misses name trees with `Kids` and throws on a file without `Params`. */
+/** `getAttachments` misses name trees with `Kids` and throws on a file without `Params`. */
 function listFileSpecifications({ catalog }: PDFDocument): PDFDict[] {
   const specifications = listDictionaries(findEntry(catalog, "AF"))
   // Iterating a Set visits the nodes added on the way, each once, even if the tree has a cycle.

@@ -1,4 +1,4 @@
-/** Maps an id to a base64 JPEG, or to null when the file is unreadable. An omitted image has no entry. */
+/** Maps an id to a base64 JPEG, or to null for an unreadable file. Omitted images are absent. */
 export type ImageMap = ReadonlyMap<string, string | null>
 
 /** The images of one PDF. They are inlined, because iOS loads no local file while printing. */

@@ -39,7 +39,7 @@ function fitImage({ widthPixels, heightPixels }: PixelSize, frame: Size): Size {
   return { width: Math.round(widthPixels * scale), height: Math.round(heightPixels * scale) }
 }
 
-/** Fits the whole image into the available width and `maxHeightPx`, under an overlay of its size. */
+/** Fits the image into the block's width and `maxHeightPx`, under an overlay of its size. */
 function createFigure(
   { jpegBase64, missingText, caption }: Figure,
   imageSize: PixelSize,
@@ -96,7 +96,7 @@ export function createDrawingFigure(
   })
 }
 
-/** Places `aside` beside the last row of tiles when that row is not full, and below it otherwise. */
+/** Places `aside` beside the last row of tiles, or below it when that row is full. */
 export function createGallery(tiles: Block[], aside: Block = EMPTY_BLOCK): Block {
   const fullRowTileCount = tiles.length - (tiles.length % TILES_PER_ROW)
   const fullRows = createGrid(tiles.slice(0, fullRowTileCount), TILES_PER_ROW, TILE_GAP_PX)
