@@ -1,7 +1,11 @@
 import { act, screen } from "@testing-library/react-native"
 
+import { createTestContext } from "@test/create-test-context"
 import { expectAmount, renderFinancesTab, startNewRecord } from "@test/finances/finance-actions"
-import { buildPaymentFixture } from "@test/fixtures/finance-fixtures"
+import { createTradeFixture } from "@test/fixtures/company-fixtures"
+import { buildPaymentFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
+import { createProjectFixture } from "@test/fixtures/project-fixture"
+import { renderApp } from "@test/render-app"
 import { fillField, pressButton, selectOption, selectTab, toggleSwitch } from "@test/user-actions"
 
 describe("the Finances tab", () => {
@@ -51,6 +55,19 @@ describe("the Finances tab", () => {
 
     await expectAmount("Overdue · 1 entry", "€1,190.00")
   })
+})
+
+test("the Overview marks a trade that is over its budget", async () => {
+  const context = await createTestContext()
+  const projectId = await createProjectFixture(context)
+  const tradeId = await createTradeFixture(context, projectId, { budgetCents: 100_000 })
+  await createInvoiceFixture(context, projectId, { tradeId })
+  await renderApp(context.adapters)
+
+  await pressButton("Haus Lindenweg")
+
+  await expectAmount("Over budget", "€190.00")
+  expect(screen.getByRole("button", { name: "Electrical" })).toHaveTextContent(/€190.00 over/)
 })
 
 describe("an invoice", () => {

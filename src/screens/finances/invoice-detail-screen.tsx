@@ -32,7 +32,9 @@ export function InvoiceDetailScreen({
       {(project) => (
         <Screen>
           <ScreenHeader
-            title={t(`finances.kinds.${invoice?.kind ?? "standard"}`)}
+            title={t(
+              `finances.kinds.${invoice?.kind === "credit_note" ? "credit_note" : "standard"}`,
+            )}
             subtitle={invoice?.number}
             right={
               invoice && (

@@ -12,6 +12,7 @@ import { FigureRow } from "@/components/finances/figure-row"
 import { HeadlineAmount } from "@/components/finances/headline-amount"
 import { InvoiceHintList } from "@/components/finances/invoice-hint-list"
 import { InvoiceStateBadge } from "@/components/finances/invoice-state-badge"
+import { Badge } from "@/components/ui/badge"
 import { ListSection } from "@/components/ui/list-section"
 import { SectionHeading } from "@/components/ui/section-heading"
 import { Text } from "@/components/ui/text"
@@ -38,7 +39,7 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
   const linkedInvoices = creditedInvoice === null ? invoice.creditNotes : [creditedInvoice]
 
   function openLinkedInvoice(linkedInvoiceId: string): void {
-    // Replacing keeps a screen of a record that is then deleted off the stack.
+    // Pushing could put one invoice on the stack twice, and deleting it would leave an empty screen.
     navigation.dispatch(
       StackActions.replace("InvoiceDetail", { projectId, invoiceId: linkedInvoiceId }),
     )
@@ -51,7 +52,12 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
           {invoice.companyName ?? invoice.number}
         </Text>
         <HeadlineAmount amount={formatMoney(invoice.grossCents, currency)} />
-        <InvoiceStateBadge kind={kind} state={getInvoiceState(invoice, today)} />
+        <View className="flex-row flex-wrap justify-center gap-2">
+          {(kind === "progress" || kind === "final") && (
+            <Badge label={t(`finances.kinds.${kind}`)} />
+          )}
+          <InvoiceStateBadge kind={kind} state={getInvoiceState(invoice, today)} />
+        </View>
         <View className="flex-row flex-wrap justify-center gap-x-3">
           <InvoiceHintList hints={listInvoiceHints(invoice, today)} currency={currency} />
         </View>

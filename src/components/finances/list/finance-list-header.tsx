@@ -9,6 +9,7 @@ import { CsvExportSheet } from "@/components/reports/csv-export-sheet"
 import { Capsule } from "@/components/ui/capsule"
 import type { Project } from "@/domain/entities/project"
 import type { FinanceFilter } from "@/domain/finances/finance-filter"
+import { useFinanceTotalsQuery } from "@/hooks/finances/use-finance-queries"
 
 export interface FinanceListHeaderProps {
   project: Project
@@ -20,9 +21,12 @@ export function FinanceListHeader({
   project,
   filter,
   onFilterChange,
-}: FinanceListHeaderProps): ReactElement {
+}: FinanceListHeaderProps): ReactElement | null {
   const { t } = useTranslation()
   const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false)
+  const projectTotals = useFinanceTotalsQuery(project.id).data
+  if (projectTotals?.recordCount === 0) return null
+
   return (
     <View className="gap-3 px-4 pt-4 pb-3">
       <FilterTotal project={project} filter={filter} />

@@ -19,7 +19,7 @@ export function ProjectBudgetSummary({ usage, currency }: ProjectBudgetSummaryPr
   const isOverrun = remainingCents < 0
 
   return (
-    <View className="gap-2 px-4 pt-2 pb-2">
+    <View className="gap-2 px-4 py-2">
       <AmountRow
         isTotal
         label={isOverrun ? t("finances.overview.overrun") : t("finances.overview.remaining")}

@@ -43,7 +43,9 @@ export function SpendingChart({ series, currency }: SpendingChartProps): ReactEl
           contentContainerClassName="grow px-2"
           onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
         >
-          {series.map(({ month, spentCents }) => {
+          {series.map(({ month, spentCents }, index) => {
+            const year = month.slice(0, 4)
+            const isFirstOfYear = !series[index - 1]?.month.startsWith(year)
             const isSelected = month === selectedEntry.month
             const height = Math.max((spentCents / maxCents) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT)
             return (
@@ -68,6 +70,11 @@ export function SpendingChart({ series, currency }: SpendingChartProps): ReactEl
                 >
                   {formatDate(getMonthStartDate(month), "month")}
                 </Text>
+                {isFirstOfYear && (
+                  <Text variant="caption" tone="muted" className="-mt-1.5">
+                    {year}
+                  </Text>
+                )}
               </Pressable>
             )
           })}
