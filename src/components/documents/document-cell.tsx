@@ -36,13 +36,13 @@ export function DocumentCell({
         role="button"
         aria-label={ownerName === null ? name : `${name}, ${ownerName}`}
         aria-selected={isHighlighted}
-        className="gap-1.5 active:opacity-70"
+        className="gap-2 active:opacity-70"
         onPress={onOpen}
       >
         <View style={{ aspectRatio: 1 }}>
           <AttachmentThumbnail attachment={attachment} className="size-full" />
           {isHighlighted && (
-            <View className="absolute inset-0 rounded-xl border-3 border-primary" />
+            <View className="absolute -inset-1.5 rounded-[20px] border-3 border-primary" />
           )}
         </View>
         {isNameVisible && (
@@ -63,7 +63,7 @@ export function DocumentCell({
           aria-label={ownerName}
           className={twMerge(
             "min-h-12 flex-row items-start active:opacity-70",
-            !isNameVisible && "pt-1.5",
+            !isNameVisible && "pt-2",
           )}
           onPress={() => openOwnerRecord(attachment)}
         >

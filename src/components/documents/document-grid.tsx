@@ -55,7 +55,7 @@ export function DocumentGrid({
     lineIndex: number,
   ): ReactElement {
     return (
-      <View key={lineIndex} className="px-4 pt-1">
+      <View key={lineIndex} className="px-4 pt-1.5">
         {isFirstOfDay && <DayHeading date={date} className="pt-2 pb-3" />}
         <View className="flex-row gap-2">
           {Array.from({ length: columnCount }, (_, columnIndex) => {
@@ -77,10 +77,9 @@ export function DocumentGrid({
 
   return (
     <PagedList
-      key={targetAttachmentId}
       rows={{
-        queryKey: ["documentRows", filter, columnCount],
-        source: createDocumentRowSource(filter, columnCount),
+        queryKey: ["documentRows", filter, columnCount, targetAttachmentId],
+        source: createDocumentRowSource(filter, columnCount, targetAttachmentId),
       }}
       estimatedRowHeight={ESTIMATED_BLOCK_HEIGHT}
       targetRecordId={targetAttachmentId}

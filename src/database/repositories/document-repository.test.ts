@@ -75,14 +75,26 @@ describe("photos on both sides of local midnight", () => {
     ])
   })
 
-  test("are found in the row in which their line starts", async () => {
-    const source = createDocumentRowSource({ projectId, kind: "all" }, COLUMN_COUNT)
+  test.each([0, 1, 2, 3, 4])("put target %i in the first line of its row", async (photoIndex) => {
+    const targetId = photoIds[photoIndex] ?? ""
+    const source = createDocumentRowSource({ projectId, kind: "all" }, COLUMN_COUNT, targetId)
 
-    const rowIndexes = await context.database.runRead((executor) =>
-      Promise.all(photoIds.map(async (id) => source.findRowIndex?.(executor, id))),
+    const [block] = await context.database.runRead(async (executor) => {
+      const rowIndex = await source.findRowIndex?.(executor, targetId)
+      return source.listRows(executor, { offset: rowIndex ?? 0, limit: 1 })
+    })
+
+    expect(block?.[0]?.items.map(({ id }) => id)).toContain(targetId)
+  })
+
+  test("each appear once when a target shifts the rows", async () => {
+    const source = createDocumentRowSource({ projectId, kind: "all" }, COLUMN_COUNT, photoIds[1])
+
+    const blocks = await context.database.runRead(async (executor) =>
+      source.listRows(executor, { offset: 0, limit: await source.countRows(executor) }),
     )
 
-    expect(rowIndexes).toEqual([0, 0, 0, 1, 1])
+    expect(blocks.flat().flatMap(({ items }) => items.map(({ id }) => id))).toEqual(photoIds)
   })
 })
 

@@ -28,11 +28,12 @@ import {
   type PhotoDetails,
 } from "@/domain/documents/attachment-details"
 import {
-  buildGridBlocks,
-  calculateBlockIndex,
+  buildGridLines,
+  calculateBlockPadding,
   type GridBlock,
 } from "@/domain/documents/document-grid"
 import type { Attachment } from "@/domain/entities/attachment"
+import { groupByKey } from "@/domain/group-by-key"
 
 type Condition = SQL | undefined
 
@@ -120,31 +121,65 @@ async function getDayStartIndex(
   return executor.$count(attachments, and(condition, gte(DOCUMENT_TIME, nextDayAt.toISOString())))
 }
 
-/** The project's attachments, newest first, without those of drafts and the images of plans. */
+/**
+ * The project's attachments, newest first, without those of drafts and the images of plans. The line
+ * of `targetAttachmentId` is the first of its row, so that scrolling to the row shows it.
+ */
 export function createDocumentRowSource(
   filter: DocumentFilter,
   columnCount: number,
+  targetAttachmentId?: string,
 ): RowSource<GridBlock<AttachmentDetails>> {
   const condition = buildFilterCondition(filter)
+
+  async function findLineStartIndex(
+    executor: Executor,
+    attachmentId: string,
+  ): Promise<number | null> {
+    const position = await findPosition(executor, condition, attachmentId)
+    if (position === null) return null
+    const dayStartIndex = await getDayStartIndex(executor, condition, position.attachment)
+    return position.index - ((position.index - dayStartIndex) % columnCount)
+  }
+
+  async function getPadding(executor: Executor): Promise<number> {
+    if (targetAttachmentId === undefined) return 0
+    const lineStartIndex = await findLineStartIndex(executor, targetAttachmentId)
+    return calculateBlockPadding(lineStartIndex ?? 0, columnCount)
+  }
+
+  function calculateRowIndex(lineStartIndex: number, padding: number): number {
+    return Math.floor((padding + lineStartIndex) / columnCount)
+  }
+
   return {
     async countRows(executor) {
-      return Math.ceil((await executor.$count(attachments, condition)) / columnCount)
+      const padding = await getPadding(executor)
+      const itemCount = await executor.$count(attachments, condition)
+      return Math.ceil((padding + itemCount) / columnCount)
     },
 
     async listRows(executor, { offset, limit }) {
+      const padding = await getPadding(executor)
+      const index = Math.max(offset * columnCount - padding, 0)
       // The last block's line can end in the block after it.
-      const itemRange = { offset: offset * columnCount, limit: (limit + 1) * columnCount }
+      const itemRange = { offset: index, limit: (limit + 1) * columnCount }
       const items = await listNewest(executor, condition, itemRange)
       if (items[0] === undefined) return []
-      const dayStartIndex = await getDayStartIndex(executor, condition, items[0])
-      return buildGridBlocks(items, itemRange.offset - dayStartIndex, columnCount).slice(0, limit)
+
+      const indexInDay = index - (await getDayStartIndex(executor, condition, items[0]))
+      const lines = buildGridLines(items, { index, indexInDay }, columnCount)
+      const blocks = groupByKey(lines, ({ startIndex }) => calculateRowIndex(startIndex, padding))
+      return Array.from(
+        { length: limit },
+        (_, pageRowIndex) => blocks.get(offset + pageRowIndex) ?? [],
+      )
     },
 
     async findRowIndex(executor, attachmentId) {
-      const position = await findPosition(executor, condition, attachmentId)
-      if (position === null) return null
-      const dayStartIndex = await getDayStartIndex(executor, condition, position.attachment)
-      return calculateBlockIndex(position.index, position.index - dayStartIndex, columnCount)
+      const lineStartIndex = await findLineStartIndex(executor, attachmentId)
+      if (lineStartIndex === null) return null
+      return calculateRowIndex(lineStartIndex, await getPadding(executor))
     },
   }
 }

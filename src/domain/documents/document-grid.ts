@@ -2,6 +2,8 @@ import { getAttachmentDate, type AttachmentTimes } from "@/domain/documents/atta
 
 /** One horizontal line of the grid: at most `columnCount` items of the same day. */
 export interface GridLine<Item> {
+  /** The index of the line's first item in the whole list. */
+  startIndex: number
   date: string
   isFirstOfDay: boolean
   items: Item[]
@@ -13,40 +15,37 @@ export interface GridLine<Item> {
  */
 export type GridBlock<Item> = GridLine<Item>[]
 
-/**
- * `items` starts at a block boundary, and `firstIndexInDay` is the index of its first item within
- * that item's day. Leading items that complete a line of the previous block are left out.
- */
-export function buildGridBlocks<Item extends AttachmentTimes>(
-  items: Item[],
-  firstIndexInDay: number,
-  columnCount: number,
-): GridBlock<Item>[] {
-  const blocks: GridBlock<Item>[] = []
-  let line: GridLine<Item> | null = null
-  let previousDate: string | null = null
-  let indexInDay = firstIndexInDay
-
-  for (const [index, item] of items.entries()) {
-    const date = getAttachmentDate(item)
-    if (previousDate !== null && date !== previousDate) indexInDay = 0
-    if (index % columnCount === 0) blocks.push([])
-    if (indexInDay % columnCount === 0) {
-      line = { date, isFirstOfDay: indexInDay === 0, items: [] }
-      blocks.at(-1)?.push(line)
-    }
-    line?.items.push(item)
-    previousDate = date
-    indexInDay += 1
-  }
-  return blocks
+/** Where an item is in the whole list, and among the items of its day. */
+export interface ItemPosition {
+  index: number
+  indexInDay: number
 }
 
-/** Returns the index of the block in which the item's line starts. */
-export function calculateBlockIndex(
-  itemIndex: number,
-  indexInDay: number,
+/** Leaves out leading items whose line starts before `firstPosition`. */
+export function buildGridLines<Item extends AttachmentTimes>(
+  items: Item[],
+  firstPosition: ItemPosition,
   columnCount: number,
-): number {
-  return Math.floor((itemIndex - (indexInDay % columnCount)) / columnCount)
+): GridLine<Item>[] {
+  const lines: GridLine<Item>[] = []
+  let previousDate: string | null = null
+  let { index, indexInDay } = firstPosition
+
+  for (const item of items) {
+    const date = getAttachmentDate(item)
+    if (previousDate !== null && date !== previousDate) indexInDay = 0
+    if (indexInDay % columnCount === 0) {
+      lines.push({ startIndex: index, date, isFirstOfDay: indexInDay === 0, items: [] })
+    }
+    lines.at(-1)?.items.push(item)
+    previousDate = date
+    index += 1
+    indexInDay += 1
+  }
+  return lines
+}
+
+/** Returns the number of empty positions before the first item that makes a line start a block. */
+export function calculateBlockPadding(lineStartIndex: number, columnCount: number): number {
+  return (columnCount - (lineStartIndex % columnCount)) % columnCount
 }
