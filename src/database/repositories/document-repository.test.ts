@@ -42,8 +42,9 @@ async function readLines({
   const blocks = await context.database.runRead((executor) =>
     source.listRows(executor, { offset, limit }),
   )
-  return blocks.flat().map(({ items, ...line }) => ({
-    ...line,
+  return blocks.flat().map(({ date, isFirstOfDay, items }) => ({
+    date,
+    isFirstOfDay,
     sortIndexes: items.map(({ sortIndex }) => sortIndex),
   }))
 }
