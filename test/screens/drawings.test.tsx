@@ -6,7 +6,14 @@ import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createDrawingFixture, createPinFixture } from "@test/fixtures/drawing-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
-import { fillField, openProjectTab, pressButton, selectOption, selectTab } from "@test/user-actions"
+import {
+  fillField,
+  openProjectTab,
+  pressButton,
+  searchAllProjects,
+  selectOption,
+  selectTab,
+} from "@test/user-actions"
 
 let context: TestContext
 let projectId: string
@@ -127,4 +134,15 @@ test("an encrypted PDF gets a message that names the cause", async () => {
   await pressButton("PDF or image file")
 
   expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen()
+})
+
+test("a plan found by search is highlighted in Documents", async () => {
+  await createDrawingFixture(context, projectId)
+  await createDrawingFixture(context, projectId, { title: "Attic" })
+  await renderApp(context.adapters)
+
+  await searchAllProjects("attic")
+  await pressButton(/Attic/)
+
+  expect(await screen.findByTestId("target-drawing")).toHaveAccessibleName("Attic")
 })

@@ -3,10 +3,14 @@ import MapIcon from "lucide-react-native/icons/map"
 import { useState, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
+import { twMerge } from "tailwind-merge"
 
 import { AddDrawingFlow } from "@/components/drawings/add-drawing-flow"
 import { QueryBoundary } from "@/components/query/query-boundary"
-import { Capsule } from "@/components/ui/capsule"
+import { FLOATING_CONTROL_CLASS_NAME } from "@/components/drawings/zoom-controls"
+import { Icon } from "@/components/ui/icon"
+import { PressableScale } from "@/components/ui/pressable-scale"
+import { Text } from "@/components/ui/text"
 import { EmptyState } from "@/components/ui/empty-state"
 import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
 import type { DrawingSummary } from "@/database/repositories/defect-pin-repository"
@@ -78,15 +82,20 @@ function SelectedDrawing({
       <View key={selectedDrawing.id} className="flex-1">
         {children(selectedDrawing)}
       </View>
-      <Capsule
+      <PressableScale
         aria-label={t("drawings.choose")}
         aria-valuetext={selectedDrawing.title}
-        label={selectedDrawing.title}
-        trailingIcon={ChevronDown}
-        isSelected
-        className="absolute top-2 left-4 max-w-56"
+        className={twMerge(
+          FLOATING_CONTROL_CLASS_NAME,
+          "absolute top-2 left-4 min-h-12 max-w-56 flex-row items-center gap-1.5 rounded-full px-4",
+        )}
         onPress={() => setIsPickerOpen(true)}
-      />
+      >
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="shrink">
+          {selectedDrawing.title}
+        </Text>
+        <Icon icon={ChevronDown} size={16} />
+      </PressableScale>
       <OptionPickerSheet
         isOpen={isPickerOpen}
         title={t("drawings.choose")}

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, max } from "drizzle-orm"
+import { and, count, eq, getTableColumns, max, type SQL } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
 import {
@@ -7,6 +7,7 @@ import {
 } from "@/database/repositories/defect-conditions"
 import { listDrawings } from "@/database/repositories/drawing-repository"
 import { defectPins, defects } from "@/database/schema/defects"
+import { isInList } from "@/database/sql-expressions"
 import type { DrawingWithImage } from "@/domain/drawings/drawing-image"
 import type { Defect } from "@/domain/entities/defect"
 import type { DefectPin } from "@/domain/entities/drawing"
@@ -31,6 +32,15 @@ export async function deleteDefectPin({ executor }: Transaction, defectId: strin
   await executor.delete(defectPins).where(eq(defectPins.defectId, defectId))
 }
 
+/** For a cross join, which makes SQLite start at the pins instead of scanning all defects. */
+function buildPinCondition(drawingIds: string[], selection: DefectSelection): SQL | undefined {
+  return and(
+    isInList(defectPins.drawingId, drawingIds),
+    eq(defects.id, defectPins.defectId),
+    buildDefectCondition(selection),
+  )
+}
+
 /** Returns the drawing's pins of the selected defects, by defect number. */
 export async function listDrawingPins(
   executor: Executor,
@@ -41,8 +51,8 @@ export async function listDrawingPins(
   return executor
     .select({ ...getTableColumns(defectPins), number, title, status, deadline })
     .from(defectPins)
-    .innerJoin(defects, eq(defects.id, defectPins.defectId))
-    .where(and(eq(defectPins.drawingId, drawingId), buildDefectCondition(selection)))
+    .crossJoin(defects)
+    .where(buildPinCondition([drawingId], selection))
     .orderBy(defects.number)
 }
 
@@ -52,8 +62,7 @@ export async function listDrawingSummaries(
   selection: DefectSelection,
 ): Promise<DrawingSummary[]> {
   const drawings = await listDrawings(executor, selection.projectId)
-  if (drawings.length === 0) return []
-
+  const drawingIds = drawings.map(({ id }) => id)
   const countRows = await executor
     .select({
       drawingId: defectPins.drawingId,
@@ -61,8 +70,8 @@ export async function listDrawingSummaries(
       lastDefectNumber: max(defects.number),
     })
     .from(defectPins)
-    .innerJoin(defects, eq(defects.id, defectPins.defectId))
-    .where(buildDefectCondition(selection))
+    .crossJoin(defects)
+    .where(buildPinCondition(drawingIds, selection))
     .groupBy(defectPins.drawingId)
   return drawings.map((drawing) => {
     const countRow = countRows.find((row) => row.drawingId === drawing.id)

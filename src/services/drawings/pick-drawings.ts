@@ -1,5 +1,7 @@
-import { updateSettings } from "@/database/repositories/settings-repository"
-import type { AttachmentSource } from "@/services/attachments/pick-attachments"
+import {
+  setPendingPhotoTarget,
+  type AttachmentSource,
+} from "@/services/attachments/pick-attachments"
 import { addDrawingsFromPhotos } from "@/services/drawings/add-drawings-from-photos"
 import { DrawingImportError } from "@/services/drawings/drawing-import-error"
 import {
@@ -54,18 +56,10 @@ export async function pickDrawings(
 ): Promise<string[]> {
   if (source === "files") return pickFile(context, options)
 
-  await context.database.runTransaction((transaction) =>
-    updateSettings(transaction, {
-      pendingPhotoTarget: buildStandaloneTarget(options.projectId, "photo"),
-    }),
-  )
+  await setPendingPhotoTarget(context, buildStandaloneTarget(options.projectId, "photo"))
   try {
     return await pickPhotos(context, source, options)
   } finally {
-    await ignoreFailure(
-      context.database.runTransaction((transaction) =>
-        updateSettings(transaction, { pendingPhotoTarget: null }),
-      ),
-    )
+    await ignoreFailure(setPendingPhotoTarget(context, null))
   }
 }
