@@ -49,12 +49,10 @@ function applyMutation(original: Uint8Array, { kind, isInDirectory, position, by
 
 /** A skipped file must be absent. Its thumbnail may be, because one mutation can damage both. */
 function buildExpectedState(state: DataState, manifest: ProjectManifest, skippedPaths: string[]) {
+  const anyDigest: unknown = expect.any(String)
   const skippedDigests = manifest.attachments
     .filter(({ fileUri }) => skippedPaths.includes(fileUri))
-    .map(({ id, thumbnailUri }) => [
-      id,
-      thumbnailUri ? ["missing", expect.any(String)] : ["missing"],
-    ])
+    .map(({ id, thumbnailUri }) => [id, thumbnailUri ? ["missing", anyDigest] : ["missing"]])
   return { ...state, fileDigests: { ...state.fileDigests, ...Object.fromEntries(skippedDigests) } }
 }
 
@@ -67,10 +65,9 @@ test("each of 1,000 mutated archives ends in a clean refusal or a correct import
   const emptyState = readDataState(target.adapters)
   const outcomeNames = new Set<string>()
 
-  for (const mutation of fc.sample(mutationArbitrary, {
+  for (const mutation of fc.sample(fc.noBias(mutationArbitrary), {
     seed: 4,
     numRuns: MUTATION_COUNT,
-    unbiased: true,
   })) {
     const bytes = applyMutation(mutation.isDeflated ? deflatedBytes : storedBytes, mutation)
 

@@ -66,6 +66,22 @@ describe("export", () => {
     expect(await listZipPaths(bytes)).toEqual(["project.json"])
   })
 
+  test("Cancel stops a running export and leaves no file", async () => {
+    const adapters = await openSettings(await createDeviceWithProject())
+    let resumeWrites = () => {}
+    const suspension = new Promise<void>((resolve) => (resumeWrites = resolve))
+    adapters.fileStore.interceptor = () =>
+      adapters.fileStore.openHandleCount > 0 ? suspension : undefined
+    await startExport()
+    await waitFor(() => expect(listLeftoverFiles(adapters)).not.toEqual([]))
+
+    await pressButton("Cancel")
+    resumeWrites()
+
+    await waitFor(() => expect(listLeftoverFiles(adapters)).toEqual([]))
+    expect(adapters.shareSheet.sharedFiles).toEqual([])
+  })
+
   test("a cancelled prompt creates nothing, and the next attempt prompts again", async () => {
     const context = await createDeviceWithProject()
     await context.runWrite((transaction) => updateSettings(transaction, { lockEnabled: true }))

@@ -7,6 +7,7 @@ import { TaskProgress } from "@/components/archive/task-progress"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Sheet } from "@/components/ui/sheet"
+import { isCorruptionError } from "@/database/sqlite-errors"
 import { hasArchiveFailure } from "@/formats/archive/archive-error"
 import { useTask } from "@/hooks/archive/use-task"
 import type { ProjectExportOptions } from "@/services/archive/export-project"
@@ -28,10 +29,14 @@ interface Attempt {
 export function ExportSheet(props: ExportSheetProps): ReactElement | null {
   const [attempt, setAttempt] = useState<Attempt | null>(null)
 
-  const requestAuthorization = useEffectEvent(async () => {
-    if (await props.authorizeExport()) setAttempt({ number: 1, includesReport: true })
+  function handleAuthorization(isAuthorized: boolean): void {
+    if (isAuthorized) setAttempt({ number: 1, includesReport: true })
     else props.onClose()
-  })
+  }
+
+  const requestAuthorization = useEffectEvent(() =>
+    props.authorizeExport().then(handleAuthorization),
+  )
   useEffect(() => void requestAuthorization(), [])
 
   if (attempt === null) return null
@@ -93,6 +98,9 @@ function ExportFailure({ error, onRetry }: ExportFailureProps): ReactElement {
   const { t } = useTranslation()
   if (hasArchiveFailure(error, "json_too_large")) {
     return <Banner tone="destructive" message={t("archive.export.tooLarge")} />
+  }
+  if (isCorruptionError(error)) {
+    return <Banner tone="destructive" message={t("archive.export.databaseDamaged")} />
   }
   return (
     <>

@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, inArray, isNull, sql, type Column, type SQL } from "drizzle-orm"
+import { toSnakeCase } from "drizzle-orm/casing"
 import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 import type { z } from "zod"
 
@@ -12,19 +13,20 @@ import { projects } from "@/database/schema/projects"
 import { schedulePhases } from "@/database/schema/schedule"
 import { exportedRecordsSchema, type ExportedRecords } from "@/domain/archive/project-records"
 
-function encodeJsonValue(column: Column): SQL | Column {
-  if (column.dataType === "boolean") return sql`json(iif(${column}, 'true', 'false'))`
-  if (column.dataType === "json") return sql`json(${column})`
+function buildJsonValue(column: Column): string {
+  const name = `"${toSnakeCase(column.name)}"`
+  if (column.dataType === "boolean") return `json(iif(${name}, 'true', 'false'))`
+  if (column.dataType === "json") return `json(${name})`
   // json_object rounds a REAL to 15 digits, whereas quote keeps as many as the value needs.
-  return column.getSQLType() === "real" ? sql`json(lower(quote(${column})))` : column
+  return column.getSQLType() === "real" ? `json(lower(quote(${name})))` : name
 }
 
 /** Returns the expression of a JSON object with the columns that `rowSchema` has as fields. */
-function buildJsonObject(table: SQLiteTable, rowSchema: z.ZodObject): SQL {
+function buildJsonObject(table: SQLiteTable, { shape }: z.ZodObject): SQL {
   const properties = Object.entries(getTableColumns(table))
-    .filter(([fieldName]) => fieldName in rowSchema.shape)
-    .flatMap(([fieldName, column]) => [sql.raw(`'${fieldName}'`), encodeJsonValue(column)])
-  return sql`json_object(${sql.join(properties, sql.raw(","))})`
+    .filter(([fieldName]) => fieldName in shape)
+    .map(([fieldName, column]) => `'${fieldName}', ${buildJsonValue(column)}`)
+  return sql.raw(`json_object(${properties.join(", ")})`)
 }
 
 /** Returns the project with all its child rows, except drafts and their attachments. */

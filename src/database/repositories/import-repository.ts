@@ -29,13 +29,16 @@ function addSearchText<Name extends SearchableEntityName, Row extends Searchable
 export async function insertProjectRecords(
   { executor }: Transaction,
   records: ExportedRecords,
+  onRowsInserted?: (rowCount: number) => Promise<void>,
 ): Promise<void> {
   async function insertRows<Table extends SQLiteTable>(
     table: Table,
     rows: SQLiteInsertValue<Table>[],
   ): Promise<void> {
     for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-      await executor.insert(table).values(rows.slice(index, index + ROWS_PER_STATEMENT))
+      const batch = rows.slice(index, index + ROWS_PER_STATEMENT)
+      await executor.insert(table).values(batch)
+      await onRowsInserted?.(batch.length)
     }
   }
 

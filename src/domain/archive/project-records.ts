@@ -38,6 +38,10 @@ export const projectRecordsSchema = z.object({
 })
 export type ProjectRecords = z.infer<typeof projectRecordsSchema>
 
+export function countRows({ project, ...collections }: ProjectRecords): number {
+  return Object.values(collections).reduce((rowCount, rows) => rowCount + rows.length, 1)
+}
+
 /** An export adds derived amounts for other readers. An import discards and recomputes them. */
 export const exportedRecordsSchema = projectRecordsSchema.extend({
   invoices: z.array(

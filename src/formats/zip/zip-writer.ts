@@ -48,7 +48,7 @@ export class ZipWriter {
   private readonly outputChunks: Uint8Array[] = []
   private readonly zip = new Zip((error, chunk) => {
     if (error) throw error
-    this.outputChunks.push(chunk)
+    if (chunk.length > 0) this.outputChunks.push(chunk)
   })
   private readonly writeBytes: (bytes: Uint8Array) => Promise<void>
 
@@ -73,8 +73,7 @@ export class ZipWriter {
     this.zip.add(file)
     // fflate emits the local header together with the first chunk.
     file.ondata?.(null, EMPTY_CHUNK, false)
-    const [header = EMPTY_CHUNK] = this.drainOutput()
-    await this.writeBytes(completeLocalHeader(header, entry))
+    await this.writeBytes(completeLocalHeader(this.takeOutput(), entry))
 
     let offsetBytes = 0
     while (offsetBytes < entry.sizeBytes) {
@@ -83,25 +82,27 @@ export class ZipWriter {
       if (chunk.length === 0 || offsetBytes > entry.sizeBytes) {
         throw new Error(`"${entry.path}" must have ${entry.sizeBytes} bytes, got ${offsetBytes}`)
       }
+      // fflate only counts the chunk and passes it on.
       file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false)
-      await this.flushOutput()
+      await this.writeBytes(this.takeOutput())
     }
 
     file.ondata?.(null, EMPTY_CHUNK, true)
     // Discards the data descriptor.
-    this.drainOutput()
+    this.takeOutput()
   }
 
   async writeCentralDirectory(): Promise<void> {
     this.zip.end()
-    await this.flushOutput()
+    await this.writeBytes(this.takeOutput())
   }
 
-  private drainOutput(): Uint8Array[] {
-    return this.outputChunks.splice(0)
-  }
-
-  private async flushOutput(): Promise<void> {
-    for (const chunk of this.drainOutput()) await this.writeBytes(chunk)
+  /** Returns the one chunk that fflate emitted for the last call. */
+  private takeOutput(): Uint8Array {
+    const chunk = this.outputChunks.pop()
+    if (chunk === undefined || this.outputChunks.length > 0) {
+      throw new Error("fflate must emit exactly one non-empty chunk per call")
+    }
+    return chunk
   }
 }

@@ -23,6 +23,8 @@ export const archive: typeof english = {
     skippedMessage: "Alle Einträge sind im Archiv. Fehlend, beschädigt oder nicht druckbar:",
     failed: "Export fehlgeschlagen – Speicher freigeben und erneut versuchen",
     tooLarge: "Ein Projekt hat mehr als 100 MB an Einträgen. Mehr passt nicht in ein Archiv.",
+    databaseDamaged:
+      "Einige Einträge sind nicht lesbar. Wählen Sie „Dateien prüfen“ unter Einstellungen, Speicher.",
     withoutReport: "Ohne PDF-Bericht exportieren",
   },
   backup: {

@@ -19,6 +19,8 @@ export const archive = {
     skippedMessage: "All records are in the archive. Missing, damaged or not printable:",
     failed: "Export failed – free up space and retry",
     tooLarge: "A project has more than 100 MB of records, which is the limit for an archive.",
+    databaseDamaged:
+      "Some records could not be read. Run “Check stored files” under Settings, Storage.",
     withoutReport: "Export without the PDF report",
   },
   backup: {

@@ -1,26 +1,27 @@
 import { listProjects } from "@/database/repositories/project-repository"
+import type { DeviceAdapters } from "@/device/device-adapters"
 import type { PickedDocument } from "@/device/document-picker"
 import {
   buildProjectPreview,
   type ImportPreview,
   type ImportSelection,
 } from "@/domain/archive/import-preview"
-import type { ExportedRecords } from "@/domain/archive/project-records"
-import { sumSizeBytes } from "@/domain/archive/stored-file"
-import { readArchive, type Archive } from "@/formats/archive/read-archive"
+import { countRows, type ExportedRecords } from "@/domain/archive/project-records"
+import { listStoredFiles, sumSizeBytes } from "@/domain/archive/stored-file"
+import type { Project } from "@/domain/entities/project"
+import { readArchive, type Archive, type ArchivedProject } from "@/formats/archive/read-archive"
 import { assertFreeStorage } from "@/services/archive/free-storage"
 import { insertImportedProjects } from "@/services/archive/insert-imported-projects"
 import { stageArchivedFiles, type StagingTask } from "@/services/archive/stage-archived-files"
 import { runWithLocalCopy } from "@/services/attachments/picked-document"
-import {
-  assertNotCancelled,
-  createProgressTracker,
-  type TaskOptions,
-} from "@/services/files/progress-tracker"
+import { createProgressTracker, type TaskOptions } from "@/services/files/progress-tracker"
 import { finalizeStagedFiles } from "@/services/files/staged-files"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
+
+/** Inserting a row takes roughly as long as verifying this many bytes. */
+const PROGRESS_BYTES_PER_ROW = 16 * 1024
 
 export interface SkippedFiles {
   /** The paths, within the archive, of files that are missing or damaged. */
@@ -43,24 +44,39 @@ export interface ImportResult {
 
 async function stageProjects(
   task: StagingTask,
-  preview: ImportPreview,
-  { projectIds, conflictResolution }: ImportSelection,
+  archivedProjects: ArchivedProject[],
+  replaceableProjects: Project[],
 ): Promise<{ projects: ExportedRecords[]; skippedFiles: SkippedFiles }> {
   const projects: ExportedRecords[] = []
   const skippedFiles: SkippedFiles = { paths: [], affectsReplacement: false }
-  for (const project of task.archive.projects) {
-    const projectId = project.records.project.id
-    if (!projectIds.includes(projectId)) continue
+  for (const archivedProject of archivedProjects) {
+    const { records } = archivedProject
+    const { attachments, skippedPaths } = await stageArchivedFiles(task, archivedProject)
+    projects.push({ ...records, attachments })
+    if (skippedPaths.length === 0) continue
 
-    const { attachments, skippedPaths } = await stageArchivedFiles(task, project)
-    projects.push({ ...project.records, attachments })
     skippedFiles.paths = skippedFiles.paths.concat(skippedPaths)
-    const hasLocalCopy = preview.projects.some(({ id, localCopy }) => id === projectId && localCopy)
-    if (skippedPaths.length > 0 && hasLocalCopy && conflictResolution === "replace") {
-      skippedFiles.affectsReplacement = true
-    }
+    skippedFiles.affectsReplacement ||= replaceableProjects.some(
+      ({ id }) => id === records.project.id,
+    )
   }
   return { projects, skippedFiles }
+}
+
+async function createStagingTask(
+  adapters: DeviceAdapters,
+  archive: Archive,
+  projects: ArchivedProject[],
+  options: TaskOptions,
+): Promise<StagingTask> {
+  const attachments = projects.flatMap(({ records }) => records.attachments)
+  const fileBytes = sumSizeBytes(attachments.flatMap(listStoredFiles))
+  await assertFreeStorage(adapters.fileStore, fileBytes)
+
+  const rowCount = projects.reduce((total, { records }) => total + countRows(records), 0)
+  const totalBytes = fileBytes + rowCount * PROGRESS_BYTES_PER_ROW
+  const advanceProgress = createProgressTracker(adapters.clock, totalBytes, options)
+  return { adapters, archive, advanceProgress, stagedFileUris: [] }
 }
 
 async function importProjects(
@@ -68,31 +84,33 @@ async function importProjects(
   archive: Archive,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  const { database, adapters } = context
-  const localProjects = await database.runRead(listProjects)
-  const preview = {
+  const localProjects = await context.database.runRead(listProjects)
+  const { projectIds, conflictResolution } = await options.selectProjects({
     isBackup: archive.backupSettings !== null,
     exportedAt: archive.exportedAt,
     projects: archive.projects.map(({ records }) => buildProjectPreview(records, localProjects)),
-  }
-  const selection = await options.selectProjects(preview)
-
-  const totalBytes = sumSizeBytes(
-    preview.projects.filter(({ id }) => selection.projectIds.includes(id)),
+  })
+  const selectedProjects = archive.projects.filter(({ records }) =>
+    projectIds.includes(records.project.id),
   )
-  await assertFreeStorage(adapters.fileStore, totalBytes)
-  const advanceProgress = createProgressTracker(adapters.clock, totalBytes, options)
-  const stagedFileUris: string[] = []
+  const replaceableProjects = conflictResolution === "replace" ? localProjects : []
+
+  const task = await createStagingTask(context.adapters, archive, selectedProjects, options)
+  const { stagedFileUris, advanceProgress } = task
   try {
-    const task = { adapters, archive, advanceProgress, stagedFileUris }
-    const { projects, skippedFiles } = await stageProjects(task, preview, selection)
+    const { projects, skippedFiles } = await stageProjects(
+      task,
+      selectedProjects,
+      replaceableProjects,
+    )
     if (skippedFiles.paths.length > 0) await options.confirmSkippedFiles(skippedFiles)
 
-    options.onProgress?.(1)
-    await runWriteTransaction(context, { stagedFileUris }, async (transaction) => {
-      await insertImportedProjects(transaction, archive, projects, selection.conflictResolution)
-      assertNotCancelled(options.signal)
-    })
+    await runWriteTransaction(context, { stagedFileUris }, (transaction) =>
+      insertImportedProjects(transaction, archive, projects, {
+        conflictResolution,
+        onRowsInserted: (rowCount) => advanceProgress(rowCount * PROGRESS_BYTES_PER_ROW),
+      }),
+    )
     return { projectCount: projects.length, skippedPaths: skippedFiles.paths }
   } catch (error) {
     await finalizeStagedFiles(context, stagedFileUris)

@@ -16,6 +16,11 @@ import type { Archive } from "@/formats/archive/read-archive"
 
 type ConflictResolution = ImportSelection["conflictResolution"]
 
+interface InsertOptions {
+  conflictResolution: ConflictResolution
+  onRowsInserted: (rowCount: number) => Promise<void>
+}
+
 /** Returns records that can be inserted beside, or in place of, the project's local copy. */
 async function resolveConflict(
   transaction: Transaction,
@@ -35,9 +40,14 @@ async function resolveConflict(
   return { ...copy, project: { ...copy.project, name: buildCopyName(name, existingNames) } }
 }
 
-async function insertProject(transaction: Transaction, records: ExportedRecords): Promise<void> {
+async function insertProject(
+  transaction: Transaction,
+  archivedRecords: ExportedRecords,
+  { conflictResolution, onRowsInserted }: InsertOptions,
+): Promise<void> {
+  const records = await resolveConflict(transaction, archivedRecords, conflictResolution)
   try {
-    await insertProjectRecords(transaction, records)
+    await insertProjectRecords(transaction, records, onRowsInserted)
   } catch (error) {
     if (!isConstraintError(error)) throw error
     throw new ArchiveError("invalid_rows", getRootErrorMessage(error), error)
@@ -49,17 +59,12 @@ export async function insertImportedProjects(
   transaction: Transaction,
   { backupSettings, exportedAt }: Archive,
   projects: ExportedRecords[],
-  conflictResolution: ConflictResolution,
+  options: InsertOptions,
 ): Promise<void> {
   const settings = await getSettings(transaction.executor)
   const wasEmpty = (await listProjects(transaction.executor)).length === 0
 
-  for (const records of projects) {
-    await insertProject(
-      transaction,
-      await resolveConflict(transaction, records, conflictResolution),
-    )
-  }
+  for (const records of projects) await insertProject(transaction, records, options)
 
   // After a restore into an empty app, the backup holds everything that the device does.
   const backupState =

@@ -48,7 +48,7 @@ async function stageFile(
   try {
     await writeFileStream(fileStore, resolveStagedUri(fileStore, fileUri), (writeBytes) =>
       streamZipEntry(archive.source, entry, async (chunk) => {
-        await writeBytes(chunk)
+        if (chunk.length > 0) await writeBytes(chunk)
         await advanceProgress(chunk.length)
       }),
     )
