@@ -34,7 +34,12 @@ export function CaptureButton({ project }: CaptureButtonProps): ReactElement {
       >
         <PickFailureBanner picker={picker} />
       </View>
-      <FloatingButton icon={Camera} label={t("capture.openCamera")} onPress={openCamera} />
+      <FloatingButton
+        icon={Camera}
+        label={t("capture.openCamera")}
+        isLoading={picker.isPending}
+        onPress={openCamera}
+      />
       {photo !== null && <CapturedPhotoSheet photo={photo} onClose={() => setPhoto(null)} />}
     </>
   )

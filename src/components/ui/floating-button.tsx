@@ -1,5 +1,6 @@
 import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
+import { ActivityIndicator } from "react-native"
 
 import { Icon, type IconComponent } from "@/components/ui/icon"
 import { PressableScale } from "@/components/ui/pressable-scale"
@@ -10,18 +11,31 @@ export const FLOATING_BUTTON_CLEARANCE = 88
 export interface FloatingButtonProps {
   label: string
   icon?: IconComponent
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean
   onPress: () => void
 }
 
-export function FloatingButton({ label, icon = Plus, onPress }: FloatingButtonProps): ReactElement {
+export function FloatingButton({
+  label,
+  icon = Plus,
+  isLoading = false,
+  onPress,
+}: FloatingButtonProps): ReactElement {
   return (
     <PressableScale
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       hasHaptic
       className="absolute right-4 bottom-4 size-14 items-center justify-center rounded-full bg-primary shadow-lg"
       onPress={onPress}
     >
-      <Icon icon={icon} size={24} tone="inverted" />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden colorClassName="accent-primary-foreground" />
+      ) : (
+        <Icon icon={icon} size={24} tone="inverted" />
+      )}
     </PressableScale>
   )
 }
