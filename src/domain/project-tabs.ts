@@ -1,4 +1,6 @@
+import type { DefectFilter } from "@/domain/defects/defect-filter"
 import type { Project } from "@/domain/entities/project"
+import type { FinanceFilter } from "@/domain/finances/finance-filter"
 
 export const PROJECT_TABS = [
   "overview",
@@ -19,6 +21,8 @@ export interface ProjectTabRequest {
   recordId?: string
   /** The name of one of the tab's own filters, such as "overdue". */
   filter?: string
+  financeFilter?: Partial<FinanceFilter>
+  defectFilter?: Partial<DefectFilter>
 }
 
 export interface ProjectTabProps {

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
 
 import type { Executor } from "@/database/database"
-import type { QueryKey } from "@/hooks/query-keys"
+import type { QueryDataByName, QueryKey, QueryName } from "@/hooks/query-keys"
 import { useIsVisible } from "@/hooks/use-is-visible"
 import { useServiceContext } from "@/hooks/use-service-context"
 
@@ -11,8 +11,8 @@ export type DatabaseQueryOptions<Data> = { enabled?: boolean } & Pick<
 >
 
 /** Reads from the database. A hidden screen keeps its data and refetches when it is visible again. */
-export function useDatabaseQuery<Data>(
-  queryKey: QueryKey,
+export function useDatabaseQuery<Name extends QueryName, Data extends QueryDataByName[Name]>(
+  queryKey: QueryKey<Name>,
   readData: (executor: Executor) => Promise<Data>,
   { enabled = true, ...options }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
 import type { RowSource } from "@/database/row-source"
-import type { QueryKey } from "@/hooks/query-keys"
+import type { ListKey } from "@/hooks/query-keys"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 
 const PAGE_ROW_COUNT = 40
 
 /** A row source with the key that identifies it and its filter. */
 export interface PagedRows<Row> {
-  queryKey: QueryKey
+  queryKey: ListKey
   source: RowSource<Row>
 }
 
@@ -28,7 +28,7 @@ export function useListExtentQuery<Row>(
   { queryKey, source }: PagedRows<Row>,
   targetRecordId: string | undefined,
 ): UseQueryResult<ListExtent> {
-  return useDatabaseQuery([...queryKey, "extent", targetRecordId], async (executor) => ({
+  return useDatabaseQuery(["listExtent", queryKey, targetRecordId], async (executor) => ({
     rowCount: await source.countRows(executor),
     targetIndex:
       targetRecordId && source.findRowIndex
@@ -45,7 +45,7 @@ export function usePagedRow<Row>(
   const pageIndex = Math.floor(rowIndex / PAGE_ROW_COUNT)
   // A page starts one row early, so that its first row can tell whether it begins a new group.
   const offset = Math.max(pageIndex * PAGE_ROW_COUNT - 1, 0)
-  const query = useDatabaseQuery([...queryKey, "page", pageIndex], (executor) =>
+  const query = useDatabaseQuery(["listPage", queryKey, pageIndex], (executor) =>
     source.listRows(executor, { offset, limit: PAGE_ROW_COUNT + 1 }),
   )
   return {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -9,7 +8,8 @@ import { FormLayout } from "@/components/form/form-layout"
 import { Button } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { useToast } from "@/components/ui/toast"
+import { useSaveForm } from "@/components/drafts/use-save-form"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 import type { FormValues } from "@/domain/entities/draft"
 import type { DraftForm } from "@/hooks/drafts/use-draft-form"
 
@@ -18,7 +18,7 @@ export interface DraftFormScreenProps<Values extends FormValues, Input> {
   title: string
   subtitle?: string
   headerRight?: ReactNode
-  /** Replaces the default of going back. */
+  /** Replaces the default of closing the screen. */
   onSaved?: (recordId: string) => void
   /** Replaces the Save button. */
   footer?: ReactNode
@@ -36,23 +36,12 @@ export function DraftFormScreen<Values extends FormValues, Input>({
   children,
 }: DraftFormScreenProps<Values, Input>): ReactElement {
   const { t } = useTranslation()
-  const { showToast } = useToast()
-  const navigation = useNavigation()
-
-  function handleSaved(recordId: string): void {
-    showToast(t("common.saved"), "success")
-    if (onSaved) onSaved(recordId)
-    else navigation.goBack()
-  }
+  const closeScreen = useCloseScreen()
+  const saveForm = useSaveForm(draft)
 
   return (
     <Screen>
-      <ScreenHeader
-        title={title}
-        subtitle={subtitle}
-        right={headerRight}
-        onBack={() => navigation.goBack()}
-      />
+      <ScreenHeader title={title} subtitle={subtitle} right={headerRight} onBack={closeScreen} />
       <FormLayout
         control={form.control}
         footer={
@@ -62,7 +51,7 @@ export function DraftFormScreen<Values extends FormValues, Input>({
               <Button
                 label={t("common.save")}
                 isLoading={draft.isSaving}
-                onPress={() => draft.submitForm(handleSaved)}
+                onPress={() => saveForm(onSaved ?? closeScreen)}
               />
             )}
           </>

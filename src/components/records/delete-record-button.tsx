@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import Trash from "lucide-react-native/icons/trash"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -7,6 +6,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { IconButton } from "@/components/ui/icon-button"
 import { useToast } from "@/components/ui/toast"
 import type { Transaction } from "@/database/database"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 
 export interface DeleteRecordButtonProps {
@@ -31,14 +31,14 @@ export function DeleteRecordButton({
 }: DeleteRecordButtonProps): ReactElement {
   const { t } = useTranslation()
   const { showToast } = useToast()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const deletion = useProjectMutation(projectId, deleteRecord, {
     onSuccess: () => {
       setIsDialogOpen(false)
       onDeleted?.()
       showToast(t("common.deleted"))
-      navigation.goBack()
+      closeScreen()
     },
   })
 

@@ -45,10 +45,12 @@ export interface OverlayProps {
   children: ReactNode
 }
 
-/** A modal layer in the app's own view tree. A native modal would cover the lock screen. */
-export function Overlay({ onDismiss, children }: OverlayProps): ReactElement | null {
+/**
+ * A modal layer in the app's own view tree. A native modal would cover the lock screen. While its own
+ * screen is covered, the overlay moves behind the screens, so that its content keeps its state.
+ */
+export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const portalName = useId()
-  // A tapped reminder can open another screen while this one has an open overlay.
   const isOwnerVisible = useIsVisible()
   const setOverlayCount = useRequiredContext(SetOverlayCountContext, "SetOverlayCountContext")
 
@@ -68,16 +70,16 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement | n
     }
   }, [isOwnerVisible, setOverlayCount])
 
-  if (!isOwnerVisible) return null
   return (
     <Portal name={portalName}>
       <Animated.View
         // PortalHost renders the open portals as an array.
         key={portalName}
-        accessibilityViewIsModal
+        aria-hidden={!isOwnerVisible}
+        accessibilityViewIsModal={isOwnerVisible}
         entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { zIndex: isOwnerVisible ? 0 : -1 }]}
         onAccessibilityEscape={onDismiss}
       >
         {children}

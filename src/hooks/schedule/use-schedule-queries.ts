@@ -35,9 +35,9 @@ export function usePhaseWindowQuery(
   projectId: string,
   range: RowRange,
 ): UseQueryResult<PhaseWindow> {
-  return useDatabaseQuery<PhaseWindow>(
+  return useDatabaseQuery(
     ["phaseWindow", projectId, range],
-    async (executor) => ({
+    async (executor): Promise<PhaseWindow> => ({
       offset: range.offset,
       phases: await createPhaseRowSource(projectId).listRows(executor, range),
     }),

@@ -20,9 +20,9 @@ export function useSearchQuery(typedQuery: string): UseQueryResult<SearchRespons
     return () => clearTimeout(timer)
   }, [typedQuery])
 
-  return useDatabaseQuery<SearchResponse | null>(
+  return useDatabaseQuery(
     ["search", query],
-    async (executor) =>
+    async (executor): Promise<SearchResponse | null> =>
       isSearchableQuery(query) ? { query, groups: await searchRecords(executor, query) } : null,
     { placeholderData: keepPreviousData, gcTime: 0 },
   )

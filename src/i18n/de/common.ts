@@ -11,6 +11,7 @@ export const common: typeof english = {
   moreActions: "Weitere Aktionen",
   openSettings: "Einstellungen öffnen",
   overdue: "Überfällig",
+  recordDeleted: "Dieser Eintrag wurde gelöscht",
   save: "Speichern",
   saved: "Gespeichert",
   share: "Teilen",

@@ -1,6 +1,7 @@
 import type { companies as english } from "@/i18n/en/companies"
 
 export const companies: typeof english = {
+  all: "Alle Firmen",
   company: "Firma",
   add: "Firma hinzufügen",
   newTitle: "Neue Firma",

@@ -1,6 +1,7 @@
 import type { trades as english } from "@/i18n/en/trades"
 
 export const trades: typeof english = {
+  all: "Alle Gewerke",
   title: "Gewerke",
   trade: "Gewerk",
   add: "Gewerk hinzufügen",

@@ -9,6 +9,7 @@ export const common = {
   moreActions: "More actions",
   openSettings: "Open settings",
   overdue: "Overdue",
+  recordDeleted: "This item was deleted",
   save: "Save",
   saved: "Saved",
   share: "Share",

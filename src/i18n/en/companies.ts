@@ -1,4 +1,5 @@
 export const companies = {
+  all: "All companies",
   company: "Company",
   add: "Add company",
   newTitle: "New company",

@@ -1,4 +1,5 @@
 export const trades = {
+  all: "All trades",
   title: "Trades",
   trade: "Trade",
   add: "Add trade",

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import type { Option } from "@/components/ui/option"
+import { PickerCapsule, type PickerCapsuleProps } from "@/components/ui/picker-capsule"
+import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
+import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+
+export interface FilterCapsuleProps extends Pick<PickerCapsuleProps, "value" | "onChange"> {
+  projectId: string
+}
+
+function buildOption({ id, name }: { id: string; name: string }): Option {
+  return { value: id, label: name }
+}
+
+export function CompanyFilterCapsule({ projectId, ...props }: FilterCapsuleProps): ReactElement {
+  const { t } = useTranslation()
+  const companies = useCompaniesQuery(projectId).data ?? []
+  return (
+    <PickerCapsule
+      label={t("companies.company")}
+      allLabel={t("companies.all")}
+      options={companies.map(buildOption)}
+      {...props}
+    />
+  )
+}
+
+export function TradeFilterCapsule({
+  projectId,
+  additionalOptions = [],
+  ...props
+}: FilterCapsuleProps & { additionalOptions?: Option[] }): ReactElement {
+  const { t } = useTranslation()
+  const trades = useTradesQuery(projectId).data ?? []
+  return (
+    <PickerCapsule
+      label={t("trades.trade")}
+      allLabel={t("trades.all")}
+      options={[...trades.map(buildOption), ...additionalOptions]}
+      {...props}
+    />
+  )
+}
