@@ -1,7 +1,9 @@
 /** SWC replaces the presets' Babel transform, which takes six times as long on a cold cache. */
 function createSwcTransform(parser) {
   const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false }
-  return ["@swc/jest", { jsc: { parser, target: "es2022", transform } }]
+  // A module loads on first use, so a test file pays only for the screens that it opens.
+  const lazy = { patterns: [".*"] }
+  return ["@swc/jest", { jsc: { parser, target: "es2022", transform }, module: { lazy } }]
 }
 
 /** Name prefixes of the packages that ship ES modules, TypeScript or Flow. */
@@ -20,6 +22,8 @@ const untranspiledPackages = [
 
 const sharedOptions = {
   roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev", "<rootDir>/plugins"],
+  // Global lookups are slow inside Jest's sandbox.
+  sandboxInjectedGlobals: ["Array", "Math", "Object"],
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/setup/empty-stylesheet.ts",
     "^@/(.*)$": "<rootDir>/src/$1",
@@ -53,6 +57,7 @@ function createPlatformProject(platform, testMatch) {
     ],
     setupFilesAfterEnv: [
       "<rootDir>/test/setup/library-mocks.ts",
+      "<rootDir>/test/setup/react-overhead.ts",
       "<rootDir>/test/setup/testing-library.ts",
     ],
   }

@@ -10,9 +10,10 @@ async function loadAdapters(): Promise<DeviceAdapters> {
   if (Platform.OS === "web") {
     const { startBrowserDevice } = await import("./browser/start-browser-device")
     return startBrowserDevice()
+  } else {
+    const { createExpoAdapters } = await import("@/device/expo/create-expo-adapters")
+    return createExpoAdapters()
   }
-  const { createExpoAdapters } = await import("@/device/expo/create-expo-adapters")
-  return createExpoAdapters()
 }
 
 const adaptersPromise = loadAdapters()

@@ -36,7 +36,8 @@ function generateInvoice(context: GeneratorContext, company: Company, rowIndex: 
     discountDeadline: discountBp === 0 ? null : addCalendarDays(invoiceDate, 14),
     note: generateLocation(context),
   })
-  return { ...input, id: context.createUuid(), createdAt: getMorningInstant(invoiceDate) }
+  const createdAt = getMorningInstant(invoiceDate)
+  return { ...input, id: context.createUuid(), billingSeriesId: null, createdAt }
 }
 
 function generatePayments({ createUuid, pickItem }: GeneratorContext, invoice: Invoice): Payment[] {

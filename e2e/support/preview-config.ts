@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os"
 import path from "node:path"
 
 import type { PlaywrightTestConfig } from "@playwright/test"
@@ -8,7 +9,7 @@ const STATIC_PREVIEW_PORT = 8093
 
 const STATIC_PREVIEW_SERVER = {
   command: [
-    "expo export --platform web --no-minify --output-dir dist dev",
+    `expo export --platform web --no-minify --max-workers ${availableParallelism()} --output-dir dist dev`,
     `tsx dev/server/serve-static-preview.ts dev/dist ${STATIC_PREVIEW_PORT}`,
   ].join(" && "),
   cwd: path.join(__dirname, "../.."),

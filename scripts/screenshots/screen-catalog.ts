@@ -99,7 +99,7 @@ export const SAMPLE_PROJECT_SCREENS: ScreenCatalog = {
   "photo-markup": [...photoSteps, pressLabel("attachments.markup.title")],
   "diary-detail": diaryEntrySteps,
   "diary-signed": buildTabSteps("diary", pressRecord(/Floor insulation|Bodendämmung/)),
-  "diary-form": [...diaryEntrySteps, pressLabel("diary.editTitle")],
+  "diary-form": [...diaryEntrySteps, pressLabel("common.edit")],
   "diary-signature": [...diaryEntrySteps, pressLabel("diary.signature.sign")],
   "diary-pdf": buildTabSteps("diary", pressLabel("reports.diary.create")),
   "company-detail": companySteps,
