@@ -1,7 +1,7 @@
 import { z } from "zod"
 
 import { exportedRecordsSchema } from "@/domain/archive/project-records"
-import { REFERENCE_TARGETS } from "@/domain/archive/record-references"
+import { ID_FIELD_NAMES } from "@/domain/archive/record-references"
 import { createTestContext } from "@test/create-test-context"
 import { listColumnsByTable, readDataState } from "@test/data-state"
 import { createCompleteProjectFixture } from "@test/fixtures/complete-project-fixture"
@@ -44,9 +44,9 @@ test("the archive has a field for every column of every table", async () => {
 test("an import validates and remaps every reference field", () => {
   const fieldNames = listArchivedFields().map(({ fieldName }) => fieldName)
 
-  const referenceNames = new Set(fieldNames.filter((fieldName) => fieldName.endsWith("Id")))
+  const referenceNames = fieldNames.filter((fieldName) => fieldName.endsWith("Id"))
 
-  expect(referenceNames).toEqual(new Set(["ownerId", ...Object.keys(REFERENCE_TARGETS)]))
+  expect(new Set(["id", ...referenceNames])).toEqual(ID_FIELD_NAMES)
 })
 
 test("the project of the round-trip tests has a row in every archived table", async () => {

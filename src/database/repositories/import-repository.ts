@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm"
 import type { SQLiteInsertValue, SQLiteTable } from "drizzle-orm/sqlite-core"
 
 import type { Transaction } from "@/database/database"
@@ -46,6 +47,11 @@ export async function insertProjectRecords(
     ...company,
     nameSearchText: buildRecordSearchText("companyName", company),
   }))
+  const unsignedEntryRows = addSearchText("diaryEntry", records.diaryEntries).map((entry) => ({
+    ...entry,
+    signature: null,
+    signedAt: null,
+  }))
 
   await insertRows(projects, addSearchText("project", [records.project]))
   await insertRows(trades, addSearchText("trade", records.trades))
@@ -57,12 +63,17 @@ export async function insertProjectRecords(
   await insertRows(costItems, addSearchText("costItem", records.costItems))
   await insertRows(defects, addSearchText("defect", records.defects))
   await insertRows(defectEvents, addSearchText("defectEvent", records.defectEvents))
+  await insertRows(diaryEntries, unsignedEntryRows)
+  await insertRows(diaryAttendances, addSearchText("diaryAttendance", records.diaryAttendances))
+  await insertRows(diaryAdditions, addSearchText("diaryAddition", records.diaryAdditions))
   await insertRows(schedulePhases, records.schedulePhases)
   await insertRows(attachments, addSearchText("attachment", records.attachments))
   await insertRows(drawings, addSearchText("drawing", records.drawings))
   await insertRows(defectPins, records.defectPins)
-  await insertRows(diaryAttendances, addSearchText("diaryAttendance", records.diaryAttendances))
-  // Triggers reject new attendances and attachments once their signed entry exists.
-  await insertRows(diaryEntries, addSearchText("diaryEntry", records.diaryEntries))
-  await insertRows(diaryAdditions, addSearchText("diaryAddition", records.diaryAdditions))
+
+  // A signed entry accepts no attendances or attachments, so it is signed after they are inserted.
+  for (const { id, signature, signedAt } of records.diaryEntries) {
+    if (signature === null && signedAt === null) continue
+    await executor.update(diaryEntries).set({ signature, signedAt }).where(eq(diaryEntries.id, id))
+  }
 }

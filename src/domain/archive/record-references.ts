@@ -7,7 +7,7 @@ type Row = Record<string, unknown>
 const COLLECTION_NAMES = projectRecordsSchema.keyof().options
 
 /** A field name refers to the same collection in every row that has it. */
-export const REFERENCE_TARGETS: Record<string, CollectionName> = {
+const REFERENCE_TARGETS: Record<string, CollectionName> = {
   projectId: "project",
   tradeId: "trades",
   companyId: "companies",
@@ -30,7 +30,12 @@ const OWNER_COLLECTIONS: Record<AttachmentOwnerType, CollectionName> = {
   project: "project",
 }
 
-const ID_FIELD_NAMES = new Set(["id", "ownerId", ...Object.keys(REFERENCE_TARGETS)])
+export const ID_FIELD_NAMES = new Set([
+  "id",
+  "ownerId",
+  "billingSeriesId",
+  ...Object.keys(REFERENCE_TARGETS),
+])
 
 function listRows(records: ProjectRecords, collectionName: CollectionName): Row[] {
   return collectionName === "project" ? [records.project] : records[collectionName]
