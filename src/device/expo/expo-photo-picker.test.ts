@@ -76,6 +76,7 @@ describe("pickPhotos", () => {
     ["2027:03:15 09:30:00", "+01:00", "2027-03-15T08:30:00.000Z"],
     ["2027:03:15 09:30:00", undefined, new Date(2027, 2, 15, 9, 30).toISOString()],
     ["0000:00:00 00:00:00", undefined, null],
+    ["0000:01:01 00:00:00", "+01:00", null],
     ["    :  :     :  :  ", undefined, null],
   ])("converts the EXIF time %j with offset %s", async (dateTime, offset, expectedTakenAt) => {
     const exif = { DateTimeOriginal: dateTime, OffsetTimeOriginal: offset }

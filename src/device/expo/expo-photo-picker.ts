@@ -1,4 +1,3 @@
-import { isValid } from "date-fns/isValid"
 import { parseISO } from "date-fns/parseISO"
 import {
   getPendingResultAsync,
@@ -12,6 +11,7 @@ import {
 
 import { hasErrorCode } from "@/device/expo/error-code"
 import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/device/photo-picker"
+import { instantSchema } from "@/domain/entities/column-schemas"
 
 /** Any `quality` below 1 makes Android decode the full-size image. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"], quality: 1, exif: true }
@@ -22,7 +22,8 @@ function parseCaptureTime(exif: Record<string, unknown>): string | null {
   if (typeof dateTime !== "string") return null
   const isoDateTime = dateTime.replace(/^(\d{4}):(\d{2}):(\d{2}) /, "$1-$2-$3T")
   const captureTime = parseISO(typeof offset === "string" ? isoDateTime + offset : isoDateTime)
-  return isValid(captureTime) ? captureTime.toISOString() : null
+  // An offset can push the year outside 0000 to 9999, and an import would reject that instant.
+  return instantSchema.safeParse(captureTime.toJSON()).data ?? null
 }
 
 function convertAsset({ uri, exif }: ImagePickerAsset): PickedPhoto {
