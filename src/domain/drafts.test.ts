@@ -26,6 +26,18 @@ test("a field that was saved after the draft was started keeps its saved value",
   })
 })
 
+test("edited rows do not replace rows that were saved later", () => {
+  const draft = createDraft({ baseValues: { payments: [] }, editedValues: { payments: ["300"] } })
+
+  expect(restoreDraftValues({ payments: ["500.00"] }, draft)).toEqual({ payments: ["500.00"] })
+})
+
+test("an edited amount survives a change of the decimal separator", () => {
+  const draft = createDraft({ baseValues: { net: "100,00" }, editedValues: { net: "250" } })
+
+  expect(restoreDraftValues({ net: "100.00" }, draft)).toEqual({ net: "250" })
+})
+
 test("the draft of a new record keeps yesterday's default date", () => {
   const draft = createDraft({
     recordId: null,

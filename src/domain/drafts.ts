@@ -1,3 +1,4 @@
+import type { Attachment } from "@/domain/entities/attachment"
 import type { Draft, DraftIdentity, FormValues } from "@/domain/entities/draft"
 
 export function buildDraftKey({ formName, projectId, recordId }: DraftIdentity): string {
@@ -17,15 +18,28 @@ export function hasChangedValues(baseValues: FormValues, values: FormValues): bo
   return Object.keys(pickChangedValues(baseValues, values)).length > 0
 }
 
+/** Counts the attachments that are deleted with a draft, which excludes its linked photos. */
+export function countDraftOwnedAttachments(unsavedAttachments: Attachment[]): number {
+  return unsavedAttachments.filter(({ ownerType }) => ownerType !== "project").length
+}
+
 /**
  * Applies a draft to a form's saved values. A field that was saved after the draft was started keeps
- * its saved value, so an old draft cannot undo a payment that was recorded from the list.
+ * its saved value, so an old draft cannot undo a payment that was recorded from the list. Only a
+ * single text that the user edited takes precedence, because it replaces no rows.
  */
 export function restoreDraftValues<Values extends FormValues>(
   savedValues: Values,
-  draft: Draft,
+  { recordId, baseValues, editedValues }: Draft,
 ): Values {
-  const isNewRecord = draft.recordId === null
-  const laterSavedValues = isNewRecord ? {} : pickChangedValues(draft.baseValues, savedValues)
-  return { ...savedValues, ...draft.editedValues, ...laterSavedValues }
+  const laterSavedValues = recordId === null ? {} : pickChangedValues(baseValues, savedValues)
+  const editedTexts = Object.entries(pickChangedValues(baseValues, editedValues)).filter(
+    ([, value]) => typeof value === "string",
+  )
+  return {
+    ...savedValues,
+    ...editedValues,
+    ...laterSavedValues,
+    ...Object.fromEntries(editedTexts),
+  }
 }

@@ -5,6 +5,8 @@ import type { ListKey } from "@/hooks/query-keys"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 
 const PAGE_ROW_COUNT = 40
+/** A page that is scrolled out of view stays cached, so scrolling back shows no placeholders. */
+const PAGE_CACHE_DURATION_MS = 60_000
 
 /** A row source with the key that identifies it and its filter. */
 export interface PagedRows<Row> {
@@ -45,8 +47,10 @@ export function usePagedRow<Row>(
   const pageIndex = Math.floor(rowIndex / PAGE_ROW_COUNT)
   // A page starts one row early, so that its first row can tell whether it begins a new group.
   const offset = Math.max(pageIndex * PAGE_ROW_COUNT - 1, 0)
-  const query = useDatabaseQuery(["listPage", queryKey, pageIndex], (executor) =>
-    source.listRows(executor, { offset, limit: PAGE_ROW_COUNT + 1 }),
+  const query = useDatabaseQuery(
+    ["listPage", queryKey, pageIndex],
+    (executor) => source.listRows(executor, { offset, limit: PAGE_ROW_COUNT + 1 }),
+    { gcTime: PAGE_CACHE_DURATION_MS },
   )
   return {
     query,

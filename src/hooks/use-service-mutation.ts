@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query"
+import { useMutation, type MutationScope } from "@tanstack/react-query"
 import { useCallback, useRef } from "react"
 
 import type { Transaction } from "@/database/database"
@@ -12,7 +12,9 @@ export interface Mutation<Variables = void> {
   isPending: boolean
 }
 
-export interface MutationCallbacks<Variables, Result> {
+export interface MutationOptions<Variables, Result> {
+  /** Mutations with the same scope run in sequence. */
+  scope?: MutationScope
   onSuccess?: (result: Result, variables: Variables) => void
   /** Without this callback, a failure shows the generic error toast. */
   onError?: (error: Error, variables: Variables) => void
@@ -21,13 +23,13 @@ export interface MutationCallbacks<Variables, Result> {
 /** Runs a service, then invalidates every query. */
 export function useServiceMutation<Variables = void, Result = void>(
   runService: (context: ServiceContext, variables: Variables) => Promise<Result>,
-  callbacks: MutationCallbacks<Variables, Result> = {},
+  options: MutationOptions<Variables, Result> = {},
 ): Mutation<Variables> {
   const context = useServiceContext()
   // `isPending` changes only with the next render, which is too late for a double tap.
   const isRunningRef = useRef(false)
   const { mutate, isPending } = useMutation({
-    ...callbacks,
+    ...options,
     mutationFn: (variables: Variables) => runService(context, variables),
     onSettled: () => {
       isRunningRef.current = false
@@ -49,13 +51,13 @@ export function useServiceMutation<Variables = void, Result = void>(
 export function useProjectMutation<Variables = void, Result = void>(
   projectId: string,
   writeRecords: (transaction: Transaction, variables: Variables) => Promise<Result>,
-  callbacks?: MutationCallbacks<Variables, Result>,
+  options?: MutationOptions<Variables, Result>,
 ): Mutation<Variables> {
   return useServiceMutation(
     (context, variables: Variables) =>
       runWriteTransaction(context, { changedProjectId: projectId }, (transaction) =>
         writeRecords(transaction, variables),
       ),
-    callbacks,
+    options,
   )
 }

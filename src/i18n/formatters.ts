@@ -23,6 +23,7 @@ const INSTANT_STYLE: Intl.DateTimeFormatOptions = {
   minute: "2-digit",
 }
 
+const NO_BREAK_SPACE = "\u00a0"
 const FILE_SIZE_UNITS = ["B", "KB", "MB", "GB", "TB"]
 
 export interface Formatters {
@@ -73,6 +74,11 @@ export function createFormatters(locale: string): Formatters {
     )
   }
 
+  function formatDate(date: string, style: DateStyle = "medium"): string {
+    const text = formatLocalTime(parseCalendarDate(date), DATE_STYLES[style])
+    return style === "dayMonth" ? text.replaceAll(" ", NO_BREAK_SPACE) : text
+  }
+
   function formatMoney(cents: number, currency: string): string {
     // Negating a zero amount yields -0, which Intl prints with a minus sign.
     const amount = cents === 0 ? 0 : cents / 100
@@ -93,8 +99,7 @@ export function createFormatters(locale: string): Formatters {
     formatPercent: (rateBp) =>
       getNumberFormat({ style: "percent", maximumFractionDigits: 2 }).format(rateBp / 10_000),
     formatNumber: (value) => getNumberFormat({ maximumFractionDigits: 2 }).format(value),
-    formatDate: (date, style = "medium") =>
-      formatLocalTime(parseCalendarDate(date), DATE_STYLES[style]),
+    formatDate,
     formatInstant: (instant) => formatLocalTime(new Date(instant), INSTANT_STYLE),
   }
 }

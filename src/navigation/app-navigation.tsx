@@ -2,13 +2,13 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { useMemo, type ReactElement } from "react"
 
 import { MutationErrorToast } from "@/components/query/mutation-error-toast"
-import { ReminderEffects } from "@/components/reminders/reminder-effects"
 import { UiProvider } from "@/components/ui/ui-provider"
 import { useThemeColor } from "@/components/ui/use-theme-color"
 import type { AttachmentTarget } from "@/domain/entities/attachment"
 import type { DraftIdentity } from "@/domain/entities/draft"
-import { buildInitialState } from "@/navigation/initial-state"
+import { ReminderEffects } from "@/navigation/reminder-effects"
 import { StackNavigator } from "@/navigation/stack-navigator"
+import { buildInitialState } from "@/navigation/stack-states"
 
 export interface AppNavigationProps {
   interruptedDraft: DraftIdentity | null

@@ -31,9 +31,9 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
     .filter((project) => project.status === "active")
     .slice(0, MAX_QUICK_SWITCH_PROJECT_COUNT)
 
-  function openProject(projectId: string): void {
+  function openRoute(routeName: string, params?: object): void {
     navigation.closeDrawer()
-    navigation.navigate("Project", { projectId })
+    navigation.navigate(routeName, params)
   }
 
   return (
@@ -50,7 +50,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             label={t(labelKey)}
             hasChevron={false}
             className={routeName === selectedRouteName ? "rounded-xl bg-muted" : "rounded-xl"}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => openRoute(routeName)}
           />
         ))}
         {activeProjects.length > 0 && (
@@ -65,7 +65,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             label={project.name}
             hasChevron={false}
             className="rounded-xl"
-            onPress={() => openProject(project.id)}
+            onPress={() => openRoute("Project", { projectId: project.id })}
           />
         ))}
       </ScrollView>

@@ -7,7 +7,6 @@ import { renderRouteContainer } from "@/navigation/route-container"
 import type { DrawerParams } from "@/navigation/routes"
 import { DeadlinesScreen } from "@/screens/deadlines/deadlines-screen"
 import { ProjectListScreen } from "@/screens/projects/project-list-screen"
-import { SearchScreen } from "@/screens/search/search-screen"
 import { SettingsScreen } from "@/screens/settings/settings-screen"
 
 const Drawer = createDrawerNavigator<DrawerParams>()
@@ -27,7 +26,6 @@ export function DrawerNavigator(): ReactElement {
     >
       <Drawer.Screen name="ProjectList" component={ProjectListScreen} />
       <Drawer.Screen name="Deadlines" component={DeadlinesScreen} />
-      <Drawer.Screen name="Search" component={SearchScreen} />
       <Drawer.Screen name="Settings" component={SettingsScreen} />
     </Drawer.Navigator>
   )

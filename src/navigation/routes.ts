@@ -9,19 +9,19 @@ import type { ProjectTabRequest } from "@/domain/project-tabs"
 export type DrawerParams = {
   ProjectList: undefined
   Deadlines: undefined
-  Search: undefined
   Settings: undefined
 }
 
 /** A form route without its record's id creates a new record. */
 export type StackParams = {
   Home: NavigatorScreenParams<DrawerParams> | undefined
+  Search: undefined
   Project: { projectId: string; tabRequest?: ProjectTabRequest }
   ProjectForm: { projectId?: string }
   Trades: { projectId: string }
   TradeForm: { projectId: string; tradeId?: string }
   InvoiceDetail: { projectId: string; invoiceId: string }
-  InvoiceForm: { projectId: string; invoiceId?: string }
+  InvoiceForm: { projectId: string; invoiceId?: string; focusedPaymentRowIndex?: number }
   CostForm: { projectId: string; costItemId?: string }
   DefectDetail: { projectId: string; defectId: string }
   DefectForm: { projectId: string; defectId?: string; pin?: PinPlacement }

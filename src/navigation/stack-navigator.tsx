@@ -25,6 +25,7 @@ import { InvoiceFormScreen } from "@/screens/finances/invoice-form-screen"
 import { ProjectFormScreen } from "@/screens/projects/project-form-screen"
 import { ProjectScreen } from "@/screens/projects/project-screen"
 import { PhaseFormScreen } from "@/screens/schedule/phase-form-screen"
+import { SearchScreen } from "@/screens/search/search-screen"
 import { SenderFormScreen } from "@/screens/settings/sender-form-screen"
 import { StorageScreen } from "@/screens/settings/storage-screen"
 
@@ -35,6 +36,7 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteContainer}>
       <Stack.Screen name="Home" component={DrawerNavigator} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen
         name="Project"
         component={ProjectScreen}

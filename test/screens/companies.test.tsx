@@ -6,6 +6,8 @@ import {
   createContactFixture,
   createTradeFixture,
 } from "@test/fixtures/company-fixtures"
+import { createDefectFixture } from "@test/fixtures/defect-fixture"
+import { createInvoiceFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
 import { fillField, openProjectTab, pressButton, selectOption } from "@test/user-actions"
@@ -71,6 +73,24 @@ describe("companies", () => {
     await pressButton("Save")
 
     expect(await screen.findByText("No trade")).toBeOnTheScreen()
+  })
+
+  test.each([
+    ["Open amount", /^Elektro Huber, R-1/, /R-2/],
+    ["Open defects", /Loose socket/, /Cracked screed/],
+  ])("%s opens a list of only the company's records", async (label, ownRowName, otherRowName) => {
+    const companyId = await createCompanyFixture(context, projectId)
+    await createInvoiceFixture(context, projectId, { companyId, number: "R-1" })
+    await createInvoiceFixture(context, projectId, { number: "R-2" })
+    await createDefectFixture(context, projectId, { companyId, title: "Loose socket" })
+    await createDefectFixture(context, projectId, { title: "Cracked screed" })
+    await openCompaniesTab()
+    await pressButton("Elektro Huber")
+
+    await pressButton(label)
+
+    expect(await screen.findByRole("button", { name: ownRowName })).toBeOnTheScreen()
+    expect(screen.queryAllByRole("button", { name: otherRowName })).toHaveLength(0)
   })
 
   test("a deleted company leaves the list", async () => {
@@ -154,7 +174,7 @@ describe("trades", () => {
   })
 
   test("a new trade's budget adds to the total", async () => {
-    await pressButton("Add trade")
+    await pressButton("New trade")
     await fillField("Name", "Roofing")
     await fillField("Budget (gross)", "2500.50")
     await pressButton("Save")

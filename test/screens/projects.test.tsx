@@ -1,11 +1,18 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import { createTestContext } from "@test/create-test-context"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createInvoiceFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
-import { renderApp, restartApp } from "@test/render-app"
-import { fillField, pressButton, selectOption } from "@test/user-actions"
+import { renderApp } from "@test/render-app"
+import {
+  fillField,
+  openProjectTab,
+  pressButton,
+  searchAllProjects,
+  selectOption,
+  selectTab,
+} from "@test/user-actions"
 
 async function startNewProject(name: string) {
   const adapters = await renderApp()
@@ -42,6 +49,15 @@ describe("project form", () => {
     expect(screen.getByLabelText("Project name")).toHaveDisplayValue("Kita Nord")
   })
 
+  test("an invalid field gets its message when it loses the focus", async () => {
+    await startNewProject("Kita Nord")
+    await fillField("Default VAT rate", "120")
+
+    await fireEvent(screen.getByLabelText("Default VAT rate"), "blur")
+
+    expect(await screen.findByText("Enter a VAT rate between 0 and 100%.")).toBeOnTheScreen()
+  })
+
   test("a double tap on Save writes one project", async () => {
     const adapters = await startNewProject("Kita Nord")
     const saveButton = screen.getByRole("button", { name: "Save" })
@@ -51,74 +67,6 @@ describe("project form", () => {
     await screen.findByRole("tab", { name: "Overview" })
 
     expect(adapters.sqlDriver.selectRows("SELECT name FROM projects")).toEqual([["Kita Nord"]])
-  })
-})
-
-describe("drafts", () => {
-  test("typed text is offered again after process death", async () => {
-    const adapters = await startNewProject("Kita Nord")
-    await waitFor(() =>
-      expect(adapters.sqlDriver.selectRows("SELECT 1 FROM drafts")).toHaveLength(1),
-    )
-
-    await restartApp(adapters)
-    await pressButton("Create project")
-
-    expect(await screen.findByLabelText("Project name")).toHaveDisplayValue("Kita Nord")
-  })
-
-  test("a failed save says so and keeps the draft", async () => {
-    const adapters = await startNewProject("Kita Nord")
-    adapters.sqlDriver.failNextStatement(/insert into "projects"/)
-
-    await pressButton("Save")
-    await screen.findByText(/^Could not save/)
-    await restartApp(adapters)
-    await pressButton("Create project")
-
-    expect(await screen.findByLabelText("Project name")).toHaveDisplayValue("Kita Nord")
-  })
-
-  test("a saved form leaves no draft", async () => {
-    await startNewProject("Kita Nord")
-    await pressButton("Save")
-    await screen.findByRole("tab", { name: "Overview" })
-
-    await pressButton("Back")
-    await pressButton("New project")
-
-    expect(await screen.findByLabelText("Project name")).toHaveDisplayValue("")
-  })
-
-  test.each([
-    ["Keep as draft", "Kita Nord"],
-    ["Discard draft", ""],
-  ])("after leaving with %j the form reopens with %j", async (choice, expectedName) => {
-    await startNewProject("Kita Nord")
-
-    await pressButton("Back")
-    await pressButton(choice)
-    await pressButton("Create project")
-
-    expect(await screen.findByLabelText("Project name")).toHaveDisplayValue(expectedName)
-  })
-
-  test("the draft of an edit is not offered for a new project", async () => {
-    const context = await createTestContext()
-    await createProjectFixture(context)
-    await renderApp(context.adapters)
-    await pressButton("Haus Lindenweg")
-    await pressButton("Project actions")
-    await pressButton("Edit project")
-    await fillField("Client", "Familie Berg")
-    await pressButton("Back")
-    await pressButton("Keep as draft")
-    await screen.findByRole("tab", { name: "Overview" })
-
-    await pressButton("Back")
-    await pressButton("New project")
-
-    expect(await screen.findByLabelText("Client")).toHaveDisplayValue("")
   })
 })
 
@@ -172,6 +120,27 @@ describe("project list", () => {
 
     expect(await screen.findByText("1 invoice overdue")).toBeOnTheScreen()
   })
+})
+
+test("a tab keeps its filter while another tab is selected", async () => {
+  await renderApp(await createDeviceWithInvoiceDueToday())
+  await openProjectTab("Finances")
+  await selectOption("Paid")
+
+  await selectTab("Diary")
+  await selectTab("Finances")
+
+  expect(screen.getByRole("radio", { name: "Paid" })).toBeChecked()
+})
+
+test("Search starts empty on a second visit", async () => {
+  await renderApp()
+  await searchAllProjects("screed")
+
+  await pressButton("Back")
+  await pressButton("Search all projects")
+
+  expect(await screen.findByRole("searchbox")).toHaveDisplayValue("")
 })
 
 describe("deleting a project", () => {

@@ -5,7 +5,7 @@ import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
-import { pressButton, toggleSwitch } from "@test/user-actions"
+import { fillField, pressButton, toggleSwitch } from "@test/user-actions"
 
 let context: TestContext
 let defectId: string
@@ -51,6 +51,27 @@ test("a reminder that launched the locked app opens its defect only after unlock
   await pressButton("Unlock")
 
   expect(await screen.findByText("Cracked screed")).toBeOnTheScreen()
+})
+
+test("Back from a tapped reminder leads to the tab of its record", async () => {
+  await renderApp(context.adapters)
+  context.adapters.notificationScheduler.pressNotification(`defect:${defectId}`)
+  await screen.findByRole("heading", { name: "Defect #1" })
+
+  await pressButton("Back")
+
+  expect(await screen.findByRole("tab", { name: "Defects" })).toBeSelected()
+})
+
+test("a tapped reminder asks before it closes a changed form", async () => {
+  await renderApp(context.adapters)
+  await pressButton("New project")
+  await fillField("Project name", "Kita Nord")
+
+  context.adapters.notificationScheduler.pressNotification(`defect:${defectId}`)
+  await pressButton("Keep as draft")
+
+  expect(await screen.findByRole("heading", { name: "Defect #1" })).toBeOnTheScreen()
 })
 
 test("a reminder of a deleted record opens Deadlines", async () => {

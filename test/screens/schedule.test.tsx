@@ -53,6 +53,33 @@ test("a new phase takes the trade of its company", async () => {
   )
 })
 
+test("a company created in the picker does not inherit the previous company's trade", async () => {
+  const tradeId = await createTradeFixture(context, projectId)
+  await createCompanyFixture(context, projectId, { tradeId })
+  await openScheduleTab()
+  await pressButton("Add phase")
+  await pressButton("Company")
+  await selectOption("Elektro Huber")
+
+  await pressButton("Company")
+  await fillField("Search or create", "Marino Putz")
+  await pressButton("Create “Marino Putz”")
+
+  expect(await screen.findByRole("button", { name: "Trade" })).toHaveTextContent("Choose")
+  expect(
+    context.adapters.sqlDriver.selectRows("SELECT name FROM companies WHERE trade_id IS NULL"),
+  ).toEqual([["Marino Putz"]])
+})
+
+test("a start after the end moves the end along", async () => {
+  await openScheduleTab()
+  await pressButton("Add phase")
+
+  await pickDate(context.adapters, "Start", "2027-06-01")
+
+  expect(screen.getByRole("button", { name: "End" })).toHaveTextContent("Jun 1, 2027")
+})
+
 test("an end before the start is refused", async () => {
   await openScheduleTab()
 

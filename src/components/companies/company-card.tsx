@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon"
 import { ListSection } from "@/components/ui/list-section"
 import { Text } from "@/components/ui/text"
 import type { CompanySummary } from "@/database/repositories/company-list-repository"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface CompanyCardProps {
@@ -44,7 +45,7 @@ export function CompanyCard({
       <Pressable
         role="button"
         aria-label={company.name}
-        aria-valuetext={[amountText, defectsText].filter(Boolean).join(", ")}
+        aria-valuetext={joinTexts([amountText, defectsText], ", ")}
         className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
         onPress={onPress}
       >

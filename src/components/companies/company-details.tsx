@@ -15,6 +15,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
 import { Text } from "@/components/ui/text"
 import type { CompanySummary } from "@/database/repositories/company-list-repository"
+import { useOpenProjectTab } from "@/hooks/projects/use-open-project-tab"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface CompanyDetailsProps {
@@ -25,9 +26,18 @@ export interface CompanyDetailsProps {
 export function CompanyDetails({ company, currency }: CompanyDetailsProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const openProjectTab = useOpenProjectTab()
   const { formatMoney, formatNumber } = useFormatters()
   const [isNoticeSheetOpen, setIsNoticeSheetOpen] = useState(false)
   const { id: companyId, projectId, address, note } = company
+
+  function showOpenInvoices(): void {
+    openProjectTab(projectId, { tab: "finances", financeFilter: { state: "open", companyId } })
+  }
+
+  function showOpenDefects(): void {
+    openProjectTab(projectId, { tab: "defects", defectFilter: { status: "unresolved", companyId } })
+  }
 
   function openContactForm(contactId?: string): void {
     navigation.navigate("ContactForm", { projectId, companyId, contactId })
@@ -46,11 +56,13 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
           icon={ReceiptText}
           label={t("companies.openAmount")}
           value={formatMoney(company.openCents, currency)}
+          onPress={showOpenInvoices}
         />
         <ListRow
           icon={TriangleAlert}
           label={t("companies.openDefects")}
           value={formatNumber(company.openDefectCount)}
+          onPress={showOpenDefects}
         />
         {company.openDefectCount > 0 && (
           <ListRow

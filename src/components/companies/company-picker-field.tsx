@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from "react"
-import { type FieldPathByValue, type FieldValues, useController } from "react-hook-form"
+import { type FieldPathByValue, type FieldValues, useController, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { RecordPickerField } from "@/components/companies/record-picker-field"
@@ -35,6 +35,11 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
   const tradeController = useController({ control: props.control, name: tradeName ?? props.name })
   const tradeField = tradeName === undefined ? undefined : tradeController.field
 
+  const selectedCompanyId = useWatch({ control: props.control, name: props.name })
+  const selectedCompany = companies?.find(({ id }) => id === selectedCompanyId)
+  // A trade that the selected company filled in does not pass on to the next company.
+  const chosenTradeId = tradeField?.value === selectedCompany?.tradeId ? "" : tradeField?.value
+
   const options = useMemo(() => {
     const tradeNamesById = new Map(trades?.map((trade) => [trade.id, trade.name]))
     return (companies ?? []).map((company) => ({
@@ -46,7 +51,7 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
 
   function handleValueChange(companyId: string): void {
     const company = companies?.find(({ id }) => id === companyId) ?? null
-    if (company?.tradeId) tradeField?.onChange(company.tradeId)
+    tradeField?.onChange(company?.tradeId ?? chosenTradeId)
     onCompanyChange?.(company)
   }
 
@@ -62,7 +67,7 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
         saveCompany(transaction, null, {
           projectId,
           name,
-          tradeId: tradeField?.value || null,
+          tradeId: chosenTradeId || null,
           address: null,
           note: null,
         })

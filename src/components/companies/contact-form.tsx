@@ -53,7 +53,7 @@ export function ContactForm({
           <DeleteRecordButton
             projectId={projectId}
             label={t("companies.contact.delete")}
-            dialogTitle={t("companies.contact.deleteTitle", { name: session.savedValues.name })}
+            dialogTitle={t("common.deleteTitle", { name: session.savedValues.name })}
             dialogMessage={t("companies.contact.deleteMessage")}
             deleteRecord={(transaction) => deleteContact(transaction, contactId)}
             onDeleted={draftForm.draft.closeDraft}

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native"
 import { ContactButtons } from "@/components/companies/contact-buttons"
 import { Text } from "@/components/ui/text"
 import type { Contact } from "@/domain/entities/company"
+import { joinTexts } from "@/domain/join-texts"
 
 export interface ContactRowProps {
   contact: Contact
@@ -18,7 +19,7 @@ export function ContactRow({
   onPress,
 }: ContactRowProps): ReactElement {
   const details = isDetailed ? [contact.role, contact.phone, contact.email] : [contact.role]
-  const detailsText = details.filter(Boolean).join("\n")
+  const detailsText = joinTexts(details, "\n")
 
   return (
     <View className="flex-row items-center pr-3">

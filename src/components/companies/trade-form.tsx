@@ -43,7 +43,7 @@ export function TradeForm({ project, session }: TradeFormProps): ReactElement {
           <DeleteRecordButton
             projectId={project.id}
             label={t("trades.delete")}
-            dialogTitle={t("trades.deleteTitle", { name: session.savedValues.name })}
+            dialogTitle={t("common.deleteTitle", { name: session.savedValues.name })}
             dialogMessage={t("trades.deleteMessage")}
             deleteRecord={(transaction) => deleteTrade(transaction, tradeId)}
             onDeleted={draftForm.draft.closeDraft}

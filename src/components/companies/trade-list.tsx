@@ -72,7 +72,7 @@ export function TradeList({ project, trades }: TradeListProps): ReactElement {
           </>
         )}
       />
-      {trades.length > 0 && <FloatingButton label={t("trades.add")} onPress={() => openForm()} />}
+      <FloatingButton label={t("trades.newTitle")} onPress={() => openForm()} />
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import BadgePercent from "lucide-react-native/icons/badge-percent"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
@@ -16,7 +17,7 @@ import {
   type DeadlineKind,
   type DeadlinePeriod,
 } from "@/domain/deadlines/deadline"
-import { useOpenDeadlineRecord } from "@/hooks/deadlines/use-open-deadline-record"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 
@@ -43,14 +44,19 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
   const { t } = useTranslation()
   const { formatDate, formatMoney } = useFormatters()
   const today = useToday()
-  const openDeadlineRecord = useOpenDeadlineRecord()
-  const { kind, title, date, amountCents, currency } = deadline
+  const navigation = useNavigation()
+  const { kind, projectId, recordId, title, date, amountCents, currency } = deadline
   const period = getDeadlinePeriod(date, today)
   const startsPeriod =
     !previousDeadline || getDeadlinePeriod(previousDeadline.date, today) !== period
   const amount = amountCents === null ? null : formatMoney(amountCents, currency)
   const dateLine = `${t(`deadlines.kinds.${kind}`)} · ${formatDate(date)}`
-  const ownerLine = [deadline.companyName, deadline.projectName].filter(Boolean).join(" · ")
+  const ownerLine = joinTexts([deadline.projectName, deadline.companyName])
+
+  function openRecord(): void {
+    if (kind === "defect") navigation.navigate("DefectDetail", { projectId, defectId: recordId })
+    else navigation.navigate("InvoiceDetail", { projectId, invoiceId: recordId })
+  }
 
   return (
     <>
@@ -61,9 +67,9 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
       )}
       <Pressable
         role="button"
-        aria-label={[title, dateLine, amount, ownerLine].filter(Boolean).join(", ")}
+        aria-label={joinTexts([title, dateLine, amount, ownerLine], ", ")}
         className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
-        onPress={() => openDeadlineRecord(deadline.projectId, deadline)}
+        onPress={openRecord}
       >
         <View className="size-10 items-center justify-center rounded-full bg-muted">
           <Icon icon={KIND_ICONS[kind]} />
@@ -82,7 +88,7 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
           <Text variant="secondary" tone={DATE_TONES[period]}>
             {dateLine}
           </Text>
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
+          <Text variant="secondary" tone="muted" numberOfLines={2}>
             {ownerLine}
           </Text>
         </View>

@@ -1,7 +1,9 @@
-import type { ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Banner } from "@/components/ui/banner"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { countDraftOwnedAttachments } from "@/domain/drafts"
 import type { DraftController } from "@/hooks/drafts/use-draft-form"
 
 export interface DraftRestoredBannerProps {
@@ -10,12 +12,27 @@ export interface DraftRestoredBannerProps {
 
 export function DraftRestoredBanner({ draft }: DraftRestoredBannerProps): ReactElement | null {
   const { t } = useTranslation()
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
   if (!draft.isRestored) return null
+
   return (
-    <Banner
-      tone="muted"
-      message={t("common.draft.restored")}
-      action={{ label: t("common.draft.discard"), onPress: () => draft.discardDraft() }}
-    />
+    <>
+      <Banner
+        tone="muted"
+        message={t("common.draft.restored")}
+        action={{ label: t("common.draft.discard"), onPress: () => setIsDialogOpen(true) }}
+      />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        isDestructive
+        title={t("common.draft.discardTitle")}
+        message={t("common.draft.discardMessage", {
+          count: countDraftOwnedAttachments(draft.addedAttachments),
+        })}
+        confirmLabel={t("common.draft.confirmDiscard")}
+        onConfirm={() => draft.discardDraft(() => setIsDialogOpen(false))}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </>
   )
 }

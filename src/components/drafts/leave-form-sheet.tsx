@@ -6,6 +6,7 @@ import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { ActionSheet } from "@/components/ui/action-sheet"
+import { countDraftOwnedAttachments } from "@/domain/drafts"
 import type { DraftController } from "@/hooks/drafts/use-draft-form"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 
@@ -47,6 +48,9 @@ export function LeaveFormSheet({ draft }: LeaveFormSheetProps): ReactElement | n
         },
         {
           label: t("common.draft.discard"),
+          sublabel: t("common.draft.discardMessage", {
+            count: countDraftOwnedAttachments(draft.addedAttachments),
+          }),
           icon: Trash,
           tone: "destructive",
           onPress: () => draft.discardDraft(() => navigation.dispatch(pendingAction)),

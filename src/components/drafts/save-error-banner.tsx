@@ -10,6 +10,6 @@ export interface SaveErrorBannerProps {
 
 export function SaveErrorBanner({ draft }: SaveErrorBannerProps): ReactElement | null {
   const { t } = useTranslation()
-  if (!draft.hasSaveFailed) return null
-  return <Banner tone="destructive" message={t("common.errors.saveFailed")} />
+  if (draft.saveFailure === null) return null
+  return <Banner tone="destructive" message={t(`common.errors.${draft.saveFailure}`)} />
 }

@@ -117,7 +117,7 @@ function CalendarForm({ CalendarView, initialDate, onConfirm }: CalendarFormProp
         accessibilityLabel={t("ui.calendar")}
         onDateChange={setDate}
       />
-      <Button label={t("ui.done")} onPress={() => onConfirm(date)} />
+      <Button label={t("common.done")} onPress={() => onConfirm(date)} />
     </>
   )
 }

@@ -22,7 +22,8 @@ export function FieldInput({ field, ...props }: FieldInputProps): ReactElement {
       value={field.value}
       isInvalid={field.isInvalid}
       onChangeText={field.setValue}
-      onBlur={field.markTouched}
+      // Leaving a field validates it, but skipping an empty one is no mistake until Save.
+      onBlur={field.value === "" ? undefined : field.markTouched}
       {...props}
       {...(hasNextKey && NEXT_KEY_PROPS)}
     />

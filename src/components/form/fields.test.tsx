@@ -56,6 +56,11 @@ test("suggestions that do not contain the typed text are hidden", async () => {
   expect(screen.queryByRole("button", { name: "Attic" })).toBeNull()
 })
 
+test("a text that equals one suggestion offers the others", async () => {
+  await fillField("Location", "Kitchen")
+  expect(screen.getByRole("button", { name: "Attic" })).toBeOnTheScreen()
+})
+
 test.each([
   ["3,5", "-3,5"],
   ["-3,5", "3,5"],

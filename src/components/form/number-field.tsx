@@ -45,7 +45,8 @@ export function NumberField<TValues extends FieldValues, TOutput>(
         placeholder={placeholder}
         autoFocus={autoFocus}
         keyboardType={isInteger ? "number-pad" : "decimal-pad"}
-        inputClassName="text-right tabular-nums"
+        // A tap beside a right-aligned minus would put the caret before it.
+        inputClassName={field.value === "-" ? "text-left" : "text-right tabular-nums"}
         leading={
           hasSignToggle && (
             <IconButton

@@ -8,6 +8,7 @@ import type { FieldProps } from "@/components/form/field-props"
 import { useField } from "@/components/form/use-field"
 import { Capsule } from "@/components/ui/capsule"
 import type { InputProps } from "@/components/ui/input"
+import { matchesQuery } from "@/domain/search-text"
 
 const MAX_SUGGESTION_COUNT = 8
 
@@ -26,14 +27,14 @@ type ForwardedInputProps = Pick<
 
 export interface TextFieldProps<TValues extends FieldValues, TOutput>
   extends FieldProps<TValues, TOutput>, ForwardedInputProps {
-  /** Distinct texts offered under the field while they contain what is typed. */
+  /** Distinct texts offered under the field while they contain its text, or its text is one of them. */
   suggestions?: readonly string[]
 }
 
 function filterSuggestions(suggestions: readonly string[], text: string): string[] {
-  const query = text.trim().toLowerCase()
+  const query = suggestions.includes(text) ? "" : text
   return suggestions
-    .filter((suggestion) => suggestion !== text && suggestion.toLowerCase().includes(query))
+    .filter((suggestion) => suggestion !== text && matchesQuery([suggestion], query))
     .slice(0, MAX_SUGGESTION_COUNT)
 }
 

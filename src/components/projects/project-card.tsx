@@ -9,8 +9,9 @@ import { Icon } from "@/components/ui/icon"
 import { Separator } from "@/components/ui/separator"
 import { Text } from "@/components/ui/text"
 import type { ProjectSummary } from "@/database/repositories/project-summary-repository"
-import type { ProjectStatus } from "@/domain/entities/project"
 import { formatAddressLine } from "@/domain/address"
+import type { ProjectStatus } from "@/domain/entities/project"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 
 const STATUS_TONES: Record<ProjectStatus, BadgeTone> = {
@@ -48,7 +49,7 @@ export function ProjectCard({ summary, onPress }: ProjectCardProps): ReactElemen
   return (
     <Card
       aria-label={summary.name}
-      aria-valuetext={spokenDetails.filter(Boolean).join(", ")}
+      aria-valuetext={joinTexts(spokenDetails, ", ")}
       className="mx-4 mb-3 gap-3"
       onPress={onPress}
     >

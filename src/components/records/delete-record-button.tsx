@@ -15,6 +15,8 @@ export interface DeleteRecordButtonProps {
   dialogTitle: string
   /** Names what is deleted with the record, and what is kept. */
   dialogMessage: string
+  /** Text that the user has to type before Delete is enabled. */
+  confirmationText?: string
   deleteRecord: (transaction: Transaction) => Promise<void>
   /** Called before the screen closes. */
   onDeleted?: () => void
@@ -26,6 +28,7 @@ export function DeleteRecordButton({
   label,
   dialogTitle,
   dialogMessage,
+  confirmationText,
   deleteRecord,
   onDeleted,
 }: DeleteRecordButtonProps): ReactElement {
@@ -50,6 +53,7 @@ export function DeleteRecordButton({
         isDestructive
         title={dialogTitle}
         message={dialogMessage}
+        confirmationText={confirmationText}
         confirmLabel={t("common.delete")}
         isLoading={deletion.isPending}
         onConfirm={() => deletion.mutate()}

@@ -11,14 +11,14 @@ export interface PhaseDatesSectionProps {
 }
 
 export function PhaseDatesSection({
-  form: { control, getFieldState, trigger },
+  form: { control, getValues, setValue },
 }: PhaseDatesSectionProps): ReactElement {
   const { t } = useTranslation()
   const [isMilestone, startDate] = useWatch({ control, name: ["milestone", "start"] })
 
-  // The error under the end date can also be resolved by moving the start.
-  function revalidateEnd(): void {
-    if (getFieldState("end").invalid) void trigger("end")
+  function moveEndAfterStart(start: string): void {
+    const end = getValues("end")
+    setValue("end", end < start ? start : end, { shouldValidate: true })
   }
 
   return (
@@ -27,7 +27,7 @@ export function PhaseDatesSection({
         control={control}
         name="start"
         label={isMilestone ? t("schedule.date") : t("schedule.start")}
-        onValueChange={revalidateEnd}
+        onValueChange={moveEndAfterStart}
       />
       {!isMilestone && (
         <DateField

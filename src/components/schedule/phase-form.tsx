@@ -43,7 +43,7 @@ export function PhaseForm({ projectId, session }: PhaseFormProps): ReactElement 
           <DeleteRecordButton
             projectId={projectId}
             label={t("schedule.delete")}
-            dialogTitle={t("schedule.deleteTitle", { name: session.savedValues.name })}
+            dialogTitle={t("common.deleteTitle", { name: session.savedValues.name })}
             dialogMessage={t("schedule.deleteMessage")}
             deleteRecord={(transaction) => deleteSchedulePhase(transaction, phaseId)}
             onDeleted={draftForm.draft.closeDraft}

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import type { PhaseListItem } from "@/database/repositories/schedule-list-repository"
+import { joinTexts } from "@/domain/join-texts"
 import { COMPLETE_PERCENT, getPhaseStatus } from "@/domain/schedule/phase-status"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
@@ -34,15 +35,16 @@ export function PhaseListRow({ phase, onPress }: PhaseListRowProps): ReactElemen
   const datesText = formatDates()
   const statusText = t(`schedule.status.${status}`)
   const percentText = t("schedule.percent", { percent: phase.percentDone })
-  const responsibleText = [phase.tradeName, phase.companyName].filter(Boolean).join(" · ")
+  const responsibleText = joinTexts([phase.tradeName, phase.companyName])
 
   return (
     <Pressable
       role="button"
       aria-label={phase.name}
-      aria-valuetext={[statusText, datesText, isPartlyDone && percentText, responsibleText]
-        .filter(Boolean)
-        .join(", ")}
+      aria-valuetext={joinTexts(
+        [statusText, datesText, isPartlyDone && percentText, responsibleText],
+        ", ",
+      )}
       className="gap-0.5 px-4 py-3 active:bg-muted"
       onPress={onPress}
     >

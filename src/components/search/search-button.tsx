@@ -15,7 +15,7 @@ export function SearchButton(): ReactElement {
     <PressableScale
       aria-label={t("search.fieldLabel")}
       className="mx-4 mt-1 mb-3 min-h-12 flex-row items-center gap-2.5 rounded-xl bg-muted px-3.5"
-      onPress={() => navigation.navigate("Home", { screen: "Search" })}
+      onPress={() => navigation.navigate("Search")}
     >
       <Icon icon={Search} tone="muted" />
       <Text tone="muted" numberOfLines={1} className="flex-1">

@@ -8,7 +8,7 @@ import { Button, type ButtonAction } from "@/components/ui/button"
 import { Input } from "@/components/ui/input"
 import { Overlay } from "@/components/ui/overlay"
 import { Text } from "@/components/ui/text"
-import { buildSearchText } from "@/domain/search-text"
+import { isSameName } from "@/domain/search-text"
 
 export interface ConfirmDialogProps {
   isOpen: boolean
@@ -31,7 +31,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
   if (!props.isOpen) return null
 
   return (
-    <Overlay onDismiss={props.onClose}>
+    <Overlay onDismiss={props.isLoading ? undefined : props.onClose}>
       <View className="absolute inset-0 bg-backdrop" />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView
@@ -50,11 +50,6 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
   )
 }
 
-/** Ignores case, accents and the typographic punctuation that keyboards substitute. */
-function matchesConfirmationText(typedText: string, confirmationText: string): boolean {
-  return buildSearchText([typedText.trim()]) === buildSearchText([confirmationText.trim()])
-}
-
 function ConfirmDialogBody({
   title,
   message,
@@ -69,8 +64,7 @@ function ConfirmDialogBody({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation()
   const [typedText, setTypedText] = useState("")
-  const canConfirm =
-    confirmationText === undefined || matchesConfirmationText(typedText, confirmationText)
+  const canConfirm = confirmationText === undefined || isSameName(typedText, confirmationText)
 
   return (
     <>
@@ -108,7 +102,7 @@ function ConfirmDialogBody({
           <Button variant="secondary" disabled={isLoading} {...secondaryAction} />
         )}
         <Button
-          label={cancelLabel ?? t("ui.cancel")}
+          label={cancelLabel ?? t("common.cancel")}
           variant={secondaryAction ? "ghost" : "secondary"}
           disabled={isLoading}
           onPress={onClose}

@@ -6,6 +6,7 @@ import { twMerge } from "tailwind-merge"
 import { Icon, type IconComponent } from "@/components/ui/icon"
 import { Switch } from "@/components/ui/switch"
 import { Text, type Tone } from "@/components/ui/text"
+import { joinTexts } from "@/domain/join-texts"
 
 export interface ListRowProps {
   label: string
@@ -87,7 +88,7 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={label}
-      aria-valuetext={[value, sublabel].filter(Boolean).join(", ")}
+      aria-valuetext={joinTexts([value, sublabel], ", ")}
       disabled={disabled}
       className={twMerge(rowClassName, "active:bg-muted", disabled && "opacity-40")}
       onPress={() => onPress()}

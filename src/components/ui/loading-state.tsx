@@ -1,16 +1,23 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View } from "react-native"
+import { ActivityIndicator } from "react-native"
+import Animated, { FadeIn } from "react-native-reanimated"
+
+/** Most reads end sooner, and then show no spinner. */
+const APPEARANCE_DELAY_MS = 400
 
 export function LoadingState(): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className="grow items-center justify-center p-10">
+    <Animated.View
+      entering={FadeIn.delay(APPEARANCE_DELAY_MS)}
+      className="grow items-center justify-center p-10"
+    >
       <ActivityIndicator
         accessible
         aria-label={t("ui.loading")}
         colorClassName="accent-muted-foreground"
       />
-    </View>
+    </Animated.View>
   )
 }

@@ -13,7 +13,7 @@ import { SearchInput } from "@/components/ui/search-input"
 import type { SheetProps } from "@/components/ui/sheet"
 import { SheetFrame } from "@/components/ui/sheet-frame"
 import { Text } from "@/components/ui/text"
-import { buildSearchTerms, buildSearchText } from "@/domain/search-text"
+import { isSameName, matchesQuery } from "@/domain/search-text"
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8
 
@@ -51,18 +51,6 @@ export function OptionPickerSheet<TValue extends string>(
   )
 }
 
-function filterOptions<TOption extends Option>(
-  options: readonly TOption[],
-  query: string,
-): readonly TOption[] {
-  if (query === "") return options
-  const terms = buildSearchTerms(query)
-  return options.filter((option) => {
-    const searchText = buildSearchText([option.label, option.sublabel ?? ""])
-    return terms.some((term) => searchText.includes(term))
-  })
-}
-
 function OptionList<TValue extends string>({
   options,
   value,
@@ -76,10 +64,11 @@ function OptionList<TValue extends string>({
   const insets = useSafeAreaInsets()
   const [searchText, setSearchText] = useState("")
   const query = searchText.trim()
-  const matchingOptions = filterOptions(options, query)
+  const matchingOptions = options.filter(({ label, sublabel }) =>
+    matchesQuery([label, sublabel ?? ""], query),
+  )
   const isNewName =
-    query !== "" &&
-    !matchingOptions.some((option) => option.label.toLowerCase() === query.toLowerCase())
+    query !== "" && !matchingOptions.some((option) => isSameName(option.label, query))
   const nameErrorMessage = isNewName ? creation?.validateName(query) : undefined
 
   function handleSelect(selectedValue: TValue): void {

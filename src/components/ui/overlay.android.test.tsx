@@ -32,8 +32,9 @@ describe("Sheet", () => {
     expect(screen.queryByText("Content")).toBeNull()
   })
 
-  test("renders no content while its screen is covered", async () => {
+  test("keeps its content mounted but hidden while its screen is covered", async () => {
     await renderSheet({}, false)
+    expect(screen.getByText("Content", { includeHiddenElements: true })).toBeOnTheScreen()
     expect(screen.queryByText("Content")).toBeNull()
   })
 

@@ -7,6 +7,7 @@ import {
   createOptionalField,
   createRequiredNameField,
 } from "@/domain/form-fields"
+import { isSameName } from "@/domain/search-text"
 
 export type TradeFormValues = { name: string; budget: string }
 
@@ -18,8 +19,7 @@ export function createTradeFormSchema(
   return z
     .object({
       name: createRequiredNameField("trades.errors.nameRequired").refine(
-        (name) =>
-          !otherTradeNames.some((otherName) => otherName.toLowerCase() === name.toLowerCase()),
+        (name) => !otherTradeNames.some((otherName) => isSameName(otherName, name)),
         "trades.errors.nameTaken",
       ),
       budget: createOptionalField(createAmountField(locale)),

@@ -71,7 +71,8 @@ export function createProjectFormSchema(
     .refine(
       ({ startDate, plannedEndDate }) =>
         !startDate || !plannedEndDate || plannedEndDate >= startDate,
-      { path: ["plannedEndDate"], error: "projects.errors.endBeforeStart" },
+      // By default zod skips this refinement when another field is invalid.
+      { path: ["plannedEndDate"], error: "projects.errors.endBeforeStart", when: () => true },
     )
     .transform(({ defaultVatRate, ...fields }) => ({ ...fields, defaultVatBp: defaultVatRate }))
 }

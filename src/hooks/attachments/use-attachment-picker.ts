@@ -1,18 +1,15 @@
 import { useState } from "react"
 
-import type { PickedPhoto } from "@/device/photo-picker"
 import type { Attachment, AttachmentTarget } from "@/domain/entities/attachment"
 import type { DraftController } from "@/hooks/drafts/use-draft-form"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
+import type { AttachmentFailure } from "@/services/attachments/attachment-error"
 import {
   addPhotos,
-  EMPTY_PICK_RESULT,
   pickAttachments,
-  type AttachmentSource,
   type PickFailure,
-  type PickResult,
 } from "@/services/attachments/pick-attachments"
-import type { ServiceContext } from "@/services/service-context"
+import type { AttachmentSource } from "@/services/attachments/pickers"
 
 export interface AttachmentPickerOptions {
   /** Required when the target has a `draftKey`. It is written before the picker opens. */
@@ -25,50 +22,49 @@ export interface AttachmentPicker {
   openPicker: (source: AttachmentSource, target: AttachmentTarget) => void
   /** True while the picker is open and while its files are stored. */
   isPending: boolean
-  /** The failures of the last pick. `PickFailureBanner` displays them. */
-  failures: PickFailure[]
+  /** Those of the last pick and of every unsaved photo. `PickFailureBanner` displays them. */
+  failures: AttachmentFailure[]
   dismissFailures: () => void
   /** Stores the photos whose write failed. Null when there are none. */
   retryUnsavedPhotos: (() => void) | null
 }
 
-type PickRequest = { target: AttachmentTarget } & (
-  | { source: AttachmentSource }
-  | { photos: PickedPhoto[] }
-)
-
-function runRequest(context: ServiceContext, request: PickRequest): Promise<PickResult> {
-  return "source" in request
-    ? pickAttachments(context, request.target, request.source)
-    : addPhotos(context, request.target, request.photos)
-}
+type PickRequest = { source: AttachmentSource; target: AttachmentTarget } | "retry"
 
 export function useAttachmentPicker({ draft, onAdded }: AttachmentPickerOptions): AttachmentPicker {
-  const [lastPick, setLastPick] = useState<(PickResult & { target: AttachmentTarget }) | null>(null)
+  const [failures, setFailures] = useState<PickFailure[]>([])
+  // The cache holds the only copy of a camera photo, so a later pick must not drop its retry.
+  const retryableFailures = failures.filter(({ unsavedPhoto }) => unsavedPhoto !== undefined)
+  const unsavedPhotos = failures.flatMap(({ unsavedPhoto }) => unsavedPhoto ?? [])
+
   const { mutate, isPending } = useServiceMutation(
-    (context, request: PickRequest) =>
-      draft
-        ? draft.runAttachmentWrite(() => runRequest(context, request))
-        : runRequest(context, request),
+    async (context, request: PickRequest) => {
+      await draft?.persistDraft()
+      return request === "retry"
+        ? addPhotos(context, unsavedPhotos)
+        : pickAttachments(context, request.target, request.source)
+    },
     {
-      onSuccess: (result, { target }) => {
+      scope: draft?.mutationScope,
+      onSuccess: (result, request) => {
+        if (result.failures.length > 0) draft?.reportAttachmentFailure()
+        const earlierFailures = request === "retry" ? [] : retryableFailures
+        setFailures([...earlierFailures, ...result.failures])
+
         const [firstAttachment, ...otherAttachments] = result.attachments
-        const isCancelled = firstAttachment === undefined && result.failures.length === 0
-        if (!isCancelled) setLastPick({ ...result, target })
         if (firstAttachment) onAdded?.([firstAttachment, ...otherAttachments])
       },
-      onError: (_error, { target }) =>
-        setLastPick({ ...EMPTY_PICK_RESULT, target, ...lastPick, failures: ["write_failed"] }),
+      onError: () => {
+        if (unsavedPhotos.length === 0) setFailures([{ reason: "write_failed" }])
+      },
     },
   )
 
   return {
     openPicker: (source, target) => mutate({ source, target }),
     isPending,
-    failures: lastPick?.failures ?? [],
-    dismissFailures: () => setLastPick(null),
-    retryUnsavedPhotos: lastPick?.unsavedPhotos.length
-      ? () => mutate({ target: lastPick.target, photos: lastPick.unsavedPhotos })
-      : null,
+    failures: failures.map(({ reason }) => reason),
+    dismissFailures: () => setFailures([]),
+    retryUnsavedPhotos: unsavedPhotos.length > 0 ? () => mutate("retry") : null,
   }
 }

@@ -1,47 +1,58 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useQueryClient } from "@tanstack/react-query"
-import { Mutex } from "async-mutex"
+import { useIsMutating, useQueryClient, type MutationScope } from "@tanstack/react-query"
 import { useRef, useState } from "react"
 import { useForm, useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
 
 import type { Transaction } from "@/database/database"
-import { commitDraft, deleteDraft, saveDraft } from "@/database/repositories/draft-repository"
+import {
+  commitDraft,
+  deleteDraft,
+  listUnsavedAttachments,
+  saveDraft,
+} from "@/database/repositories/draft-repository"
 import { buildDraftKey, hasChangedValues } from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
 import type { DraftIdentity, FormValues } from "@/domain/entities/draft"
-import { useDraftAttachmentsQuery } from "@/hooks/drafts/use-draft-attachments-query"
 import { useDraftAutosave } from "@/hooks/drafts/use-draft-autosave"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useDatabaseQuery } from "@/hooks/use-database-query"
 import { useServiceContext } from "@/hooks/use-service-context"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 import { ignoreFailure } from "@/services/ignore-failure"
 
+type SaveListener = (recordId: string) => void
+
 /** The part of a draft form that does not depend on its fields. */
 export interface DraftController {
   identity: DraftIdentity
   key: string
+  /**
+   * Mutations in this scope run in sequence, so saving or discarding waits for attachments that are
+   * still being stored, even when the form was closed and reopened meanwhile.
+   */
+  mutationScope: MutationScope
   /** The form opened with the content of an earlier draft. */
   isRestored: boolean
   hasChanges: boolean
   addedAttachments: Attachment[]
   removedAttachmentIds: string[]
   isSaving: boolean
-  hasSaveFailed: boolean
+  saveFailure: "saveFailed" | "attachmentFailed" | null
   /** True once the record is saved or `closeDraft` was called. */
   getIsClosed: () => boolean
   /** Stops autosaving and lets the user leave without a question. Call it after deleting the record. */
   closeDraft: () => void
   persistDraft: () => Promise<void>
-  /** Persists the draft, then runs `write`. Saving or discarding the form waits until it ends. */
-  runAttachmentWrite: <Result>(write: () => Promise<Result>) => Promise<Result>
+  /** Cancels a save that waits for the attachment, which would close the form over the failure. */
+  reportAttachmentFailure: () => void
   /** Deletes the draft with its attachments and resets the form. */
-  discardDraft: (onDiscarded?: () => void) => void
+  discardDraft: (onDiscarded: () => void) => void
   /** Hides a saved attachment. It is deleted when the form is saved. */
   markAttachmentRemoved: (attachmentId: string) => void
   /** Validates and saves the record once, however often it is called. */
-  submitForm: (onSaved: (recordId: string) => void) => void
+  submitForm: (onSaved: SaveListener) => void
 }
 
 export interface DraftForm<Values extends FormValues, Input> {
@@ -60,11 +71,6 @@ export interface DraftFormOptions<Values extends FormValues, Input> {
   displaySaveError?: (error: Error) => boolean
 }
 
-interface SaveRequest<Input> {
-  input: Input
-  onSaved: (recordId: string) => void
-}
-
 /** A react-hook-form form whose values and attachments survive process death until it is saved. */
 export function useDraftForm<Values extends FormValues, Input>({
   session: { identity, savedValues, restoredDraft, unsavedAttachments },
@@ -72,42 +78,43 @@ export function useDraftForm<Values extends FormValues, Input>({
   saveRecord,
   displaySaveError,
 }: DraftFormOptions<Values, Input>): DraftForm<Values, Input> {
-  const { database } = useServiceContext()
+  const context = useServiceContext()
   const queryClient = useQueryClient()
   const key = buildDraftKey(identity)
+  const mutationScope = { id: key }
   const form = useForm<Values, unknown, Input>({
     defaultValues: (restoredDraft?.values ?? savedValues) as DefaultValues<Values>,
     resolver: zodResolver(schema),
+    mode: "onTouched",
   })
   const [baseValues, setBaseValues] = useState(savedValues)
   const [removedAttachmentIds, setRemovedAttachmentIds] = useState(
     restoredDraft?.removedAttachmentIds ?? [],
   )
   const [isRestored, setIsRestored] = useState(restoredDraft !== null)
-  const [hasSaveFailed, setHasSaveFailed] = useState(false)
-  const [attachmentMutex] = useState(() => new Mutex())
-  const statusRef = useRef<"editing" | "saving" | "closed">("editing")
-  const addedAttachments = useDraftAttachmentsQuery(key).data ?? unsavedAttachments
+  const [saveFailure, setSaveFailure] = useState<DraftController["saveFailure"]>(null)
+  const statusRef = useRef<"editing" | "writing" | "closed">("editing")
+  const isSaveCancelledRef = useRef(false)
+  const { data: addedAttachments = unsavedAttachments } = useDatabaseQuery(
+    ["draftAttachments", key],
+    (executor) => listUnsavedAttachments(executor, key),
+  )
+  const pendingMutationCount = useIsMutating({
+    predicate: ({ options }) => options.scope?.id === key,
+  })
   const hasEdits = useWatch({
     control: form.control,
     compute: (values: Values) => hasChangedValues(baseValues, values),
   })
 
   async function persistDraft(removedIds = removedAttachmentIds): Promise<void> {
-    // A draft that is queued behind the save would outlive it and be offered again.
+    // A draft that is queued behind the record's transaction would outlive it and be offered again.
     if (statusRef.current !== "editing") return
     const editedValues = form.getValues()
     const draft = { ...identity, key, baseValues, editedValues, removedAttachmentIds: removedIds }
-    await database.runTransaction((transaction) => saveDraft(transaction, draft))
+    await context.database.runTransaction((transaction) => saveDraft(transaction, draft))
   }
   useDraftAutosave(form.subscribe, persistDraft)
-
-  function runAttachmentWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    return attachmentMutex.runExclusive(async () => {
-      await persistDraft()
-      return write()
-    })
-  }
 
   function resetForm(values: Values): void {
     statusRef.current = "editing"
@@ -115,52 +122,63 @@ export function useDraftForm<Values extends FormValues, Input>({
     setBaseValues(values)
     setRemovedAttachmentIds([])
     setIsRestored(false)
+    setSaveFailure(null)
     form.reset(values)
   }
 
-  const saveMutation = useServiceMutation(
-    async (context, { input }: SaveRequest<Input>) => {
-      await attachmentMutex.waitForUnlock()
-      const options = { changedProjectId: identity.projectId }
-      return runWriteTransaction(context, options, async (transaction) => {
-        const recordId = await saveRecord(transaction, input)
-        await commitDraft(transaction, { key, removedAttachmentIds }, recordId)
-        return recordId
-      })
-    },
-    {
-      onSuccess: (recordId, { onSaved }) => {
-        statusRef.current = "closed"
-        onSaved(recordId)
-      },
-      onError: (error) => {
-        statusRef.current = "editing"
-        setHasSaveFailed(!displaySaveError?.(error))
-        void ignoreFailure(persistDraft())
-      },
-    },
-  )
+  function writeRecord(input: Input): Promise<string> {
+    statusRef.current = "writing"
+    const options = { changedProjectId: identity.projectId }
+    return runWriteTransaction(context, options, async (transaction) => {
+      const recordId = await saveRecord(transaction, input)
+      await commitDraft(transaction, { key, removedAttachmentIds }, recordId)
+      return recordId
+    })
+  }
 
-  const discardMutation = useServiceMutation<(() => void) | undefined>(
-    async (context) => {
-      await attachmentMutex.waitForUnlock()
-      await runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key))
+  /** Reads the values only now, so it includes what was typed while the save was waiting. */
+  async function saveValidValues(): Promise<string | null> {
+    let recordId: string | null = null
+    if (isSaveCancelledRef.current) {
+      setSaveFailure("attachmentFailed")
+    } else {
+      await form.handleSubmit(async (input) => {
+        recordId = await writeRecord(input)
+      })()
+    }
+    return recordId
+  }
+
+  const saveMutation = useServiceMutation<SaveListener, string | null>(saveValidValues, {
+    scope: mutationScope,
+    onSuccess: (recordId, onSaved) => {
+      if (recordId === null) return
+      statusRef.current = "closed"
+      onSaved(recordId)
     },
+    onError: (error) => {
+      statusRef.current = "editing"
+      if (!displaySaveError?.(error)) setSaveFailure("saveFailed")
+      void ignoreFailure(persistDraft())
+    },
+  })
+
+  const discardMutation = useServiceMutation<() => void>(
+    () => runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key)),
     {
+      scope: mutationScope,
       onSuccess: (_result, onDiscarded) => {
         resetForm(baseValues)
-        onDiscarded?.()
+        onDiscarded()
       },
     },
   )
 
-  function submitForm(onSaved: (recordId: string) => void): void {
-    void form.handleSubmit((input) => {
-      if (statusRef.current !== "editing") return
-      statusRef.current = "saving"
-      setHasSaveFailed(false)
-      saveMutation.mutate({ input, onSaved })
-    })()
+  function submitForm(onSaved: SaveListener): void {
+    if (statusRef.current !== "editing") return
+    isSaveCancelledRef.current = false
+    setSaveFailure(null)
+    saveMutation.mutate(onSaved)
   }
 
   function markAttachmentRemoved(attachmentId: string): void {
@@ -172,18 +190,22 @@ export function useDraftForm<Values extends FormValues, Input>({
   const draft: DraftController = {
     identity,
     key,
+    mutationScope,
     isRestored,
-    hasChanges: hasEdits || addedAttachments.length + removedAttachmentIds.length > 0,
+    hasChanges:
+      hasEdits || addedAttachments.length + removedAttachmentIds.length + pendingMutationCount > 0,
     addedAttachments,
     removedAttachmentIds,
     isSaving: saveMutation.isPending,
-    hasSaveFailed,
+    saveFailure,
     getIsClosed: () => statusRef.current === "closed",
     closeDraft: () => {
       statusRef.current = "closed"
     },
     persistDraft,
-    runAttachmentWrite,
+    reportAttachmentFailure: () => {
+      isSaveCancelledRef.current = true
+    },
     discardDraft: discardMutation.mutate,
     markAttachmentRemoved,
     submitForm,

@@ -3,7 +3,12 @@ import { useId } from "react"
 
 import type { Executor } from "@/database/database"
 import { findDraft, listUnsavedAttachments } from "@/database/repositories/draft-repository"
-import { buildDraftKey, hasChangedValues, restoreDraftValues } from "@/domain/drafts"
+import {
+  buildDraftKey,
+  countDraftOwnedAttachments,
+  hasChangedValues,
+  restoreDraftValues,
+} from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
 import type { DraftIdentity, FormValues } from "@/domain/entities/draft"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
@@ -35,17 +40,16 @@ export function useFormSessionQuery<Values extends FormValues>(
     const { removedAttachmentIds } = draft
     const unsavedAttachments = await listUnsavedAttachments(executor, draftKey)
     // A linked photo alone is no earlier draft: the user has just chosen this form for it.
-    const addedAttachments = unsavedAttachments.filter(({ ownerType }) => ownerType !== "project")
+    const addedAttachmentCount = countDraftOwnedAttachments(unsavedAttachments)
     const hasEdits =
       hasChangedValues(draft.baseValues, draft.editedValues) &&
       hasChangedValues(savedValues, values)
-    const hasContent = hasEdits || removedAttachmentIds.length + addedAttachments.length > 0
+    const hasContent = hasEdits || removedAttachmentIds.length + addedAttachmentCount > 0
     const restoredDraft = hasContent ? { values, removedAttachmentIds } : null
     return { identity, savedValues, restoredDraft, unsavedAttachments }
   }
 
   return useDatabaseQuery(["formSession", draftKey, useId()], loadSession, {
     staleTime: "static",
-    gcTime: 0,
   })
 }

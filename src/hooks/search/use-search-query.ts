@@ -24,6 +24,6 @@ export function useSearchQuery(typedQuery: string): UseQueryResult<SearchRespons
     ["search", query],
     async (executor): Promise<SearchResponse | null> =>
       isSearchableQuery(query) ? { query, groups: await searchRecords(executor, query) } : null,
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    { placeholderData: keepPreviousData },
   )
 }

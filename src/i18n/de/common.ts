@@ -6,6 +6,7 @@ export const common: typeof english = {
   cancel: "Abbrechen",
   delete: "Löschen",
   deleted: "Gelöscht",
+  deleteTitle: "„{{name}}“ löschen?",
   done: "Fertig",
   edit: "Bearbeiten",
   moreActions: "Weitere Aktionen",
@@ -20,6 +21,11 @@ export const common: typeof english = {
   draft: {
     restored: "Ihr ungespeicherter Entwurf ist wieder da.",
     discard: "Entwurf verwerfen",
+    discardTitle: "Diesen Entwurf verwerfen?",
+    discardMessage_zero: "Ihre Eingaben werden gelöscht.",
+    discardMessage_one: "Ihre Eingaben werden gelöscht, samt {{count}} Foto bzw. Datei.",
+    discardMessage_other: "Ihre Eingaben werden gelöscht, samt {{count}} Fotos und Dateien.",
+    confirmDiscard: "Verwerfen",
     keep: "Als Entwurf behalten",
     continueEditing: "Weiter bearbeiten",
     leaveTitle: "Ohne Speichern verlassen?",
@@ -35,6 +41,8 @@ export const common: typeof english = {
     emailInvalid: "Geben Sie eine E-Mail-Adresse ein, z. B. name@example.com.",
     nameTooLong: "Kürzen Sie den Text auf höchstens 120 Zeichen.",
     textTooLong: "Kürzen Sie den Text auf höchstens 20.000 Zeichen.",
+    attachmentFailed:
+      "Noch nicht gespeichert: Ein Foto oder eine Datei fehlt. Prüfen Sie das Formular und speichern Sie dann.",
     saveFailed:
       "Speichern fehlgeschlagen. Ihre Eingaben sind noch da – geben Sie Speicher frei und versuchen Sie es erneut.",
     writeFailed:

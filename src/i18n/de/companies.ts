@@ -22,7 +22,6 @@ export const companies: typeof english = {
     "Erfassen Sie die Firmen dieser Baustelle, um ihre Ansprechpartner sofort zu erreichen.",
   pickerEmpty: "Noch keine Firmen. Geben Sie einen Namen ein, um die erste anzulegen.",
   delete: "Firma löschen",
-  deleteTitle: "„{{name}}“ löschen?",
   deleteMessage:
     "Die Ansprechpartner werden mit gelöscht. Rechnungen, Mängel und Bauphasen bleiben ohne Firma erhalten.",
   contact: {
@@ -47,7 +46,6 @@ export const companies: typeof english = {
     pickerEmpty: "Diese Firma hat noch keine Ansprechpartner. Geben Sie einen Namen ein.",
     pickerNeedsCompany: "Wählen Sie zuerst eine Firma, um hier einen Ansprechpartner anzulegen.",
     delete: "Ansprechpartner löschen",
-    deleteTitle: "„{{name}}“ löschen?",
     deleteMessage: "Zugeordnete Mängel bleiben ohne Ansprechpartner erhalten.",
   },
   errors: {

@@ -25,7 +25,6 @@ export const schedule: typeof english = {
   emptyTitle: "Noch keine Bauphasen",
   emptyMessage: "Legen Sie Bauphasen und Meilensteine an, um den ganzen Bau im Zeitplan zu sehen.",
   delete: "Bauphase löschen",
-  deleteTitle: "„{{name}}“ löschen?",
   deleteMessage:
     "Die Bauphase wird aus dem Bauzeitenplan entfernt. Gewerk und Firma bleiben erhalten.",
   status: { planned: "Geplant", running: "Läuft", late: "In Verzug", done: "Fertig" },

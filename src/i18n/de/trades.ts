@@ -18,7 +18,6 @@ export const trades: typeof english = {
   emptyMessage: "Gewerke ordnen Firmen, Rechnungen und Mängel und können ein Budget haben.",
   pickerEmpty: "Noch keine Gewerke. Geben Sie einen Namen ein, um das erste anzulegen.",
   delete: "Gewerk löschen",
-  deleteTitle: "„{{name}}“ löschen?",
   deleteMessage:
     "Das Budget wird mit gelöscht. Firmen, Rechnungen, Kosten, Mängel und Bauphasen bleiben ohne Gewerk erhalten.",
   errors: {

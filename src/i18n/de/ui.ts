@@ -4,7 +4,6 @@ export const ui: typeof english = {
   addDays: "+{{dayCount}} Tage",
   back: "Zurück",
   calendar: "Kalender",
-  cancel: "Abbrechen",
   choose: "Auswählen",
   chooseDate: "Datum wählen",
   clearField: "{{label}} leeren",
@@ -13,7 +12,6 @@ export const ui: typeof english = {
   confirmation: "Bestätigung",
   createOption: "„{{name}}“ anlegen",
   dismiss: "Ausblenden",
-  done: "Fertig",
   loadErrorMessage:
     "Es wurde nichts geändert. Versuchen Sie es erneut oder starten Sie die App neu.",
   loadErrorTitle: "Laden fehlgeschlagen",

@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancel",
   delete: "Delete",
   deleted: "Deleted",
+  deleteTitle: "Delete “{{name}}”?",
   done: "Done",
   edit: "Edit",
   moreActions: "More actions",
@@ -18,6 +19,11 @@ export const common = {
   draft: {
     restored: "Your unsaved draft is back.",
     discard: "Discard draft",
+    discardTitle: "Discard this draft?",
+    discardMessage_zero: "What you entered is deleted.",
+    discardMessage_one: "What you entered is deleted, with {{count}} photo or file.",
+    discardMessage_other: "What you entered is deleted, with {{count}} photos and files.",
+    confirmDiscard: "Discard",
     keep: "Keep as draft",
     continueEditing: "Continue editing",
     leaveTitle: "Leave without saving?",
@@ -33,6 +39,8 @@ export const common = {
     emailInvalid: "Enter an e-mail address, such as name@example.com.",
     nameTooLong: "Shorten this to 120 characters or fewer.",
     textTooLong: "Shorten this to 20,000 characters or fewer.",
+    attachmentFailed:
+      "Not saved yet: a photo or file could not be added. Check the form, then save.",
     saveFailed: "Could not save. Your entries are still here – free up space and try again.",
     writeFailed: "That did not work, and nothing was changed. Free up space and try again.",
   },

@@ -19,7 +19,6 @@ export const companies = {
   emptyMessage: "Add the companies on this site, so that their contacts are one tap away.",
   pickerEmpty: "No companies yet. Type a name to create the first one.",
   delete: "Delete company",
-  deleteTitle: "Delete “{{name}}”?",
   deleteMessage:
     "Its contacts are deleted too. Invoices, defects and phases are kept, without a company.",
   contact: {
@@ -44,7 +43,6 @@ export const companies = {
     pickerEmpty: "This company has no contacts yet. Type a name to create one.",
     pickerNeedsCompany: "Choose a company first, then you can create a contact here.",
     delete: "Delete contact",
-    deleteTitle: "Delete “{{name}}”?",
     deleteMessage: "Defects that name this contact are kept, without a contact.",
   },
   errors: {

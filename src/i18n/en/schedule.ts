@@ -22,7 +22,6 @@ export const schedule = {
   emptyTitle: "No phases yet",
   emptyMessage: "Add phases and milestones to see the whole build on a timeline.",
   delete: "Delete phase",
-  deleteTitle: "Delete “{{name}}”?",
   deleteMessage: "The phase is removed from the schedule. Its trade and company are kept.",
   status: { planned: "Planned", running: "Under way", late: "Late", done: "Done" },
   zoom: { days: "Days", weeks: "Weeks", months: "Months", all: "All" },

@@ -16,7 +16,6 @@ export const trades = {
   emptyMessage: "Trades group your companies, invoices and defects, and each can have a budget.",
   pickerEmpty: "No trades yet. Type a name to create the first one.",
   delete: "Delete trade",
-  deleteTitle: "Delete “{{name}}”?",
   deleteMessage:
     "Its budget is deleted too. Companies, invoices, costs, defects and phases are kept, without a trade.",
   errors: {

@@ -6,11 +6,15 @@ import { useTranslation } from "react-i18next"
 
 import { CompanyCard } from "@/components/companies/company-card"
 import { PagedList } from "@/components/query/paged-list"
-import { Capsule } from "@/components/ui/capsule"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
-import { createCompanyRowSource } from "@/database/repositories/company-list-repository"
+import { ListToolbar } from "@/components/ui/list-toolbar"
+import {
+  createCompanyRowSource,
+  type CompanySummary,
+} from "@/database/repositories/company-list-repository"
 import type { ProjectTabProps } from "@/domain/project-tabs"
+import { useListExtentQuery, type PagedRows } from "@/hooks/use-paged-rows"
 
 const ESTIMATED_ROW_HEIGHT = 180
 
@@ -18,6 +22,11 @@ export function CompaniesTab({ project, request }: ProjectTabProps): ReactElemen
   const { t } = useTranslation()
   const navigation = useNavigation()
   const projectId = project.id
+  const rows: PagedRows<CompanySummary> = {
+    queryKey: ["companyRows", projectId],
+    source: createCompanyRowSource(projectId),
+  }
+  const companyCount = useListExtentQuery(rows, request?.recordId).data?.rowCount ?? 0
 
   function openNewCompanyForm(): void {
     navigation.navigate("CompanyForm", { projectId })
@@ -26,15 +35,19 @@ export function CompaniesTab({ project, request }: ProjectTabProps): ReactElemen
   return (
     <>
       <PagedList
-        rows={{ queryKey: ["companyRows", projectId], source: createCompanyRowSource(projectId) }}
+        rows={rows}
         estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
         targetRecordId={request?.recordId}
         header={
-          <Capsule
-            icon={Hammer}
-            label={t("trades.manage")}
-            className="mx-4 self-start"
-            onPress={() => navigation.navigate("Trades", { projectId })}
+          <ListToolbar
+            summary={
+              companyCount > 0 ? t("projects.recordCounts.companies", { count: companyCount }) : ""
+            }
+            action={{
+              icon: Hammer,
+              label: t("trades.manage"),
+              onPress: () => navigation.navigate("Trades", { projectId }),
+            }}
           />
         }
         emptyState={

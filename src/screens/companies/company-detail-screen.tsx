@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { CompanyDetails } from "@/components/companies/company-details"
 import { QueryBoundary } from "@/components/query/query-boundary"
 import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -23,36 +24,34 @@ export function CompanyDetailScreen({
   const companyQuery = useCompanySummaryQuery(companyId)
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={t("companies.company")}
-        right={
-          companyQuery.data && (
-            <>
-              <IconButton
-                icon={Pencil}
-                label={t("companies.editTitle")}
-                onPress={() => navigation.navigate("CompanyForm", { projectId, companyId })}
-              />
-              <DeleteRecordButton
-                projectId={projectId}
-                label={t("companies.delete")}
-                dialogTitle={t("companies.deleteTitle", { name: companyQuery.data.name })}
-                dialogMessage={t("companies.deleteMessage")}
-                deleteRecord={(transaction) => deleteCompany(transaction, companyId)}
-              />
-            </>
-          )
-        }
-        onBack={() => navigation.goBack()}
-      />
-      <QueryBoundary query={projectQuery}>
-        {({ currency }) => (
-          <QueryBoundary query={companyQuery}>
-            {(company) => company && <CompanyDetails company={company} currency={currency} />}
+    <RecordQueryBoundary query={companyQuery}>
+      {(company) => (
+        <Screen>
+          <ScreenHeader
+            title={t("companies.company")}
+            right={
+              <>
+                <IconButton
+                  icon={Pencil}
+                  label={t("companies.editTitle")}
+                  onPress={() => navigation.navigate("CompanyForm", { projectId, companyId })}
+                />
+                <DeleteRecordButton
+                  projectId={projectId}
+                  label={t("companies.delete")}
+                  dialogTitle={t("common.deleteTitle", { name: company.name })}
+                  dialogMessage={t("companies.deleteMessage")}
+                  deleteRecord={(transaction) => deleteCompany(transaction, companyId)}
+                />
+              </>
+            }
+            onBack={() => navigation.goBack()}
+          />
+          <QueryBoundary query={projectQuery}>
+            {({ currency }) => <CompanyDetails company={company} currency={currency} />}
           </QueryBoundary>
-        )}
-      </QueryBoundary>
-    </Screen>
+        </Screen>
+      )}
+    </RecordQueryBoundary>
   )
 }

@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from "@react-navigation/native"
+import { useNavigation } from "@react-navigation/native"
 import Search from "lucide-react-native/icons/search"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useState, type ReactElement } from "react"
@@ -13,13 +13,7 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchInput } from "@/components/ui/search-input"
 import { useSearchQuery } from "@/hooks/search/use-search-query"
 
-/** The drawer keeps its screens mounted. This one starts empty and focused on every visit. */
-export function SearchScreen(): ReactElement | null {
-  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === "Search")
-  return isSelected ? <SearchView /> : null
-}
-
-function SearchView(): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [typedQuery, setTypedQuery] = useState("")

@@ -13,6 +13,7 @@ import {
   REMINDER_KINDS,
 } from "@/domain/deadlines/reminder"
 import type { Settings } from "@/domain/entities/settings"
+import { joinTexts } from "@/domain/join-texts"
 import type { ServiceContext } from "@/services/service-context"
 
 /** With the lock enabled the text is generic, because it shows on the system's lock screen. */
@@ -26,7 +27,7 @@ function buildNotification(
     ? { title: t("deadlines.reminders.privateTitle"), body: t("deadlines.reminders.privateBody") }
     : {
         title: t("deadlines.reminders.notificationTitle", { kind: t(`deadlines.kinds.${kind}`) }),
-        body: [title, companyName, projectName].filter(Boolean).join(" · "),
+        body: joinTexts([title, companyName, projectName]),
       }
   return { ...text, id: buildReminderId(deadline), triggerAt: getReminderTime(date).toISOString() }
 }

@@ -1,5 +1,4 @@
-import type { InitialState } from "@react-navigation/native"
-
+import type { DeadlineReference } from "@/domain/deadlines/deadline"
 import type { AttachmentTarget } from "@/domain/entities/attachment"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import type { ProjectTab } from "@/domain/project-tabs"
@@ -8,6 +7,11 @@ import type { StackParams } from "@/navigation/routes"
 type StackRoute = {
   [Name in keyof StackParams]: { name: Name; params: StackParams[Name] }
 }[keyof StackParams]
+
+interface StackState {
+  index: number
+  routes: StackRoute[]
+}
 
 /** Returns the tab and route of a form that can open the camera. */
 function findFormLocation(
@@ -35,7 +39,7 @@ function buildProjectState(
   projectId: string,
   tab: ProjectTab,
   ...topRoutes: StackRoute[]
-): InitialState {
+): StackState {
   const routes: StackRoute[] = [
     { name: "Home", params: undefined },
     { name: "Project", params: { projectId, tabRequest: { tab } } },
@@ -51,10 +55,23 @@ function buildProjectState(
 export function buildInitialState(
   interruptedDraft: DraftIdentity | null,
   interruptedTarget: AttachmentTarget | null,
-): InitialState | undefined {
+): StackState | undefined {
   if (interruptedDraft?.projectId) {
     const formLocation = findFormLocation(interruptedDraft, interruptedDraft.projectId)
     if (formLocation !== null) return buildProjectState(interruptedDraft.projectId, ...formLocation)
   }
   return interruptedTarget ? buildProjectState(interruptedTarget.projectId, "documents") : undefined
+}
+
+/** Shows a reminder's record above the tab that lists it. */
+export function buildReminderState(
+  projectId: string,
+  { kind, recordId }: DeadlineReference,
+): StackState {
+  if (kind === "defect") {
+    const params = { projectId, defectId: recordId }
+    return buildProjectState(projectId, "defects", { name: "DefectDetail", params })
+  }
+  const params = { projectId, invoiceId: recordId }
+  return buildProjectState(projectId, "finances", { name: "InvoiceDetail", params })
 }

@@ -1,5 +1,5 @@
-import { useReminderNavigation } from "@/hooks/reminders/use-reminder-navigation"
 import { useReminderReconciliation } from "@/hooks/reminders/use-reminder-reconciliation"
+import { useReminderNavigation } from "@/navigation/use-reminder-navigation"
 
 /** A component of its own, so that the state of these hooks does not render the navigator again. */
 export function ReminderEffects(): null {
