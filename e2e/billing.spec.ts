@@ -65,11 +65,11 @@ test("a retention of 5% is held outside the open amount until it is paid out", a
   await pressButton(page, "Save")
 
   await pressButton(page, "R-1")
-  await expect(getControl(page, "group", "Retention")).toContainText("-€59.50")
+  await expect(getControl(page, "group", "Retention 5%")).toContainText("-€59.50")
   await expect(getControl(page, "group", "Open amount")).toContainText("€0.00")
 
   await pressButton(page, "Pay out retention")
   await pressButton(page, "Pay out")
   await expect(getControl(page, "group", "Paid")).toContainText("€1,190.00")
-  await expect(getControl(page, "group", "Retention")).toBeHidden()
+  await expect(getControl(page, "group", "Retention 5%")).toBeHidden()
 })

@@ -24,7 +24,7 @@ export type StackParams = {
   InvoiceForm: { projectId: string; invoiceId?: string; focusedPaymentRowIndex?: number }
   CostForm: { projectId: string; costItemId?: string }
   DefectDetail: { projectId: string; defectId: string }
-  DefectForm: { projectId: string; defectId?: string; pin?: PinPlacement }
+  DefectForm: { projectId: string; defectId?: string; pin?: PinPlacement; filter?: DefectFilter }
   Drawing: { projectId: string; drawingId: string; defectId?: string; filter?: DefectFilter }
   PinPlacement: { projectId: string; defectId?: string; pin?: PinPlacement }
   DiaryDetail: { projectId: string; diaryEntryId: string }

@@ -23,7 +23,7 @@ const amountArbitraries = {
   payments: fc.array(
     fc.record({
       date: dateArbitrary,
-      amountCents: fc.nat(300_000),
+      amountCents: fc.integer({ min: 1, max: 300_000 }),
       isRetentionPayout: fc.boolean(),
     }),
     { maxLength: 3 },
@@ -32,6 +32,7 @@ const amountArbitraries = {
 
 function addSettlingPayment(invoice: InvoiceInput): InvoiceInput {
   const amountCents = Math.min(calculateUnsignedAmounts(invoice).openCents, MAX_AMOUNT_CENTS)
+  if (amountCents === 0) return invoice
   return {
     ...invoice,
     payments: [...invoice.payments, buildPaymentFixture(amountCents, "2027-01-31")],
@@ -51,6 +52,7 @@ export const invoiceArbitrary = createValidInvoiceArbitrary(
     invoiceDate: dateArbitrary,
     dueDate: fc.option(dateArbitrary),
     discountBp: fc.nat(2000),
+    discountBasisCents: fc.oneof(fc.constant(null), fc.nat(500_000)),
     discountDeadline: fc.option(dateArbitrary),
     discountTaken: fc.boolean(),
     deductionCents: optionalCentsArbitrary,

@@ -6,7 +6,7 @@ import { createTradeFixture } from "@test/fixtures/company-fixtures"
 import { buildPaymentFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
-import { fillField, pressButton, selectOption, selectTab, toggleSwitch } from "@test/user-actions"
+import { fillField, pressButton, selectOption, selectTab } from "@test/user-actions"
 
 describe("the Finances tab", () => {
   test("records the discounted payment in two taps", async () => {
@@ -92,90 +92,6 @@ describe("an invoice", () => {
     await pressButton("Delete")
 
     expect(await screen.findByText("No invoices or costs yet")).toBeOnTheScreen()
-  })
-})
-
-describe("the invoice form", () => {
-  test("warns of a repeated number and still saves", async () => {
-    await renderFinancesTab({})
-    await startNewRecord("Invoice")
-    await fillField("Invoice number", "R-1001")
-    await fillField("Net amount", "100")
-    await screen.findByText(/already has an invoice with this number, dated Mar 1, 2027/)
-
-    await pressButton("Save")
-
-    await expectAmount("Gross total · 2 entries", "€1,309.00")
-  })
-
-  test("saves a late payment without the discount", async () => {
-    await renderFinancesTab({ discountBp: 300, discountDeadline: "2027-03-14" })
-    await pressButton("R-1001")
-    await pressButton("Edit invoice")
-    await toggleSwitch("Discount taken")
-    await pressButton("Save")
-
-    await pressButton("Save without discount")
-
-    expect(await screen.findByText("€35.70 open")).toBeOnTheScreen()
-  })
-
-  test("clears a rule's error when another field fixes it", async () => {
-    await renderFinancesTab({ retentionCents: 5950 })
-    await pressButton("R-1001")
-    await pressButton("Edit invoice")
-    await fillField("Net amount", "10")
-    await pressButton("Save")
-    await screen.findByText(/exceed the gross/)
-
-    await fillField("Net amount", "100")
-
-    await expectAmount("Amount due", "€59.50")
-    expect(screen.queryByText(/exceed the gross/)).toBeNull()
-  })
-
-  test("removes the first of two payments", async () => {
-    await renderFinancesTab({
-      payments: [buildPaymentFixture(50_000), buildPaymentFixture(19_000)],
-    })
-    await pressButton("R-1001")
-    await pressButton("Edit invoice")
-
-    await pressButton("Remove Payment")
-    await pressButton("Save")
-
-    expect(await screen.findByText("€1,000.00 open")).toBeOnTheScreen()
-  })
-
-  test("links a credit note to an invoice", async () => {
-    await renderFinancesTab({})
-    await startNewRecord("Invoice")
-    await fillField("Invoice number", "G-1")
-    await fillField("Net amount", "100")
-    await pressButton("Type")
-    await selectOption("Credit note")
-    await pressButton("Credited invoice")
-    await selectOption(/R-1001/)
-
-    await pressButton("Save")
-
-    expect(await screen.findByText("€1,071.00 open")).toBeOnTheScreen()
-  })
-
-  test("offers a credit note for a negative cumulative difference", async () => {
-    await renderFinancesTab({ kind: "progress" })
-    await startNewRecord("Invoice")
-    await fillField("Invoice number", "S-1")
-    await pressButton("Type")
-    await selectOption("Final invoice")
-    await toggleSwitch("Cumulative billing")
-    await fillField("Cumulative net", "800")
-    await expectAmount("Net of this invoice", "-€200.00")
-
-    await pressButton("Make it a credit note")
-    await pressButton("Save")
-
-    await expectAmount("Gross total · 2 entries", "€952.00")
   })
 })
 

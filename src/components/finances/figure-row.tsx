@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
 import { Text, type Tone } from "@/components/ui/text"
+import { joinTexts } from "@/domain/join-texts"
 
 export interface FigureRowProps {
   label: string
@@ -25,7 +26,7 @@ export function FigureRow({
     <Pressable
       role="button"
       aria-label={label}
-      aria-valuetext={[amount, sublabel].filter(Boolean).join(", ")}
+      aria-valuetext={joinTexts([amount, sublabel], ", ")}
       className="min-h-14 flex-row items-center gap-2 py-2.5 pr-3 pl-4 active:bg-muted"
       onPress={onPress}
     >

@@ -2,13 +2,18 @@ import {
   getBilledInvoices,
   getOutdatedInvoiceIds,
 } from "@/database/repositories/billing-series-repository"
-import { listProjectInvoices } from "@/database/repositories/calculated-invoice-repository"
+import {
+  getInvoice,
+  listProjectInvoices,
+} from "@/database/repositories/calculated-invoice-repository"
+import { deleteCompany } from "@/database/repositories/company-repository"
+import { deleteTrade } from "@/database/repositories/trade-repository"
 import {
   deleteInvoice,
   recalculateCumulativeInvoice,
   saveInvoice,
 } from "@/database/repositories/invoice-repository"
-import { calculateNetCents } from "@/domain/finances/cumulative-billing"
+import { calculateNetCents, sumBilledNetCents } from "@/domain/finances/cumulative-billing"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createCompanyFixture, createTradeFixture } from "@test/fixtures/company-fixtures"
@@ -42,7 +47,7 @@ function saveCumulativeInvoice(
     const billedInvoices = await getBilledInvoices(transaction.executor, invoiceId, input)
     return saveInvoice(transaction, invoiceId, {
       ...input,
-      netCents: calculateNetCents(input, billedInvoices),
+      netCents: calculateNetCents(input, sumBilledNetCents(billedInvoices)),
     })
   })
 }
@@ -94,6 +99,92 @@ test("a credit note for a negative difference counts in the next subtraction", a
   expect(await listNetCents()).toEqual([1_000_000, -200_000, 700_000])
 })
 
+test("a credit note that stands for the final invoice ends the series", async () => {
+  await saveCumulativeInvoice(1_000_000)
+  await saveCumulativeInvoice(800_000, { kind: "credit_note", isFinalCredit: true })
+  await saveCumulativeInvoice(500_000)
+
+  expect(await listNetCents()).toEqual([1_000_000, -200_000, 500_000])
+})
+
+test("an ordinary credit note is not subtracted", async () => {
+  await saveCumulativeInvoice(1_000_000)
+  await createInvoiceFixture(context, projectId, { companyId, kind: "credit_note" })
+  await saveCumulativeInvoice(2_500_000)
+
+  expect(await listNetCents()).toEqual([1_000_000, -100_000, 1_500_000])
+})
+
+test.each([
+  ["typed as 5% follows the recalculated gross", 500, 11_900],
+  ["typed as an amount is unchanged by a recalculation", null, 5950],
+])("a retention %s", async (_behaviour, retentionBp, expectedCents) => {
+  const invoiceId = await createInvoiceFixture(context, projectId, {
+    kind: "progress",
+    cumulativeNetCents: 200_000,
+    retentionCents: 5950,
+    retentionBp,
+  })
+
+  await context.runWrite((transaction) => recalculateCumulativeInvoice(transaction, invoiceId))
+
+  const invoice = await context.database.runRead((executor) => getInvoice(executor, invoiceId))
+  expect(invoice.retentionCents).toBe(expectedCents)
+})
+
+describe("two series that lose their companies", () => {
+  let firstId: string
+  let secondId: string
+
+  beforeEach(async () => {
+    const otherCompanyId = await createCompanyFixture(context, projectId, { name: "Dach Maier" })
+    firstId = await saveCumulativeInvoice(1_000_000)
+    await saveCumulativeInvoice(300_000, { companyId: otherCompanyId })
+    secondId = await saveCumulativeInvoice(2_500_000)
+    await saveCumulativeInvoice(700_000, { companyId: otherCompanyId })
+    await context.runWrite(async (transaction) => {
+      await deleteCompany(transaction, companyId)
+      await deleteCompany(transaction, otherCompanyId)
+    })
+  })
+
+  test("have no flagged invoice", async () => {
+    expect(await listOutdatedIds()).toEqual([])
+  })
+
+  test("flag a change only in its own series", async () => {
+    await saveCumulativeInvoice(1_200_000, { companyId: null }, firstId)
+
+    expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("are recalculated separately", async () => {
+    await saveCumulativeInvoice(1_200_000, { companyId: null }, firstId)
+    await context.runWrite((transaction) => recalculateCumulativeInvoice(transaction, secondId))
+
+    expect(await listNetCents()).toEqual([1_200_000, 300_000, 1_300_000, 400_000])
+  })
+})
+
+describe("a series that loses its trade, beside an older one without a trade", () => {
+  beforeEach(async () => {
+    const tradeId = await createTradeFixture(context, projectId)
+    await saveCumulativeInvoice(300_000)
+    await saveCumulativeInvoice(1_000_000, { tradeId })
+    await context.runWrite((transaction) => deleteTrade(transaction, tradeId))
+  })
+
+  test("has no flagged invoice", async () => {
+    expect(await listOutdatedIds()).toEqual([])
+  })
+
+  test("is continued by the company's next invoice", async () => {
+    await saveCumulativeInvoice(2_500_000)
+
+    expect(await listNetCents()).toEqual([300_000, 1_000_000, 1_500_000])
+  })
+})
+
 describe("a series of 10,000, 25,000 and 40,000", () => {
   let firstId: string
   let secondId: string
@@ -124,6 +215,19 @@ describe("a series of 10,000, 25,000 and 40,000", () => {
     await saveCumulativeInvoice(300_000, { invoiceDate: "2027-02-01" })
 
     expect(await listOutdatedIds()).toEqual([firstId])
+  })
+
+  test("flags the second invoice when the first moves to another company", async () => {
+    await saveCumulativeInvoice(1_000_000, { companyId: null }, firstId)
+
+    expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("does not flag an invoice that is added while an earlier one is flagged", async () => {
+    await saveCumulativeInvoice(1_200_000, {}, firstId)
+    await saveCumulativeInvoice(5_000_000)
+
+    expect(await listOutdatedIds()).toEqual([secondId])
   })
 
   test("is consistent again after one recalculation", async () => {

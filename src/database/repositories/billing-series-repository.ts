@@ -1,4 +1,4 @@
-import { and, eq, lte, ne, or, sql, type SQL } from "drizzle-orm"
+import { and, desc, eq, inArray, isNotNull, lte, ne, sql, type SQL } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
 import { INVOICE_ORDER } from "@/database/repositories/calculated-invoice-repository"
@@ -6,23 +6,37 @@ import { invoices } from "@/database/schema/finances"
 import type { Invoice } from "@/domain/entities/invoice"
 import {
   listBilledInvoices,
-  listOutdatedInvoiceIds,
+  listOutdatedInvoices,
   type SeriesInvoice,
 } from "@/domain/finances/cumulative-billing"
 import { groupByKey } from "@/domain/group-by-key"
 
-type SeriesKey = Pick<Invoice, "projectId" | "companyId" | "tradeId">
-export type SeriesPosition = SeriesKey & Pick<Invoice, "invoiceDate">
+type SeriesFields = Pick<Invoice, "projectId" | "companyId" | "tradeId" | "invoiceDate">
 
-/** Invoices without a company or trade form a series too, hence `is` instead of `=`. */
-function isInSeries({ projectId, companyId, tradeId }: SeriesKey): SQL {
-  return sql`(
-    ${eq(invoices.projectId, projectId)}
-    and ${invoices.companyId} is ${companyId}
-    and ${invoices.tradeId} is ${tradeId}
-    and ${invoices.kind} <> 'standard'
-    and (${invoices.kind} <> 'credit_note' or ${invoices.cumulativeNetCents} is not null)
-  )`
+/**
+ * Returns the series that the invoice is saved into, or null when it starts one. It stays in its own
+ * series while its company and trade are unchanged, and otherwise continues their latest series.
+ */
+export async function findBillingSeriesId(
+  executor: Executor,
+  invoiceId: string | null,
+  { projectId, companyId, tradeId }: SeriesFields,
+): Promise<string | null> {
+  const isSameInvoice = sql`${invoices.id} is ${invoiceId}`
+  const [row] = await executor
+    .select({ billingSeriesId: invoices.billingSeriesId })
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.projectId, projectId),
+        sql`${invoices.companyId} is ${companyId}`,
+        sql`${invoices.tradeId} is ${tradeId}`,
+        isNotNull(invoices.billingSeriesId),
+      ),
+    )
+    .orderBy(...[isSameInvoice, ...INVOICE_ORDER].map(desc))
+    .limit(1)
+  return row?.billingSeriesId ?? null
 }
 
 /** A saved invoice keeps its order of entry, and a new one follows all others of its date. */
@@ -37,13 +51,13 @@ function isEarlierInvoice(invoiceId: string | null, invoiceDate: string): SQL {
 async function selectSeriesInvoices(
   executor: Executor,
   condition: SQL | undefined,
-): Promise<(SeriesInvoice & Omit<SeriesKey, "projectId">)[]> {
+): Promise<(SeriesInvoice & Pick<Invoice, "billingSeriesId">)[]> {
   return executor
     .select({
       id: invoices.id,
-      companyId: invoices.companyId,
-      tradeId: invoices.tradeId,
+      billingSeriesId: invoices.billingSeriesId,
       kind: invoices.kind,
+      isFinalCredit: invoices.isFinalCredit,
       number: invoices.number,
       cumulativeNetCents: invoices.cumulativeNetCents,
       totalNetCents: invoices.totalNetCents,
@@ -53,25 +67,29 @@ async function selectSeriesInvoices(
     .orderBy(...INVOICE_ORDER)
 }
 
-/** Returns the invoices that are subtracted from a cumulative net at `position`. */
+/** Returns the invoices that are subtracted from the cumulative net of an invoice with `fields`. */
 export async function getBilledInvoices(
   executor: Executor,
   invoiceId: string | null,
-  position: SeriesPosition,
+  fields: SeriesFields,
 ): Promise<SeriesInvoice[]> {
-  const condition = and(isInSeries(position), isEarlierInvoice(invoiceId, position.invoiceDate))
+  const billingSeriesId = await findBillingSeriesId(executor, invoiceId, fields)
+  if (billingSeriesId === null) return []
+
+  const condition = and(
+    eq(invoices.billingSeriesId, billingSeriesId),
+    isEarlierInvoice(invoiceId, fields.invoiceDate),
+  )
   return listBilledInvoices(await selectSeriesInvoices(executor, condition))
 }
 
-/** Returns the ids of the invoices that need recalculating, in the series of the given invoices. */
+/** Returns the ids of the invoices that need recalculating, in the series of `shownInvoices`. */
 export async function getOutdatedInvoiceIds(
   executor: Executor,
-  shownInvoices: (SeriesKey & Pick<Invoice, "cumulativeNetCents">)[],
+  shownInvoices: Pick<Invoice, "billingSeriesId">[],
 ): Promise<Set<string>> {
-  const cumulativeInvoices = shownInvoices.filter((row) => row.cumulativeNetCents !== null)
-  if (cumulativeInvoices.length === 0) return new Set()
-
-  const rows = await selectSeriesInvoices(executor, or(...cumulativeInvoices.map(isInSeries)))
-  const seriesByKey = groupByKey(rows, (row) => `${row.companyId}:${row.tradeId}`)
-  return new Set([...seriesByKey.values()].flatMap(listOutdatedInvoiceIds))
+  const seriesIds = shownInvoices.flatMap((invoice) => invoice.billingSeriesId ?? [])
+  const rows = await selectSeriesInvoices(executor, inArray(invoices.billingSeriesId, seriesIds))
+  const seriesById = groupByKey(rows, (row) => row.billingSeriesId)
+  return new Set([...seriesById.values()].flatMap(listOutdatedInvoices).map(({ id }) => id))
 }

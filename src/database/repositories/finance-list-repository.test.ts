@@ -8,7 +8,7 @@ import {
   type FinanceFilter,
 } from "@/domain/finances/finance-filter"
 import { createTestContext, type TestContext } from "@test/create-test-context"
-import { createTradeFixture } from "@test/fixtures/company-fixtures"
+import { createCompanyFixture, createTradeFixture } from "@test/fixtures/company-fixtures"
 import {
   buildPaymentFixture,
   createCostItemFixture,
@@ -19,11 +19,13 @@ import { createProjectFixture } from "@test/fixtures/project-fixture"
 let context: TestContext
 let projectId: string
 let tradeId: string
+let companyId: string
 
 beforeAll(async () => {
   context = await createTestContext()
   projectId = await createProjectFixture(context)
   tradeId = await createTradeFixture(context, projectId)
+  companyId = await createCompanyFixture(context, projectId)
   await createInvoiceFixture(context, await createProjectFixture(context), {
     number: "Other project",
   })
@@ -40,6 +42,7 @@ beforeAll(async () => {
   })
   await createInvoiceFixture(context, projectId, {
     number: "Paid",
+    companyId,
     invoiceDate: "2027-03-02",
     payments: [buildPaymentFixture(119_000)],
   })
@@ -69,11 +72,15 @@ test.each([
 })
 
 test("the trade filter applies to invoices and costs", async () => {
-  expect(await listNames({ trade: tradeId })).toEqual(["Cost", "Overdue"])
+  expect(await listNames({ tradeId })).toEqual(["Cost", "Overdue"])
+})
+
+test("the company filter lists its invoices and no costs", async () => {
+  expect(await listNames({ companyId })).toEqual(["Paid"])
 })
 
 test("the state and trade filters combine", async () => {
-  expect(await listNames({ state: "open", trade: NO_TRADE })).toEqual(["Due today"])
+  expect(await listNames({ state: "open", tradeId: NO_TRADE })).toEqual(["Due today"])
 })
 
 test("a page spans both tables", async () => {

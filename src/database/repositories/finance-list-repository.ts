@@ -16,7 +16,6 @@ import { isInList } from "@/database/sql-expressions"
 import type { CostItem } from "@/domain/entities/cost-item"
 import type { Invoice } from "@/domain/entities/invoice"
 import {
-  ALL_TRADES,
   NO_TRADE,
   type FinanceFilter,
   type FinanceStateFilter,
@@ -40,14 +39,14 @@ export type FinanceRecord = InvoiceSummary | CostItemSummary
 /** Cost items count as paid. */
 const COST_ITEM_STATES: FinanceStateFilter[] = ["all", "paid", "with_payments"]
 
-function matchTrade(tradeIdColumn: SQLWrapper, trade: string): SQL | undefined {
-  if (trade === ALL_TRADES) return undefined
-  return trade === NO_TRADE ? isNull(tradeIdColumn) : eq(tradeIdColumn, trade)
+function matchTrade(tradeIdColumn: SQLWrapper, tradeId: string | null): SQL | undefined {
+  if (tradeId === null) return undefined
+  return tradeId === NO_TRADE ? isNull(tradeIdColumn) : eq(tradeIdColumn, tradeId)
 }
 
 export function buildFinanceConditions(
   projectId: string,
-  { state, trade }: FinanceFilter,
+  { state, tradeId, companyId }: FinanceFilter,
   today: string,
 ): FinanceConditions {
   const stateConditions: Record<FinanceStateFilter, SQL | undefined> = {
@@ -62,14 +61,16 @@ export function buildFinanceConditions(
     deducted: ne(invoices.deductionCents, 0),
     overpaid: ne(invoices.overpaidCents, 0),
   }
+  const includesCostItems = COST_ITEM_STATES.includes(state) && companyId === null
   return {
     invoiceCondition: and(
       eq(invoices.projectId, projectId),
-      matchTrade(invoices.tradeId, trade),
+      matchTrade(invoices.tradeId, tradeId),
+      companyId === null ? undefined : eq(invoices.companyId, companyId),
       stateConditions[state],
     ),
-    costItemCondition: COST_ITEM_STATES.includes(state)
-      ? and(eq(costItems.projectId, projectId), matchTrade(costItems.tradeId, trade))
+    costItemCondition: includesCostItems
+      ? and(eq(costItems.projectId, projectId), matchTrade(costItems.tradeId, tradeId))
       : sql`false`,
   }
 }

@@ -1,9 +1,10 @@
 import { and, desc, eq, ne, or, sql } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
-import { getOutdatedInvoiceIds } from "@/database/repositories/billing-series-repository"
+import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
 import {
   findInvoice,
+  INVOICE_ORDER,
   type InvoiceWithCreditNotes,
 } from "@/database/repositories/calculated-invoice-repository"
 import { findCompany } from "@/database/repositories/company-repository"
@@ -12,11 +13,14 @@ import { companies } from "@/database/schema/companies"
 import { invoices } from "@/database/schema/finances"
 import type { Invoice } from "@/domain/entities/invoice"
 import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
+import { isInvoiceOutdated, type SeriesInvoice } from "@/domain/finances/cumulative-billing"
 
 export interface InvoiceWithRelations extends InvoiceWithCreditNotes {
   companyName: string | null
   tradeName: string | null
   creditedInvoice: CalculatedInvoice | null
+  /** The earlier invoices that a cumulative net includes. */
+  billedInvoices: SeriesInvoice[]
   /** The invoice is cumulative, and an earlier one has changed. */
   isOutdated: boolean
 }
@@ -31,14 +35,15 @@ export async function findInvoiceWithRelations(
   const { companyId, tradeId, creditedInvoiceId } = invoice
   const company = companyId === null ? null : await findCompany(executor, companyId)
   const trade = tradeId === null ? null : await findTrade(executor, tradeId)
-  const outdatedIds = await getOutdatedInvoiceIds(executor, [invoice])
+  const billedInvoices = await getBilledInvoices(executor, invoiceId, invoice)
   return {
     ...invoice,
     companyName: company?.name ?? null,
     tradeName: trade?.name ?? null,
     creditedInvoice:
       creditedInvoiceId === null ? null : await findInvoice(executor, creditedInvoiceId),
-    isOutdated: outdatedIds.has(invoiceId),
+    billedInvoices,
+    isOutdated: isInvoiceOutdated(invoice, billedInvoices),
   }
 }
 
@@ -63,12 +68,27 @@ export async function findDuplicateInvoiceDate(
   return duplicate?.invoiceDate ?? null
 }
 
+/** Returns the trade of the company's latest invoice. */
+export async function findLatestTradeId(
+  executor: Executor,
+  companyId: string,
+): Promise<string | null> {
+  const [invoice] = await executor
+    .select({ tradeId: invoices.tradeId })
+    .from(invoices)
+    .where(eq(invoices.companyId, companyId))
+    .orderBy(...INVOICE_ORDER.map(desc))
+    .limit(1)
+  return invoice?.tradeId ?? null
+}
+
 export interface CreditableInvoice extends Pick<
   Invoice,
   "id" | "number" | "companyId" | "tradeId"
 > {
   companyName: string | null
-  grossCents: number
+  paidCents: number
+  openCents: number
 }
 
 /**
@@ -89,7 +109,8 @@ export async function listCreditableInvoices(
       companyId: invoices.companyId,
       tradeId: invoices.tradeId,
       companyName: companies.name,
-      grossCents: invoices.grossCents,
+      paidCents: invoices.paidCents,
+      openCents: invoices.openCents,
     })
     .from(invoices)
     .leftJoin(companies, eq(companies.id, invoices.companyId))

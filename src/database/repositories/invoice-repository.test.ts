@@ -60,6 +60,22 @@ describe("a linked credit note", () => {
     })
   })
 
+  test("leaves its invoice's discount calculated on the full gross", async () => {
+    const invoiceId = await createInvoice({
+      discountBp: 300,
+      discountDeadline: "2027-03-10",
+      discountTaken: true,
+      payments: [buildPaymentFixture(96_430)],
+    })
+    await createCreditNote(invoiceId)
+
+    expect(await readTotals()).toMatchObject({
+      realizedSavingCents: 3570,
+      openCents: 0,
+      overpaidCents: 0,
+    })
+  })
+
   test("updates its invoice when its amount changes", async () => {
     const invoiceId = await createInvoice()
     await updateInvoice(await createCreditNote(invoiceId), { netCents: 10_000 })
@@ -227,6 +243,24 @@ test("an overpayment does not reduce another invoice's open amount", async () =>
 
   expect(await readTotals()).toMatchObject({ openCents: 119_000, overpaidCents: 1000 })
 })
+
+test.each([115_000, 119_000])(
+  "a retention payout after a payment of %d cents pays only the rest",
+  async (paidCents) => {
+    const invoiceId = await createInvoice({
+      retentionCents: 5950,
+      payments: [buildPaymentFixture(paidCents)],
+    })
+
+    await context.runWrite((transaction) => payOutRetention(transaction, invoiceId, "2031-03-10"))
+
+    expect(await readTotals()).toMatchObject({
+      paidCents: 119_000,
+      retainedCents: 0,
+      overpaidCents: 0,
+    })
+  },
+)
 
 describe("findDuplicateInvoiceDate", () => {
   function findDuplicate(invoiceId: string | null, companyId: string | null) {

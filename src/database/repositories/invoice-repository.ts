@@ -1,20 +1,36 @@
 import { eq } from "drizzle-orm"
 
 import type { Transaction } from "@/database/database"
-import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
+import {
+  findBillingSeriesId,
+  getBilledInvoices,
+} from "@/database/repositories/billing-series-repository"
 import { getCreditLinks, getInvoice } from "@/database/repositories/calculated-invoice-repository"
 import { invoices, invoiceVatLines, payments } from "@/database/schema/finances"
 import { invoiceSchema } from "@/domain/entities/invoice"
 import { calculateCreditedCents } from "@/domain/finances/calculated-invoice"
 import { listSaveViolations } from "@/domain/finances/credit-links"
-import { calculateNetCents } from "@/domain/finances/cumulative-billing"
-import { calculateInvoiceAmounts, pickStoredAmounts } from "@/domain/finances/invoice-amounts"
+import {
+  belongsToSeries,
+  calculateNetCents,
+  sumBilledNetCents,
+} from "@/domain/finances/cumulative-billing"
+import {
+  calculateInvoiceAmounts,
+  calculateRetentionCents,
+  calculateRetentionPayoutCents,
+  pickStoredAmounts,
+} from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { applyPayment, type PaymentRequest } from "@/domain/finances/payment-request"
 import { RuleViolationError } from "@/domain/finances/rule-violations"
 import { buildRecordSearchText } from "@/domain/search/searchable-fields"
 
-const enteredColumnsSchema = invoiceSchema.omit({ id: true, createdAt: true })
+const enteredColumnsSchema = invoiceSchema.omit({
+  id: true,
+  billingSeriesId: true,
+  createdAt: true,
+})
 
 async function replaceChildRows(
   { executor, createUuid }: Transaction,
@@ -64,6 +80,9 @@ export async function saveInvoice(
   const columns = {
     ...enteredColumnsSchema.parse(input),
     ...pickStoredAmounts(calculateInvoiceAmounts(input, calculateCreditedCents(links.creditNotes))),
+    billingSeriesId: belongsToSeries(input)
+      ? ((await findBillingSeriesId(executor, invoiceId, input)) ?? createUuid())
+      : null,
     searchText: buildRecordSearchText("invoice", input),
   }
   if (savedInvoice === null) {
@@ -88,14 +107,15 @@ export async function recordPayment(
   await saveInvoice(transaction, invoiceId, applyPayment(invoice, request))
 }
 
-/** Ends the hold with one payment of the whole retention. */
+/** Ends the hold with one payment. */
 export async function payOutRetention(
   transaction: Transaction,
   invoiceId: string,
   date: string,
 ): Promise<void> {
   const invoice = await getInvoice(transaction.executor, invoiceId)
-  const payout = { date, amountCents: invoice.retainedCents, isRetentionPayout: true }
+  const amountCents = calculateRetentionPayoutCents(invoice)
+  const payout = { date, amountCents, isRetentionPayout: true }
   await saveInvoice(transaction, invoiceId, { ...invoice, payments: [...invoice.payments, payout] })
 }
 
@@ -106,8 +126,9 @@ export async function recalculateCumulativeInvoice(
 ): Promise<void> {
   const invoice = await getInvoice(transaction.executor, invoiceId)
   const billedInvoices = await getBilledInvoices(transaction.executor, invoiceId, invoice)
-  const netCents = calculateNetCents(invoice, billedInvoices)
-  await saveInvoice(transaction, invoiceId, { ...invoice, netCents })
+  const netCents = calculateNetCents(invoice, sumBilledNetCents(billedInvoices))
+  const retentionCents = calculateRetentionCents({ ...invoice, netCents })
+  await saveInvoice(transaction, invoiceId, { ...invoice, netCents, retentionCents })
 }
 
 /** Deletes the invoice's payments and receipts too. Its credit notes remain, without a link. */

@@ -10,7 +10,7 @@ import { deleteInvoice, saveInvoice } from "@/database/repositories/invoice-repo
 import { listProjectSummaries } from "@/database/repositories/project-summary-repository"
 import { getProjectTotals, selectTotals } from "@/database/repositories/project-totals-repository"
 import { sumBudgetUsages } from "@/domain/finances/budget"
-import { ALL_TRADES, FILTER_TOTAL_NAMES } from "@/domain/finances/finance-filter"
+import { DEFAULT_FINANCE_FILTER, FILTER_TOTAL_NAMES } from "@/domain/finances/finance-filter"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import type { ProjectTotals } from "@/domain/finances/project-totals"
 import { RuleViolationError } from "@/domain/finances/rule-violations"
@@ -153,7 +153,11 @@ test.each([
 ] as const)("the list filtered by %s adds up to the figure that opens it", async (state) => {
   const totalName = FILTER_TOTAL_NAMES[state]
   await checkEachProject(async (executor, projectId, totals) => {
-    const conditions = buildFinanceConditions(projectId, { state, trade: ALL_TRADES }, TODAY)
+    const conditions = buildFinanceConditions(
+      projectId,
+      { ...DEFAULT_FINANCE_FILTER, state },
+      TODAY,
+    )
     expect((await selectTotals(executor, conditions, TODAY))[totalName]).toBe(totals[totalName])
   })
 })

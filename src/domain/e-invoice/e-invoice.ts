@@ -45,6 +45,10 @@ const KINDS_BY_TYPE_CODE = new Map<string, InvoiceKind>([
   ["877", "final"],
 ])
 
+export function getKindOfTypeCode(typeCode: string): InvoiceKind {
+  return KINDS_BY_TYPE_CODE.get(typeCode) ?? "standard"
+}
+
 export function getEInvoiceKind(typeCode: string, grossCents: number): InvoiceKind {
-  return grossCents < 0 ? "credit_note" : (KINDS_BY_TYPE_CODE.get(typeCode) ?? "standard")
+  return grossCents < 0 ? "credit_note" : getKindOfTypeCode(typeCode)
 }

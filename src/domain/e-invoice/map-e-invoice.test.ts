@@ -133,10 +133,35 @@ describe("the discount", () => {
     expect(mapInvoice({ discountTerms: [{ dayCount: 30, discountBp: 2500 }] }).discountBp).toBe(0)
   })
 
-  test("on half of gross has half the rate", () => {
-    const discountTerms = [{ dayCount: 30, discountBp: 300, basisCents: 64_850 }]
+  test("on the gross needs no basis", () => {
+    expect(mapInvoice({}).discountBasisCents).toBeNull()
+  })
 
-    expect(mapInvoice({ discountTerms }).discountBp).toBe(150)
+  test("on a stated basis is right to the cent", () => {
+    const invoice = mapInvoice({
+      discountTerms: [{ dayCount: 30, discountBp: 300, basisCents: 50_000 }],
+    })
+
+    expect(calculateUnsignedAmounts(invoice).discountCents).toBe(1500)
+  })
+
+  test.each(["payment", "billed_earlier"] as const)(
+    "applies to the payable amount after a prepayment that is treated as %s",
+    (prepaymentTreatment) => {
+      const vatLines = [{ netCents: 10_000_000, vatBp: 1900, vatCents: 1_900_000 }]
+      const invoice = mapInvoice(buildAmounts(vatLines, 5_000_000), { prepaymentTreatment })
+
+      expect(calculateUnsignedAmounts(invoice).discountCents).toBe(207_000)
+    },
+  )
+
+  test("is the term with the highest saving, not the highest rate", () => {
+    const discountTerms = [
+      { dayCount: 30, discountBp: 300, basisCents: 50_000 },
+      { dayCount: 14, discountBp: 200 },
+    ]
+
+    expect(mapInvoice({ discountTerms }).discountBp).toBe(200)
   })
 })
 
@@ -164,6 +189,16 @@ describe("a prepayment", () => {
     expect(mapInvoice(amounts, { prepaymentTreatment: "billed_earlier" })).toMatchObject({
       kind: "credit_note",
       netCents: 2000,
+    })
+  })
+
+  test("that turns a final invoice into a credit note still ends the billing series", () => {
+    const amounts = buildAmounts(STATED_INVOICE.vatLines, 200_000)
+    const finalInvoice = { ...amounts, typeCode: "877", kind: "final" as const }
+
+    expect(mapInvoice(finalInvoice, { prepaymentTreatment: "billed_earlier" })).toMatchObject({
+      kind: "credit_note",
+      isFinalCredit: true,
     })
   })
 })

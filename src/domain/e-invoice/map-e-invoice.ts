@@ -1,11 +1,12 @@
 import { addCalendarDays } from "@/domain/calendar-date"
-import type { DiscountTerm, EInvoice } from "@/domain/e-invoice/e-invoice"
+import { getKindOfTypeCode, type EInvoice } from "@/domain/e-invoice/e-invoice"
 import { mapVatLines } from "@/domain/e-invoice/map-vat-lines"
 import { findSellerCompany } from "@/domain/e-invoice/seller-company"
 import type { Company } from "@/domain/entities/company"
+import { sumInvoiceLines } from "@/domain/finances/invoice-amounts"
 import { buildInvoiceInput, type InvoiceInput } from "@/domain/finances/invoice-input"
 import { MAX_DISCOUNT_BP } from "@/domain/limits"
-import { negateCents, scaleCents } from "@/domain/money"
+import { FULL_RATE_BP, negateCents, scaleCents } from "@/domain/money"
 
 /** Whether a stated prepayment was paid on this invoice, or was billed in earlier invoices. */
 export type PrepaymentTreatment = "payment" | "billed_earlier"
@@ -17,9 +18,9 @@ export interface EInvoiceMappingOptions {
   prepaymentTreatment: PrepaymentTreatment
 }
 
-export type StatedAmounts = Pick<EInvoice, "grossCents" | "prepaidCents" | "payableCents">
+type StatedAmounts = Pick<EInvoice, "grossCents" | "prepaidCents" | "payableCents">
 
-type DiscountFields = Pick<InvoiceInput, "discountBp" | "discountDeadline">
+type DiscountFields = Pick<InvoiceInput, "discountBp" | "discountBasisCents" | "discountDeadline">
 
 /** Returns the file's totals with the sign of the form, where a credit note is positive. */
 export function getStatedAmounts(eInvoice: EInvoice): StatedAmounts {
@@ -32,28 +33,29 @@ export function getStatedAmounts(eInvoice: EInvoice): StatedAmounts {
   }
 }
 
-/** The form applies its rate to gross, so a rate on a smaller basis is lowered in proportion. */
-function convertToRateOfGross(term: DiscountTerm, eInvoice: EInvoice, grossCents: number): number {
-  const basisCents = Math.min(term.basisCents ?? eInvoice.payableCents, grossCents)
-  return basisCents > 0 ? scaleCents(term.discountBp, basisCents, grossCents) : 0
-}
-
-/** Returns the highest discount whose deadline has not passed. */
+/** Returns the highest saving whose deadline has not passed, and of equal ones the latest. */
 function findBestDiscount(
   eInvoice: EInvoice,
-  grossCents: number,
+  formGrossCents: number,
   today: string,
 ): DiscountFields | null {
-  const [bestDiscount = null] = [...eInvoice.discountTerms]
-    .sort((left, right) => right.dayCount - left.dayCount)
-    .map((term) => ({
-      discountBp: convertToRateOfGross(term, eInvoice, grossCents),
-      discountDeadline: addCalendarDays(eInvoice.invoiceDate, term.dayCount),
+  const [bestTerm] = eInvoice.discountTerms
+    .map(({ dayCount, discountBp, basisCents = eInvoice.payableCents }) => ({
+      dayCount,
+      discountBp,
+      basisCents,
+      savingCents: scaleCents(basisCents, discountBp, FULL_RATE_BP),
+      deadline: addCalendarDays(eInvoice.invoiceDate, dayCount),
     }))
-    .filter(({ discountBp }) => discountBp > 0 && discountBp <= MAX_DISCOUNT_BP)
-    .filter(({ discountDeadline }) => discountDeadline >= today)
-    .sort((left, right) => right.discountBp - left.discountBp)
-  return bestDiscount
+    .filter((term) => term.savingCents > 0 && term.discountBp <= MAX_DISCOUNT_BP)
+    .filter((term) => term.deadline >= today)
+    .sort((left, right) => right.savingCents - left.savingCents || right.dayCount - left.dayCount)
+  if (bestTerm === undefined) return null
+  return {
+    discountBp: bestTerm.discountBp,
+    discountBasisCents: bestTerm.basisCents === formGrossCents ? null : bestTerm.basisCents,
+    discountDeadline: bestTerm.deadline,
+  }
 }
 
 /** Builds the invoice with which the form opens. `companyId` is null for an unknown seller. */
@@ -68,7 +70,8 @@ export function mapEInvoiceToInvoice(
   const billedEarlierCents = prepaidCents - paymentCents
 
   const balanceCents = statedAmounts.grossCents - billedEarlierCents
-  const grossCents = Math.abs(balanceCents)
+  const lines = mapVatLines(eInvoice, Math.abs(balanceCents))
+  const { grossCents } = sumInvoiceLines(lines)
   // More was billed earlier than the total, so the seller owes the difference.
   const kind = balanceCents < 0 ? "credit_note" : eInvoice.kind
   const company = sellerName === null ? null : findSellerCompany(sellerName, companies)
@@ -79,11 +82,12 @@ export function mapEInvoiceToInvoice(
     companyId: company?.id ?? null,
     tradeId: company?.tradeId ?? null,
     kind,
+    isFinalCredit: kind === "credit_note" && getKindOfTypeCode(eInvoice.typeCode) === "final",
     number,
     invoiceDate,
     dueDate,
     payments: paymentCents > 0 ? [payment] : [],
-    ...mapVatLines(eInvoice, grossCents),
+    ...lines,
     ...(kind === "credit_note" ? null : findBestDiscount(eInvoice, grossCents, today)),
   })
 }

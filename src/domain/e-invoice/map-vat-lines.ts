@@ -1,17 +1,14 @@
 import type { EInvoice } from "@/domain/e-invoice/e-invoice"
+import { calculateLineGrossCents } from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput, VatLineInput } from "@/domain/finances/invoice-input"
 import { groupByKey } from "@/domain/group-by-key"
 import { MAX_VAT_ADJUSTMENT_CENTS } from "@/domain/limits"
-import { calculateGrossCents, FULL_RATE_BP, scaleCents, sumCents } from "@/domain/money"
+import { FULL_RATE_BP, scaleCents, sumCents } from "@/domain/money"
 
 type VatFields = Pick<InvoiceInput, "netCents" | "vatBp" | "vatAdjustmentCents" | "furtherVatLines">
 
 /** Whole percents such as 19, then tenths such as 8.1. */
 const VAT_RATE_STEPS_BP = [100, 10]
-
-function calculateLineGrossCents(line: VatLineInput): number {
-  return calculateGrossCents({ ...line, vatAdjustmentCents: 0 })
-}
 
 /** Returns the roundest rate that leads from the stated net to the stated gross. */
 function inferVatBp({ netCents, grossCents }: EInvoice): number {

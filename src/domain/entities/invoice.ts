@@ -12,11 +12,12 @@ import {
   vatBpSchema,
 } from "@/domain/entities/column-schemas"
 import { MAX_AMOUNT_CENTS, MAX_DISCOUNT_BP } from "@/domain/limits"
+import { FULL_RATE_BP } from "@/domain/money"
 
 export const INVOICE_KINDS = ["standard", "progress", "final", "credit_note"] as const
 export type InvoiceKind = (typeof INVOICE_KINDS)[number]
 
-/** The entered fields of an invoice. Its derived amounts are calculated from these on save. */
+/** An invoice without its derived amounts, which are calculated from these fields on save. */
 export const invoiceSchema = z.object({
   id: idSchema,
   projectId: idSchema,
@@ -29,15 +30,23 @@ export const invoiceSchema = z.object({
   vatBp: vatBpSchema,
   vatAdjustmentCents: vatAdjustmentCentsSchema,
   cumulativeNetCents: amountCentsSchema.nullable(),
+  /** Shared by the invoices that cumulative billing adds up. Assigned on save. */
+  billingSeriesId: idSchema.nullable(),
+  /** A credit note that stands for a final invoice with a negative balance. */
+  isFinalCredit: z.boolean(),
   creditedInvoiceId: idSchema.nullable(),
   dueDate: calendarDateSchema.nullable(),
   discountBp: z.int().min(0).max(MAX_DISCOUNT_BP),
+  /** The amount that `discountBp` applies to. Null means gross minus deduction. */
+  discountBasisCents: amountCentsSchema.nullable(),
   discountDeadline: calendarDateSchema.nullable(),
   discountRecipient: nameSchema.nullable(),
   discountTaken: z.boolean(),
   deductionCents: amountCentsSchema,
   deductionReason: nameSchema.nullable(),
   retentionCents: amountCentsSchema,
+  /** Set when `retentionCents` was typed as a percent of gross, which it then follows. */
+  retentionBp: z.int().min(0).max(FULL_RATE_BP).nullable(),
   retentionDueDate: calendarDateSchema.nullable(),
   note: longTextSchema.nullable(),
   createdAt: instantSchema,

@@ -1,7 +1,7 @@
 import {
   applyInvoiceSign,
   calculateUnsignedAmounts,
-  listVatRateTotals,
+  calculateVatBreakdown,
   sumInvoiceLines,
   type InvoiceLines,
 } from "@/domain/finances/invoice-amounts"
@@ -16,6 +16,7 @@ export type CalculationStepName =
   | "deduction"
   | "discount"
   | "retention"
+  | "retentionAtRate"
   | "creditNotes"
   | "offset"
   | "due"
@@ -38,23 +39,15 @@ function omitZeroSteps(steps: CalculationStep[]): CalculationStep[] {
 
 /** Returns the arithmetic from net to gross, unsigned as the document states it. */
 export function listGrossSteps(lines: InvoiceLines): CalculationStep[] {
-  const rateTotals = listVatRateTotals(lines)
-  const { totalNetCents, vatCents, grossCents } = sumInvoiceLines(lines)
-  const grossStep: CalculationStep = { name: "gross", cents: grossCents, isTotal: true }
-  if (rateTotals.length === 1) {
-    return [
-      { name: "net", cents: totalNetCents },
-      { name: "vat", cents: vatCents, rateBp: lines.vatBp },
-      grossStep,
-    ]
-  }
+  const { rateTotals, roundingCents } = calculateVatBreakdown(lines)
+  const netName = rateTotals.length === 1 ? "net" : "netAtRate"
   return [
     ...rateTotals.flatMap((total): CalculationStep[] => [
-      { name: "netAtRate", cents: total.netCents, rateBp: total.vatBp },
+      { name: netName, cents: total.netCents, rateBp: total.vatBp },
       { name: "vat", cents: total.vatCents, rateBp: total.vatBp },
     ]),
-    ...omitZeroSteps([{ name: "vatAdjustment", cents: lines.vatAdjustmentCents }]),
-    grossStep,
+    ...omitZeroSteps([{ name: "vatAdjustment", cents: roundingCents }]),
+    { name: "gross", cents: sumInvoiceLines(lines).grossCents, isTotal: true },
   ]
 }
 
@@ -66,7 +59,9 @@ export function listDueSteps(invoice: CreditedInvoiceInput): CalculationStep[] {
     ...omitZeroSteps([
       { name: "deduction", cents: -invoice.deductionCents },
       { name: "discount", cents: -amounts.discountTakenCents, rateBp: invoice.discountBp },
-      { name: "retention", cents: -amounts.retainedCents },
+      invoice.retentionBp === null
+        ? { name: "retention", cents: -amounts.retainedCents }
+        : { name: "retentionAtRate", cents: -amounts.retainedCents, rateBp: invoice.retentionBp },
       { name: "creditNotes", cents: -amounts.creditedCents },
       { name: "offset", cents: -offsetCents },
     ]),

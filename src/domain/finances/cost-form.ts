@@ -57,7 +57,7 @@ export function createCostFormSchema(
   locale: string,
 ): z.ZodType<CostItemInput, CostFormValues> {
   return createReaderSchema(locale, (values: CostFormValues, reader) => {
-    const amount = readAmountFields(values, reader)
+    const { furtherVatLines, ...amount } = readAmountFields(values, reader)
     if (calculateGrossCents(amount) < 0) {
       reader.addIssue("vatAdjustment", "finances.errors.negativeGross")
     }

@@ -5,7 +5,7 @@ import { buildInvoiceFixture, buildPaymentFixture } from "@test/fixtures/finance
 
 function buildRow(id: string, overrides: Partial<InvoiceInput> = {}): Invoice {
   const { furtherVatLines, payments, ...fields } = buildInvoiceFixture(overrides)
-  return { ...fields, id, createdAt: "2027-03-01T10:00:00.000Z" }
+  return { ...fields, id, billingSeriesId: null, createdAt: "2027-03-01T10:00:00.000Z" }
 }
 
 function deriveAmounts(tables: Partial<FinanceTables>) {

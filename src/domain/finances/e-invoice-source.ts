@@ -16,6 +16,7 @@ export function isPrepaymentUndecided({
 export function pickPrepaymentValues(values: InvoiceFormValues): Partial<InvoiceFormValues> {
   return {
     kind: values.kind,
+    isFinalCredit: values.isFinalCredit,
     amountMode: values.amountMode,
     netAmount: values.netAmount,
     vatRate: values.vatRate,
@@ -23,6 +24,8 @@ export function pickPrepaymentValues(values: InvoiceFormValues): Partial<Invoice
     vatAdjustment: values.vatAdjustment,
     furtherVatLines: values.furtherVatLines,
     discountRate: values.discountRate,
+    hasDiscountBasis: values.hasDiscountBasis,
+    discountBasis: values.discountBasis,
     discountDeadline: values.discountDeadline,
     payments: values.payments,
   }

@@ -29,30 +29,24 @@ export const FILTER_TOTAL_NAMES = {
   overpaid: "overpaidCents",
 } as const satisfies Record<FinanceStateFilter, keyof ProjectTotals>
 
-export const ALL_TRADES = "all"
+/** The `tradeId` that selects the records without a trade. */
 export const NO_TRADE = "none"
 
+/** An id of null selects every record. */
 export interface FinanceFilter {
   state: FinanceStateFilter
-  /** A trade's id, `ALL_TRADES` or `NO_TRADE`. */
-  trade: string
+  tradeId: string | null
+  companyId: string | null
 }
 
-export const DEFAULT_FINANCE_FILTER: FinanceFilter = { state: "all", trade: ALL_TRADES }
+export const DEFAULT_FINANCE_FILTER: FinanceFilter = {
+  state: "all",
+  tradeId: null,
+  companyId: null,
+}
 
 /** A further filter is offered only while it is selected, and first, so that it is in view. */
 export function listOfferedStates(selectedState: FinanceStateFilter): FinanceStateFilter[] {
   const primaryStates: FinanceStateFilter[] = [...PRIMARY_STATE_FILTERS]
   return primaryStates.includes(selectedState) ? primaryStates : [selectedState, ...primaryStates]
-}
-
-/** Returns the `filter` of a request for the Finances tab. */
-export function serializeFinanceFilter({ state, trade }: FinanceFilter): string {
-  return `${state}:${trade}`
-}
-
-/** Also accepts the name of a state filter alone, such as "overdue". */
-export function parseFinanceFilter(text = ""): FinanceFilter {
-  const [stateName, trade = ALL_TRADES] = text.split(":")
-  return { state: STATE_FILTERS.find((state) => state === stateName) ?? "all", trade }
 }

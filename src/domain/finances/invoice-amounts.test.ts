@@ -94,8 +94,10 @@ test("gross and discount equal exact arithmetic", () => {
   fc.assert(
     fc.property(invoiceArbitrary, (invoice) => {
       const grossCents = calculateExactGross(invoice)
-      const discountBase = grossCents - BigInt(invoice.deductionCents)
-      const discountCents = divideExactly(discountBase * BigInt(invoice.discountBp), 10_000n)
+      const basisCents = BigInt(
+        invoice.discountBasisCents ?? grossCents - BigInt(invoice.deductionCents),
+      )
+      const discountCents = divideExactly(basisCents * BigInt(invoice.discountBp), 10_000n)
 
       expect(calculateInvoiceAmounts(invoice)).toMatchObject({
         grossCents: Number(grossCents),

@@ -17,6 +17,12 @@ export interface VatRateTotal extends VatLineInput {
   vatCents: number
 }
 
+interface VatBreakdown {
+  rateTotals: VatRateTotal[]
+  /** The part of the VAT adjustment that is in no rate's total. */
+  roundingCents: number
+}
+
 /** The results that are stored with the invoice, so that SQL only has to sum them. */
 export interface StoredInvoiceAmounts {
   totalNetCents: number
@@ -47,13 +53,31 @@ export function applyInvoiceSign(kind: InvoiceKind, cents: number): number {
   return kind === "credit_note" ? negateCents(cents) : cents
 }
 
+export function calculateLineGrossCents({ netCents, vatBp }: VatLineInput): number {
+  return netCents + calculateVatCents(netCents, vatBp)
+}
+
 /** Returns the unsigned net and VAT per rate. Lines of the same rate are added before rounding. */
-export function listVatRateTotals(invoice: InvoiceLines): VatRateTotal[] {
+function listVatRateTotals(invoice: InvoiceLines): VatRateTotal[] {
   const lines: VatLineInput[] = [invoice, ...(invoice.furtherVatLines ?? [])]
   return [...groupByKey(lines, (line) => line.vatBp)].map(([vatBp, rateLines]) => {
     const netCents = sumCents(rateLines.map((line) => line.netCents))
     return { vatBp, netCents, vatCents: calculateVatCents(netCents, vatBp) }
   })
+}
+
+/** With a single rate, the VAT adjustment belongs to that rate's VAT. */
+export function calculateVatBreakdown(invoice: InvoiceLines): VatBreakdown {
+  const { vatAdjustmentCents } = invoice
+  const rateTotals = listVatRateTotals(invoice)
+  if (rateTotals.length > 1) return { rateTotals, roundingCents: vatAdjustmentCents }
+  return {
+    rateTotals: rateTotals.map((total) => ({
+      ...total,
+      vatCents: total.vatCents + vatAdjustmentCents,
+    })),
+    roundingCents: 0,
+  }
 }
 
 export function sumInvoiceLines(
@@ -74,7 +98,8 @@ function findPaidDate(payments: PaymentInput[]): string | null {
 export function calculateUnsignedAmounts(invoice: InvoiceInput, creditedCents = 0): InvoiceAmounts {
   const { payments, deductionCents } = invoice
   const { totalNetCents, vatCents, grossCents } = sumInvoiceLines(invoice)
-  const discountCents = scaleCents(grossCents - deductionCents, invoice.discountBp, FULL_RATE_BP)
+  const discountBasisCents = invoice.discountBasisCents ?? grossCents - deductionCents
+  const discountCents = scaleCents(discountBasisCents, invoice.discountBp, FULL_RATE_BP)
   const discountTakenCents = invoice.discountTaken ? discountCents : 0
   const isRetentionPaidOut = payments.some((payment) => payment.isRetentionPayout)
   const retainedCents = isRetentionPaidOut ? 0 : invoice.retentionCents
@@ -113,6 +138,17 @@ export function calculateInvoiceAmounts(invoice: InvoiceInput, creditedCents = 0
     openCents: negateCents(amounts.openCents),
     overpaidCents: negateCents(amounts.overpaidCents),
   }
+}
+
+/** A retention that was typed as a percent follows the gross. */
+export function calculateRetentionCents(invoice: InvoiceInput): number {
+  if (invoice.retentionBp === null) return invoice.retentionCents
+  return scaleCents(sumInvoiceLines(invoice).grossCents, invoice.retentionBp, FULL_RATE_BP)
+}
+
+/** An overpayment has already paid that part of the retention. */
+export function calculateRetentionPayoutCents(amounts: StoredInvoiceAmounts): number {
+  return Math.max(amounts.retainedCents - amounts.overpaidCents, 0)
 }
 
 export function pickStoredAmounts(amounts: InvoiceAmounts): StoredInvoiceAmounts {

@@ -9,6 +9,7 @@ import {
   buildInvoiceFormValues,
   type InvoiceFormValues,
 } from "@/domain/finances/invoice-form-values"
+import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { creditNoteArbitrary, invoiceArbitrary } from "@test/finances/invoice-arbitraries"
 import { buildInvoiceFixture } from "@test/fixtures/finance-fixtures"
 
@@ -22,6 +23,7 @@ const CONTEXT: InvoiceFormContext = {
     {
       id: "first",
       kind: "progress",
+      isFinalCredit: false,
       number: "A-1",
       cumulativeNetCents: null,
       totalNetCents: 1_000_000,
@@ -33,6 +35,13 @@ function parseValues(overrides: Partial<InvoiceFormValues>, locale = "en-US") {
   return createInvoiceFormSchema(locale, async () => CONTEXT).safeParseAsync({
     ...VALUES,
     ...overrides,
+  })
+}
+
+function editInvoice(savedFields: Partial<InvoiceInput>, changes: Partial<InvoiceFormValues>) {
+  return parseValues({
+    ...buildInvoiceFormValues(buildInvoiceFixture(savedFields), "en-US"),
+    ...changes,
   })
 }
 
@@ -55,6 +64,33 @@ test("a typed gross of 9.99 is stored as net 8.39 with one cent of adjustment", 
   expect(result.data).toMatchObject({ netCents: 839, vatAdjustmentCents: 1 })
 })
 
+test("a gross of 9.99 stays when its VAT rate is corrected later", async () => {
+  const result = await editInvoice({ netCents: 839, vatAdjustmentCents: 1 }, { vatRate: "7" })
+
+  expect(result.data).toMatchObject({ netCents: 934, vatAdjustmentCents: 0 })
+})
+
+test("further VAT lines are gross amounts too in gross entry", async () => {
+  const furtherVatLines = [{ amount: "4.99", vatRate: "7" }]
+  const result = await parseValues({ amountMode: "gross", grossAmount: "19.95", furtherVatLines })
+
+  expect(result.data).toMatchObject({
+    netCents: 1676,
+    vatAdjustmentCents: 1,
+    furtherVatLines: [{ netCents: 466, vatBp: 700 }],
+  })
+})
+
+test("starting gross entry converts every VAT line", () => {
+  const values = { ...VALUES, furtherVatLines: [{ amount: "100", vatRate: "7" }] }
+
+  expect(convertAmountMode(values, "gross", "en-US")).toEqual({
+    amountMode: "gross",
+    grossAmount: "1190.00",
+    furtherVatLines: [{ amount: "107.00", vatRate: "7" }],
+  })
+})
+
 test("leaving gross entry fills the net amount and the VAT adjustment", () => {
   const changes = convertAmountMode(
     { ...VALUES, amountMode: "gross", grossAmount: "9.99" },
@@ -67,6 +103,7 @@ test("leaving gross entry fills the net amount and the VAT adjustment", () => {
     netAmount: "8.39",
     hasVatAdjustment: true,
     vatAdjustment: "0.01",
+    furtherVatLines: [],
   })
 })
 
@@ -74,6 +111,21 @@ test("a retention percent is stored as an amount", async () => {
   const result = await parseValues({ retentionMode: "percent", retentionRate: "5" })
 
   expect(result.data?.retentionCents).toBe(5950)
+})
+
+test("a retention percent follows a net that is corrected later", async () => {
+  const result = await editInvoice(
+    { retentionBp: 500, retentionCents: 5950 },
+    { netAmount: "1200" },
+  )
+
+  expect(result.data?.retentionCents).toBe(7140)
+})
+
+test("a paid amount of 0 saves no payment", async () => {
+  const result = await parseValues({ payments: [{ ...PAYMENT_ROW, amount: "0" }] })
+
+  expect(result.data?.payments).toEqual([])
 })
 
 test("a removed deduction is not saved", async () => {
@@ -106,7 +158,7 @@ describe("a cumulative net after 10,000 were billed", () => {
   })
 
   test("includes the further VAT lines", async () => {
-    const furtherVatLines = [{ netAmount: "1000", vatRate: "7" }]
+    const furtherVatLines = [{ amount: "1000", vatRate: "7" }]
     const result = await parseValues({
       ...cumulative,
       cumulativeNetAmount: "25000",
@@ -127,6 +179,23 @@ describe("a cumulative net after 10,000 were billed", () => {
   })
 })
 
+describe("an outdated invoice that subtracted 12,000 where 10,000 are billed now", () => {
+  const savedFields = {
+    kind: "progress",
+    cumulativeNetCents: 2_500_000,
+    netCents: 1_300_000,
+  } as const
+
+  test.each<[string, Partial<InvoiceFormValues>, number]>([
+    ["keeps its net when its note changes", { note: "Checked" }, 1_300_000],
+    ["keeps its net when its company changes", { companyId: "other" }, 1_300_000],
+    ["subtracts 10,000 when it is recalculated", { savedSubtraction: null }, 1_500_000],
+    ["subtracts 10,000 from a new cumulative net", { cumulativeNetAmount: "26000" }, 1_600_000],
+  ])("%s", async (_behaviour, changes, expectedNetCents) => {
+    expect((await editInvoice(savedFields, changes)).data?.netCents).toBe(expectedNetCents)
+  })
+})
+
 test.each<[string, string, Partial<InvoiceFormValues>]>([
   ["number", "finances.errors.numberRequired", { number: "  " }],
   ["number", "common.errors.nameTooLong", { number: "x".repeat(121) }],
@@ -139,11 +208,11 @@ test.each<[string, string, Partial<InvoiceFormValues>]>([
   [
     "netAmount",
     "finances.errors.negativeGross",
-    { furtherVatLines: [{ netAmount: "-1200", vatRate: "0" }] },
+    { furtherVatLines: [{ amount: "-1200", vatRate: "0" }] },
   ],
   [
     "payments.0.amount",
-    "common.errors.amountRequired",
+    "finances.errors.paidAmountRequired",
     { payments: [{ ...PAYMENT_ROW, amount: "" }] },
   ],
   [

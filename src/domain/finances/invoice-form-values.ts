@@ -8,13 +8,13 @@ import {
   formatOptionalAmountInput,
   type AmountFormValues,
 } from "@/domain/finances/amount-form-values"
+import { deriveSubtraction, type Subtraction } from "@/domain/finances/cumulative-billing"
 import {
   buildInvoiceInput,
   type InvoiceInput,
   type PaymentInput,
 } from "@/domain/finances/invoice-input"
 
-export type VatLineFormValues = { netAmount: string; vatRate: string }
 export type PaymentRowFormValues = { date: string; amount: string; isRetentionPayout: boolean }
 
 export const EMPTY_PAYMENT_ROW: PaymentRowFormValues = {
@@ -29,10 +29,14 @@ export type InvoiceFormValues = AmountFormValues & {
   tradeId: string
   number: string
   invoiceDate: string
+  isFinalCredit: boolean
   creditedInvoiceId: string
-  furtherVatLines: VatLineFormValues[]
+  /** Keeps the saved net until the user changes the cumulative net, or recalculates. */
+  savedSubtraction: Subtraction | null
   dueDate: string
   discountRate: string
+  hasDiscountBasis: boolean
+  discountBasis: string
   discountDeadline: string
   discountRecipient: string
   discountTaken: boolean
@@ -58,18 +62,32 @@ export function isBlankPaymentRow(row: PaymentRowFormValues): boolean {
   return row.date === "" && row.amount.trim() === ""
 }
 
+/** The first row is never the retention payout. */
+export function startsWithOrdinaryPayment(rows: { isRetentionPayout: boolean }[]): boolean {
+  return rows[0]?.isRetentionPayout === false
+}
+
 function buildPaymentRows(payments: PaymentInput[], locale: string): PaymentRowFormValues[] {
   const rows = payments.map(({ date, amountCents, isRetentionPayout }) => ({
     date,
     amount: formatAmountInput(amountCents, locale),
     isRetentionPayout,
   }))
-  const startsWithPayment = rows[0]?.isRetentionPayout === false
-  return startsWithPayment ? rows : [EMPTY_PAYMENT_ROW, ...rows]
+  return startsWithOrdinaryPayment(rows) ? rows : [EMPTY_PAYMENT_ROW, ...rows]
+}
+
+/** Returns the index of the form row that shows the payment at `paymentIndex`. */
+export function getPaymentRowIndex(payments: PaymentInput[], paymentIndex: number): number {
+  return startsWithOrdinaryPayment(payments) ? paymentIndex : paymentIndex + 1
+}
+
+function getRetentionMode(invoice: InvoiceInput): InvoiceFormValues["retentionMode"] {
+  if (invoice.retentionBp !== null) return "percent"
+  return invoice.retentionCents > 0 ? "amount" : "none"
 }
 
 export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): InvoiceFormValues {
-  const { cumulativeNetCents, discountBp } = invoice
+  const { cumulativeNetCents, discountBp, discountBasisCents, retentionBp } = invoice
   const hasDeduction = invoice.deductionCents > 0 || invoice.deductionReason !== null
   return {
     ...buildAmountFormValues(invoice, locale),
@@ -78,24 +96,25 @@ export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): I
     tradeId: invoice.tradeId ?? "",
     number: invoice.number,
     invoiceDate: invoice.invoiceDate,
+    isFinalCredit: invoice.isFinalCredit,
     creditedInvoiceId: invoice.creditedInvoiceId ?? "",
-    amountMode: cumulativeNetCents === null ? "net" : "cumulative",
-    cumulativeNetAmount:
-      cumulativeNetCents === null ? "" : formatAmountInput(cumulativeNetCents, locale),
-    furtherVatLines: invoice.furtherVatLines.map((line) => ({
-      netAmount: formatAmountInput(line.netCents, locale),
-      vatRate: formatPercentInput(line.vatBp, locale),
-    })),
+    ...(cumulativeNetCents !== null && {
+      amountMode: "cumulative",
+      cumulativeNetAmount: formatAmountInput(cumulativeNetCents, locale),
+    }),
+    savedSubtraction: deriveSubtraction(invoice),
     dueDate: invoice.dueDate ?? "",
     discountRate: discountBp === 0 ? "" : formatPercentInput(discountBp, locale),
+    hasDiscountBasis: discountBasisCents !== null,
+    discountBasis: discountBasisCents === null ? "" : formatAmountInput(discountBasisCents, locale),
     discountDeadline: invoice.discountDeadline ?? "",
     discountRecipient: invoice.discountRecipient ?? "",
     discountTaken: invoice.discountTaken,
     hasDeduction,
     deductionAmount: hasDeduction ? formatAmountInput(invoice.deductionCents, locale) : "",
     deductionReason: invoice.deductionReason ?? "",
-    retentionMode: invoice.retentionCents > 0 ? "amount" : "none",
-    retentionRate: "",
+    retentionMode: getRetentionMode(invoice),
+    retentionRate: retentionBp === null ? "" : formatPercentInput(retentionBp, locale),
     retentionAmount: formatOptionalAmountInput(invoice.retentionCents, locale),
     retentionDueDate: invoice.retentionDueDate ?? "",
     payments: buildPaymentRows(invoice.payments, locale),

@@ -4,7 +4,7 @@ export type VatLineInput = Pick<InvoiceVatLine, "netCents" | "vatBp">
 export type PaymentInput = Pick<Payment, "date" | "amountCents" | "isRetentionPayout">
 
 /** Everything that the user enters for one invoice. A credit note's amounts are positive. */
-export interface InvoiceInput extends Omit<Invoice, "id" | "createdAt"> {
+export interface InvoiceInput extends Omit<Invoice, "id" | "billingSeriesId" | "createdAt"> {
   furtherVatLines: VatLineInput[]
   payments: PaymentInput[]
 }
@@ -29,15 +29,18 @@ export function buildInvoiceInput(
     vatAdjustmentCents: 0,
     furtherVatLines: [],
     cumulativeNetCents: null,
+    isFinalCredit: false,
     creditedInvoiceId: null,
     dueDate: null,
     discountBp: 0,
+    discountBasisCents: null,
     discountDeadline: null,
     discountRecipient: null,
     discountTaken: false,
     deductionCents: 0,
     deductionReason: null,
     retentionCents: 0,
+    retentionBp: null,
     retentionDueDate: null,
     payments: [],
     note: null,

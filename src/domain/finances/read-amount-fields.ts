@@ -3,6 +3,8 @@ import { z } from "zod"
 import { parseSignedAmountCents } from "@/domain/amount-input"
 import type { AmountFormValues } from "@/domain/finances/amount-form-values"
 import type { FieldReader } from "@/domain/finances/field-reader"
+import { sumInvoiceLines, type InvoiceLines } from "@/domain/finances/invoice-amounts"
+import type { VatLineInput } from "@/domain/finances/invoice-input"
 import {
   AMOUNT_ERROR_KEYS,
   createAmountField,
@@ -11,9 +13,15 @@ import {
   type FieldSchema,
 } from "@/domain/form-fields"
 import { MAX_VAT_ADJUSTMENT_CENTS } from "@/domain/limits"
-import { splitGrossCents, type SingleRateAmount } from "@/domain/money"
+import { splitGrossCents, sumCents } from "@/domain/money"
 
-export function createSignedAmountField(locale: string): FieldSchema<number> {
+/** A VAT line whose amount is net or gross, depending on the form's `amountMode`. */
+interface TypedLine {
+  cents: number
+  vatBp: number
+}
+
+function createSignedAmountField(locale: string): FieldSchema<number> {
   return z.string().transform((text, context) => {
     const result = parseSignedAmountCents(text, locale)
     if (result.success) return result.cents
@@ -31,19 +39,49 @@ function createVatAdjustmentField(locale: string): FieldSchema<number | null> {
   )
 }
 
+function readFurtherLines(values: AmountFormValues, reader: FieldReader): TypedLine[] {
+  const amountField = createSignedAmountField(reader.locale)
+  const rateField = createVatRateField(reader.locale)
+  return values.furtherVatLines.map(({ amount, vatRate }, index) => ({
+    cents: reader.readField(`furtherVatLines.${index}.amount`, amount, amountField) ?? 0,
+    vatBp: reader.readField(`furtherVatLines.${index}.vatRate`, vatRate, rateField) ?? 0,
+  }))
+}
+
+/** Returns the net amounts, and the adjustment with which they yield the typed gross total. */
+function splitGrossLines(firstLine: TypedLine, furtherLines: TypedLine[]): Required<InvoiceLines> {
+  const convertToNet = ({ cents, vatBp }: TypedLine): VatLineInput => ({
+    netCents: splitGrossCents(cents, vatBp).netCents,
+    vatBp,
+  })
+  const furtherVatLines = furtherLines.map(convertToNet)
+  const lines = { ...convertToNet(firstLine), furtherVatLines, vatAdjustmentCents: 0 }
+  const typedGrossCents = sumCents([firstLine, ...furtherLines].map((line) => line.cents))
+  return { ...lines, vatAdjustmentCents: typedGrossCents - sumInvoiceLines(lines).grossCents }
+}
+
 /** In "cumulative" mode `netCents` is 0, because it depends on the earlier invoices. */
-export function readAmountFields(values: AmountFormValues, reader: FieldReader): SingleRateAmount {
+export function readAmountFields(
+  values: AmountFormValues,
+  reader: FieldReader,
+): Required<InvoiceLines> {
   const { locale } = reader
   const amountField = createAmountField(locale)
   const vatBp = reader.readField("vatRate", values.vatRate, createVatRateField(locale)) ?? 0
+  const furtherLines = readFurtherLines(values, reader)
   if (values.amountMode === "gross") {
-    const grossCents = reader.readField("grossAmount", values.grossAmount, amountField) ?? 0
-    return splitGrossCents(grossCents, vatBp)
+    const cents = reader.readField("grossAmount", values.grossAmount, amountField) ?? 0
+    return splitGrossLines({ cents, vatBp }, furtherLines)
   }
 
   const adjustmentField = createVatAdjustmentField(locale)
   const netCents =
     values.amountMode === "net" ? reader.readField("netAmount", values.netAmount, amountField) : 0
   const adjustmentCents = reader.readField("vatAdjustment", values.vatAdjustment, adjustmentField)
-  return { netCents: netCents ?? 0, vatBp, vatAdjustmentCents: adjustmentCents ?? 0 }
+  return {
+    netCents: netCents ?? 0,
+    vatBp,
+    vatAdjustmentCents: adjustmentCents ?? 0,
+    furtherVatLines: furtherLines.map((line) => ({ netCents: line.cents, vatBp: line.vatBp })),
+  }
 }

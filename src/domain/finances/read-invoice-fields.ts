@@ -1,59 +1,60 @@
-import { calculateNetCents, type SeriesInvoice } from "@/domain/finances/cumulative-billing"
+import { z } from "zod"
+
+import {
+  calculateNetCents,
+  sumBilledNetCents,
+  type SeriesInvoice,
+} from "@/domain/finances/cumulative-billing"
 import type { FieldReader } from "@/domain/finances/field-reader"
-import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import { calculateRetentionCents } from "@/domain/finances/invoice-amounts"
 import { isBlankPaymentRow, type InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import {
   buildInvoiceInput,
   type InvoiceInput,
   type PaymentInput,
-  type VatLineInput,
 } from "@/domain/finances/invoice-input"
-import { createSignedAmountField, readAmountFields } from "@/domain/finances/read-amount-fields"
+import { readAmountFields } from "@/domain/finances/read-amount-fields"
 import {
   createAmountField,
   createOptionalField,
   createPercentField,
   createRequiredNameField,
-  createVatRateField,
   optionalDateField,
   optionalLongTextField,
   optionalNameField,
   requiredDateField,
 } from "@/domain/form-fields"
 import { MAX_DISCOUNT_BP } from "@/domain/limits"
-import { FULL_RATE_BP, scaleCents } from "@/domain/money"
+import { FULL_RATE_BP } from "@/domain/money"
 
 const numberField = createRequiredNameField("finances.errors.numberRequired")
 const deductionReasonField = createRequiredNameField("finances.errors.deductionReasonRequired")
+const paidAmountTextField = z.string().trim().min(1, "finances.errors.paidAmountRequired")
 
-function readVatLines(values: InvoiceFormValues, reader: FieldReader): VatLineInput[] {
-  const amountField = createSignedAmountField(reader.locale)
-  const rateField = createVatRateField(reader.locale)
-  return values.furtherVatLines.map(({ netAmount, vatRate }, index) => ({
-    netCents: reader.readField(`furtherVatLines.${index}.netAmount`, netAmount, amountField) ?? 0,
-    vatBp: reader.readField(`furtherVatLines.${index}.vatRate`, vatRate, rateField) ?? 0,
-  }))
-}
-
+/** A paid amount of 0 is no payment. A retention payout of 0 still ends the hold. */
 function readPayments(values: InvoiceFormValues, reader: FieldReader): PaymentInput[] {
-  const amountField = createAmountField(reader.locale)
+  const amountField = paidAmountTextField.pipe(createAmountField(reader.locale))
   return values.payments.flatMap((row, index) => {
     if (isBlankPaymentRow(row)) return []
+    const amountCents = reader.readField(`payments.${index}.amount`, row.amount, amountField)
+    if (amountCents === 0 && !row.isRetentionPayout) return []
     return {
       date: reader.readField(`payments.${index}.date`, row.date, requiredDateField) ?? "",
-      amountCents: reader.readField(`payments.${index}.amount`, row.amount, amountField) ?? 0,
+      amountCents: amountCents ?? 0,
       isRetentionPayout: row.isRetentionPayout,
     }
   })
 }
 
 function readDiscount(values: InvoiceFormValues, reader: FieldReader): Partial<InvoiceInput> {
-  const { discountRate, discountDeadline, discountRecipient } = values
+  const { discountRate, discountBasis, discountDeadline, discountRecipient } = values
+  const basisField = createOptionalField(createAmountField(reader.locale))
   const rateField = createOptionalField(
     createPercentField(reader.locale, MAX_DISCOUNT_BP, "finances.errors.discountRateRange"),
   )
   return {
     discountBp: reader.readField("discountRate", discountRate, rateField) ?? 0,
+    discountBasisCents: reader.readField("discountBasis", discountBasis, basisField),
     discountDeadline: reader.readField("discountDeadline", discountDeadline, optionalDateField),
     discountRecipient: reader.readField("discountRecipient", discountRecipient, optionalNameField),
     discountTaken: values.discountTaken,
@@ -70,32 +71,19 @@ function readDeduction(values: InvoiceFormValues, reader: FieldReader): Partial<
   }
 }
 
-function readRetentionCents(
-  values: InvoiceFormValues,
-  reader: FieldReader,
-  grossCents: number,
-): number {
+function readRetention(values: InvoiceFormValues, reader: FieldReader): Partial<InvoiceInput> {
+  const { retentionMode, retentionAmount, retentionRate } = values
+  if (retentionMode === "none") return {}
+
   const { locale } = reader
-  if (values.retentionMode === "amount") {
-    const amountField = createAmountField(locale)
-    return reader.readField("retentionAmount", values.retentionAmount, amountField) ?? 0
+  const dueDate = reader.readField("retentionDueDate", values.retentionDueDate, optionalDateField)
+  if (retentionMode === "amount") {
+    const cents = reader.readField("retentionAmount", retentionAmount, createAmountField(locale))
+    return { retentionCents: cents ?? 0, retentionDueDate: dueDate }
   }
   const rateField = createPercentField(locale, FULL_RATE_BP, "finances.errors.retentionRateRange")
-  const retentionBp = reader.readField("retentionRate", values.retentionRate, rateField) ?? 0
-  return scaleCents(grossCents, retentionBp, FULL_RATE_BP)
-}
-
-function readRetention(
-  values: InvoiceFormValues,
-  reader: FieldReader,
-  grossCents: number,
-): Partial<InvoiceInput> {
-  if (values.retentionMode === "none") return {}
-  const { retentionDueDate } = values
-  return {
-    retentionCents: readRetentionCents(values, reader, grossCents),
-    retentionDueDate: reader.readField("retentionDueDate", retentionDueDate, optionalDateField),
-  }
+  const retentionBp = reader.readField("retentionRate", retentionRate, rateField)
+  return { retentionBp, retentionDueDate: dueDate }
 }
 
 function readCumulativeNetCents(values: InvoiceFormValues, reader: FieldReader): number | null {
@@ -125,19 +113,24 @@ export function readInvoiceFields(
     number: reader.readField("number", values.number, numberField) ?? "",
     invoiceDate: reader.readField("invoiceDate", values.invoiceDate, requiredDateField) ?? "",
     cumulativeNetCents: readCumulativeNetCents(values, reader),
-    furtherVatLines: readVatLines(values, reader),
     payments: readPayments(values, reader),
     note: reader.readField("note", values.note, optionalLongTextField),
   })
-  const invoice = { ...typedInvoice, netCents: calculateNetCents(typedInvoice, billedInvoices) }
+  const { savedSubtraction, isFinalCredit } = values
+  const billedNetCents =
+    savedSubtraction?.cumulativeNetCents === typedInvoice.cumulativeNetCents
+      ? savedSubtraction.billedNetCents
+      : sumBilledNetCents(billedInvoices)
+  const invoice = { ...typedInvoice, netCents: calculateNetCents(typedInvoice, billedNetCents) }
   if (values.kind === "credit_note") {
-    return { ...invoice, creditedInvoiceId: values.creditedInvoiceId || null }
+    return { ...invoice, isFinalCredit, creditedInvoiceId: values.creditedInvoiceId || null }
   }
-  return {
+  const invoiceWithTerms = {
     ...invoice,
     dueDate: reader.readField("dueDate", values.dueDate, optionalDateField),
     ...readDiscount(values, reader),
     ...readDeduction(values, reader),
-    ...readRetention(values, reader, calculateUnsignedAmounts(invoice).grossCents),
+    ...readRetention(values, reader),
   }
+  return { ...invoiceWithTerms, retentionCents: calculateRetentionCents(invoiceWithTerms) }
 }

@@ -38,7 +38,7 @@ function listFixedColumns({ t, project }: DocumentContext): CsvColumn[] {
     [t("finances.fields.retentionDueDate"), (row) => row.retentionDueDate],
     [t("finances.fields.deductionReason"), (row) => row.deductionReason],
     [t("finances.fields.note"), (row) => row.note],
-    createAmountColumn(t("finances.steps.vatAdjustment"), (row) => row.vatAdjustmentCents),
+    createAmountColumn(t("finances.steps.vatAdjustment"), (row) => row.roundingCents),
   ]
 }
 

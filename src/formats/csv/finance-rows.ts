@@ -1,10 +1,9 @@
 import {
   applyInvoiceSign,
-  listVatRateTotals,
+  calculateVatBreakdown,
   type VatRateTotal,
 } from "@/domain/finances/invoice-amounts"
 import { getInvoiceState } from "@/domain/finances/invoice-state"
-import { calculateVatCents } from "@/domain/money"
 import {
   getPaymentType,
   type CostItemRecord,
@@ -42,12 +41,13 @@ export interface FinanceRow {
   retentionDueDate?: string | null
   deductionReason?: string | null
   note?: string | null
-  vatAdjustmentCents?: number
+  roundingCents?: number
   rateTotals: VatRateTotal[]
 }
 
 function buildInvoiceRow({ t, today }: DocumentContext, invoice: InvoiceRecord): FinanceRow {
   const { kind, creditedInvoiceNumber } = invoice
+  const { rateTotals, roundingCents } = calculateVatBreakdown(invoice)
   return {
     ...invoice,
     type: t(`finances.kinds.${kind}`),
@@ -66,8 +66,8 @@ function buildInvoiceRow({ t, today }: DocumentContext, invoice: InvoiceRecord):
       overpaidCents: invoice.overpaidCents,
     },
     status: formatInvoiceState(kind, getInvoiceState(invoice, today), t),
-    vatAdjustmentCents: applyInvoiceSign(kind, invoice.vatAdjustmentCents),
-    rateTotals: listVatRateTotals(invoice).map(({ vatBp, netCents, vatCents }) => ({
+    roundingCents: applyInvoiceSign(kind, roundingCents),
+    rateTotals: rateTotals.map(({ vatBp, netCents, vatCents }) => ({
       vatBp,
       netCents: applyInvoiceSign(kind, netCents),
       vatCents: applyInvoiceSign(kind, vatCents),
@@ -89,14 +89,14 @@ function listPaymentRows({ t }: DocumentContext, invoice: InvoiceRecord): Financ
 }
 
 function buildCostItemRow({ t }: DocumentContext, costItem: CostItemRecord): FinanceRow {
-  const { netCents, vatBp, grossCents } = costItem
+  const { netCents, grossCents } = costItem
   return {
     ...costItem,
     type: t(`finances.categories.${costItem.category}`),
     description: costItem.title,
     amounts: { netCents, vatCents: grossCents - netCents, grossCents, paidCents: grossCents },
     status: t("finances.states.paid"),
-    rateTotals: [{ vatBp, netCents, vatCents: calculateVatCents(netCents, vatBp) }],
+    ...calculateVatBreakdown(costItem),
   }
 }
 

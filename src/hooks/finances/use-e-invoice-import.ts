@@ -4,7 +4,10 @@ import type { Project } from "@/domain/entities/project"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import { useToday } from "@/hooks/use-today"
-import { createEInvoiceDraft, hasNewInvoiceDraft } from "@/services/finances/create-e-invoice-draft"
+import {
+  createEInvoiceDraft,
+  hasNewInvoiceDraft,
+} from "@/services/e-invoice/create-e-invoice-draft"
 import type { ServiceContext } from "@/services/service-context"
 
 export type EInvoiceImportState =

@@ -79,7 +79,7 @@ export function useInvoiceFormContextQuery(
   return useDatabaseQuery(
     ["invoiceFormContext", invoiceId, references],
     (executor) => loadFormContext(executor, invoiceId, references),
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    { placeholderData: keepPreviousData },
   )
 }
 
@@ -91,7 +91,7 @@ export function useDuplicateInvoiceDateQuery(
     ["duplicateInvoiceDate", invoiceId, invoice.projectId, invoice.companyId, invoice.number],
     (executor) => findDuplicateInvoiceDate(executor, invoiceId, invoice),
     // Refetching after the save would find the new invoice as its own duplicate.
-    { enabled: invoice.number !== "", staleTime: "static", gcTime: 0 },
+    { enabled: invoice.number !== "", staleTime: "static" },
   )
 }
 
@@ -103,6 +103,6 @@ export function useCreditableInvoicesQuery(
   return useDatabaseQuery(
     ["creditableInvoices", creditNoteId, projectId, companyId, creditedInvoiceId],
     (executor) => listCreditableInvoices(executor, creditNoteId, creditNote),
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    { placeholderData: keepPreviousData },
   )
 }

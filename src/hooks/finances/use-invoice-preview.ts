@@ -1,18 +1,17 @@
 import { createContext } from "react"
 
 import type { Project } from "@/domain/entities/project"
-import type { SeriesInvoice } from "@/domain/finances/cumulative-billing"
 import type { InvoiceAmounts } from "@/domain/finances/invoice-amounts"
+import type { InvoiceFormContext } from "@/domain/finances/invoice-form-schema"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { useRequiredContext } from "@/hooks/use-required-context"
 
-export interface InvoicePreview {
+export interface InvoicePreview extends InvoiceFormContext {
   project: Project
   /** Null for a new invoice. */
   invoiceId: string | null
   /** The amounts are unsigned, as the document states them. */
   invoice: InvoiceInput & InvoiceAmounts
-  billedInvoices: SeriesInvoice[]
 }
 
 export const InvoicePreviewContext = createContext<InvoicePreview | null>(null)

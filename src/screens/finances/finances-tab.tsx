@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import ListFilter from "lucide-react-native/icons/list-filter"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -12,12 +13,7 @@ import { PagedList } from "@/components/query/paged-list"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FilterCapsules } from "@/components/ui/filter-capsules"
 import { Separator } from "@/components/ui/separator"
-import {
-  ALL_TRADES,
-  DEFAULT_FINANCE_FILTER,
-  listOfferedStates,
-  parseFinanceFilter,
-} from "@/domain/finances/finance-filter"
+import { DEFAULT_FINANCE_FILTER, listOfferedStates } from "@/domain/finances/finance-filter"
 import type { ProjectTabProps } from "@/domain/project-tabs"
 import { useFinanceRows } from "@/hooks/finances/use-finance-queries"
 
@@ -26,14 +22,14 @@ const ESTIMATED_ROW_HEIGHT = 96
 export function FinancesTab({ project, request }: ProjectTabProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [filter, setFilter] = useState(() => parseFinanceFilter(request?.filter))
+  const [filter, setFilter] = useState({ ...DEFAULT_FINANCE_FILTER, ...request?.financeFilter })
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string | null>(null)
   const rows = useFinanceRows(project.id, filter)
-  const isFiltered = filter.state !== "all" || filter.trade !== ALL_TRADES
+  const isFiltered = filter.state !== "all" || filter.tradeId !== null || filter.companyId !== null
 
   const emptyState = isFiltered ? (
     <EmptyState
-      icon={ReceiptText}
+      icon={ListFilter}
       title={t("finances.list.noMatchesTitle")}
       action={{
         label: t("finances.list.showAll"),
@@ -70,7 +66,6 @@ export function FinancesTab({ project, request }: ProjectTabProps): ReactElement
         emptyState={emptyState}
         renderRow={({ row }) => (
           <>
-            <Separator className="ml-4" />
             {row.recordType === "cost" ? (
               <CostItemRow costItem={row} currency={project.currency} />
             ) : (
@@ -80,6 +75,7 @@ export function FinancesTab({ project, request }: ProjectTabProps): ReactElement
                 onRecordPayment={() => setPaymentInvoiceId(row.id)}
               />
             )}
+            <Separator className="ml-4" />
           </>
         )}
       />

@@ -6,8 +6,9 @@ import { DeleteInvoiceButton } from "@/components/finances/detail/delete-invoice
 import { InvoiceDetails } from "@/components/finances/detail/invoice-details"
 import { getPaymentLabels } from "@/components/finances/payment/payment-labels"
 import { PaymentSheet } from "@/components/finances/payment/payment-sheet"
-import { QueryBoundary } from "@/components/query/query-boundary"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
+import { ActionBar } from "@/components/ui/action-bar"
 import { Button } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
@@ -25,49 +26,52 @@ export function InvoiceDetailScreen({
   const projectQuery = useProjectQuery(projectId)
   const invoiceQuery = useInvoiceQuery(invoiceId)
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(false)
-  const invoice = invoiceQuery.data
 
   return (
     <ScreenQueryBoundary query={projectQuery}>
       {(project) => (
-        <Screen>
-          <ScreenHeader
-            title={t(
-              `finances.kinds.${invoice?.kind === "credit_note" ? "credit_note" : "standard"}`,
-            )}
-            subtitle={invoice?.number}
-            right={
-              invoice && (
-                <>
-                  <DeleteInvoiceButton invoice={invoice} />
-                  <IconButton
-                    icon={Pencil}
-                    label={t("finances.detail.edit")}
-                    onPress={() => navigation.navigate("InvoiceForm", { projectId, invoiceId })}
+        <RecordQueryBoundary query={invoiceQuery}>
+          {(invoice) => (
+            <Screen>
+              <ScreenHeader
+                title={
+                  invoice.kind === "credit_note"
+                    ? t("finances.kinds.credit_note")
+                    : t("finances.kinds.standard")
+                }
+                subtitle={invoice.number}
+                right={
+                  <>
+                    <IconButton
+                      icon={Pencil}
+                      label={t("finances.form.editInvoice")}
+                      onPress={() => navigation.navigate("InvoiceForm", { projectId, invoiceId })}
+                    />
+                    <DeleteInvoiceButton invoice={invoice} />
+                  </>
+                }
+                onBack={() => navigation.goBack()}
+              />
+              <InvoiceDetails invoice={invoice} currency={project.currency} />
+              {invoice.openCents !== 0 && (
+                <ActionBar>
+                  <Button
+                    label={getPaymentLabels(invoice.kind, t).record}
+                    className="grow"
+                    onPress={() => setIsPaymentSheetOpen(true)}
                   />
-                </>
-              )
-            }
-            onBack={() => navigation.goBack()}
-          />
-          <QueryBoundary query={invoiceQuery}>
-            {() => invoice && <InvoiceDetails invoice={invoice} currency={project.currency} />}
-          </QueryBoundary>
-          {invoice && invoice.openCents !== 0 && (
-            <Button
-              label={getPaymentLabels(invoice.kind, t).record}
-              className="mx-4 my-3"
-              onPress={() => setIsPaymentSheetOpen(true)}
-            />
+                </ActionBar>
+              )}
+              {isPaymentSheetOpen && (
+                <PaymentSheet
+                  project={project}
+                  invoiceId={invoiceId}
+                  onClose={() => setIsPaymentSheetOpen(false)}
+                />
+              )}
+            </Screen>
           )}
-          {isPaymentSheetOpen && (
-            <PaymentSheet
-              project={project}
-              invoiceId={invoiceId}
-              onClose={() => setIsPaymentSheetOpen(false)}
-            />
-          )}
-        </Screen>
+        </RecordQueryBoundary>
       )}
     </ScreenQueryBoundary>
   )

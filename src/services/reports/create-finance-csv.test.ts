@@ -75,6 +75,10 @@ test("a cost counts as paid", () => {
   expect(rows[6]).toMatchObject({ Description: "Building permit", VAT: "1.60", Paid: "9.99" })
 })
 
+test("the VAT adjustment of a single rate is in that rate's column", () => {
+  expect(rows[6]).toMatchObject({ "VAT 19%": "1.60", "VAT rounding": "0.00" })
+})
+
 test("payments follow by date, and a refund is negative", () => {
   expect(rows.slice(7).map((row) => [row.Type, row.Date, row["Invoice number"], row.Paid])).toEqual(
     [

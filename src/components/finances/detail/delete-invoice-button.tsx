@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { DeleteRecordButton } from "@/components/records/delete-record-button"
 import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import { deleteInvoice } from "@/database/repositories/invoice-repository"
+import { joinTexts } from "@/domain/join-texts"
 
 export interface DeleteInvoiceButtonProps {
   invoice: InvoiceWithRelations
@@ -23,8 +24,8 @@ export function DeleteInvoiceButton({ invoice }: DeleteInvoiceButtonProps): Reac
     <DeleteRecordButton
       projectId={invoice.projectId}
       label={t("finances.detail.delete")}
-      dialogTitle={t("finances.detail.deleteTitle", { name: invoice.number })}
-      dialogMessage={consequences.filter(Boolean).join(" ")}
+      dialogTitle={t("common.deleteTitle", { name: invoice.number })}
+      dialogMessage={joinTexts(consequences, " ")}
       deleteRecord={(transaction) => deleteInvoice(transaction, invoice.id)}
     />
   )

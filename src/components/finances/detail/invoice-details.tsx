@@ -6,8 +6,8 @@ import { ScrollView, View } from "react-native"
 import { AttachmentStrip } from "@/components/attachments/attachment-strip"
 import { CalculationRows } from "@/components/finances/calculation-rows"
 import { InvoiceFacts } from "@/components/finances/detail/invoice-facts"
-import { OutdatedInvoiceBanner } from "@/components/finances/detail/outdated-invoice-banner"
 import { RetentionPayoutButton } from "@/components/finances/detail/retention-payout-button"
+import { SubtractionSection } from "@/components/finances/detail/subtraction-section"
 import { FigureRow } from "@/components/finances/figure-row"
 import { HeadlineAmount } from "@/components/finances/headline-amount"
 import { InvoiceHintList } from "@/components/finances/invoice-hint-list"
@@ -18,6 +18,7 @@ import { SectionHeading } from "@/components/ui/section-heading"
 import { Text } from "@/components/ui/text"
 import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import { listCalculationSteps } from "@/domain/finances/calculation-steps"
+import { getPaymentRowIndex } from "@/domain/finances/invoice-form-values"
 import { listInvoiceHints } from "@/domain/finances/invoice-hints"
 import { getInvoiceState } from "@/domain/finances/invoice-state"
 import { useOwnerAttachmentsQuery } from "@/hooks/attachments/use-owner-attachments-query"
@@ -38,10 +39,14 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
   const receipts = useOwnerAttachmentsQuery(invoiceId).data ?? []
   const linkedInvoices = creditedInvoice === null ? invoice.creditNotes : [creditedInvoice]
 
+  function editPayment(paymentIndex: number): void {
+    const focusedPaymentRowIndex = getPaymentRowIndex(payments, paymentIndex)
+    navigation.navigate("InvoiceForm", { projectId, invoiceId, focusedPaymentRowIndex })
+  }
+
   function openLinkedInvoice(linkedInvoiceId: string): void {
-    // Pushing could put one invoice on the stack twice, and deleting it would leave an empty screen.
     navigation.dispatch(
-      StackActions.replace("InvoiceDetail", { projectId, invoiceId: linkedInvoiceId }),
+      StackActions.push("InvoiceDetail", { projectId, invoiceId: linkedInvoiceId }),
     )
   }
 
@@ -56,13 +61,16 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
           {(kind === "progress" || kind === "final") && (
             <Badge label={t(`finances.kinds.${kind}`)} />
           )}
+          {invoice.isFinalCredit && <Badge label={t("finances.kinds.final")} />}
           <InvoiceStateBadge kind={kind} state={getInvoiceState(invoice, today)} />
         </View>
         <View className="flex-row flex-wrap justify-center gap-x-3">
           <InvoiceHintList hints={listInvoiceHints(invoice, today)} currency={currency} />
         </View>
       </View>
-      {invoice.isOutdated && <OutdatedInvoiceBanner invoice={invoice} currency={currency} />}
+      {invoice.cumulativeNetCents !== null && (
+        <SubtractionSection invoice={invoice} currency={currency} />
+      )}
       <ListSection title={t("finances.sections.calculation")}>
         <View className="px-4 py-2">
           <CalculationRows steps={listCalculationSteps(invoice)} currency={currency} />
@@ -73,7 +81,7 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
         <ListSection
           title={t(`finances.sections.${kind === "credit_note" ? "refunds" : "payments"}`)}
         >
-          {payments.map((payment) => (
+          {payments.map((payment, index) => (
             <FigureRow
               key={payment.id}
               label={formatDate(payment.date)}
@@ -81,7 +89,7 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
                 payment.isRetentionPayout ? t("finances.payment.retentionPayout") : undefined
               }
               amount={formatMoney(payment.amountCents, currency)}
-              onPress={() => navigation.navigate("InvoiceForm", { projectId, invoiceId })}
+              onPress={() => editPayment(index)}
             />
           ))}
         </ListSection>

@@ -16,18 +16,18 @@ export interface InvoiceFactsProps {
 export function InvoiceFacts({ invoice, currency }: InvoiceFactsProps): ReactElement {
   const { t } = useTranslation()
   const { formatDate, formatMoney, formatPercent } = useFormatters()
-  const { dueDate, discountBp, discountDeadline, retentionDueDate, cumulativeNetCents } = invoice
+  const { dueDate, discountBp, discountBasisCents, discountDeadline, retentionDueDate } = invoice
   const discountText = `${formatPercent(discountBp)} (${formatMoney(invoice.discountCents, currency)})`
   const facts: [label: string, value: string | null][] = [
     [t("trades.trade"), invoice.tradeName],
     [t("finances.fields.number"), invoice.number],
     [t("finances.fields.invoiceDate"), formatDate(invoice.invoiceDate)],
     [t("finances.fields.dueDate"), dueDate && formatDate(dueDate)],
-    [
-      t("finances.fields.cumulativeNetAmount"),
-      cumulativeNetCents === null ? null : formatMoney(cumulativeNetCents, currency),
-    ],
     [t("finances.fields.discountRate"), discountBp === 0 ? null : discountText],
+    [
+      t("finances.fields.discountBasis"),
+      discountBasisCents === null ? null : formatMoney(discountBasisCents, currency),
+    ],
     [t("finances.fields.discountDeadline"), discountDeadline && formatDate(discountDeadline)],
     [t("finances.fields.discountRecipient"), invoice.discountRecipient],
     [t("finances.fields.deductionReason"), invoice.deductionReason],

@@ -6,6 +6,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useToast } from "@/components/ui/toast"
 import { payOutRetention } from "@/database/repositories/invoice-repository"
 import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
+import { calculateRetentionPayoutCents } from "@/domain/finances/invoice-amounts"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 import { useToday } from "@/hooks/use-today"
@@ -46,7 +47,7 @@ export function RetentionPayoutButton({
         isOpen={isDialogOpen}
         title={t("finances.detail.payOutRetention")}
         message={t("finances.detail.payOutMessage", {
-          amount: formatMoney(invoice.retainedCents, currency),
+          amount: formatMoney(calculateRetentionPayoutCents(invoice), currency),
         })}
         confirmLabel={t("finances.detail.payOut")}
         isLoading={payout.isPending}

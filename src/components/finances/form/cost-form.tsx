@@ -2,13 +2,13 @@ import { useMemo, type ReactElement } from "react"
 import { FormProvider, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { AttachmentField } from "@/components/attachments/attachment-field"
 import { TradePickerField } from "@/components/companies/trade-picker-field"
 import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
 import { CalculationPanel } from "@/components/finances/calculation-panel"
 import { CalculationRows } from "@/components/finances/calculation-rows"
 import { AmountFields } from "@/components/finances/form/amount-fields"
 import { GrossModeButton } from "@/components/finances/form/gross-mode-button"
+import { ReceiptLayout } from "@/components/finances/form/receipt-layout"
 import { ChoiceField } from "@/components/form/choice-field"
 import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
@@ -58,7 +58,7 @@ export function CostForm({ project, session }: CostFormProps): ReactElement {
           <DeleteRecordButton
             projectId={projectId}
             label={t("finances.form.deleteCost")}
-            dialogTitle={t("finances.detail.deleteTitle", { name: session.savedValues.title })}
+            dialogTitle={t("common.deleteTitle", { name: session.savedValues.title })}
             dialogMessage={t("finances.form.deleteCostMessage")}
             deleteRecord={(transaction) => deleteCostItem(transaction, costItemId)}
             onDeleted={draft.closeDraft}
@@ -66,39 +66,36 @@ export function CostForm({ project, session }: CostFormProps): ReactElement {
         )
       }
     >
-      <FormSection>
-        <TextField control={control} name="title" label={t("finances.fields.title")} />
-        <ChoiceField
-          control={control}
-          name="category"
-          label={t("finances.fields.category")}
-          options={COST_CATEGORIES.map((value) => ({
-            value,
-            label: t(`finances.categories.${value}`),
-          }))}
-        />
-        <DateField control={control} name="date" label={t("finances.fields.date")} />
-        <TradePickerField control={control} name="tradeId" projectId={projectId} />
-      </FormSection>
-      <FormSection title={t("finances.sections.amount")}>
-        <FormProvider {...form}>
-          <AmountFields currency={currency} />
-          <GrossModeButton />
-        </FormProvider>
-        <CalculationPanel>
-          <CalculationRows steps={steps} currency={currency} />
-        </CalculationPanel>
-      </FormSection>
-      <FormSection title={t("finances.sections.receipts")}>
-        <AttachmentField
+      <FormProvider {...form}>
+        <ReceiptLayout
           draft={draft}
           projectId={projectId}
           ownerType="cost"
-          kind="receipt"
-          acceptsFiles
-        />
-        <TextField control={control} name="note" label={t("finances.fields.note")} multiline />
-      </FormSection>
+          isReceiptFirst={session.unsavedAttachments.length > 0}
+        >
+          <FormSection>
+            <TextField control={control} name="title" label={t("finances.fields.title")} />
+            <ChoiceField
+              control={control}
+              name="category"
+              label={t("finances.fields.category")}
+              options={COST_CATEGORIES.map((value) => ({
+                value,
+                label: t(`finances.categories.${value}`),
+              }))}
+            />
+            <DateField control={control} name="date" label={t("finances.fields.date")} />
+            <TradePickerField control={control} name="tradeId" projectId={projectId} />
+          </FormSection>
+          <FormSection title={t("finances.sections.amount")}>
+            <AmountFields currency={currency} />
+            <GrossModeButton />
+            <CalculationPanel>
+              <CalculationRows steps={steps} currency={currency} />
+            </CalculationPanel>
+          </FormSection>
+        </ReceiptLayout>
+      </FormProvider>
     </DraftFormScreen>
   )
 }

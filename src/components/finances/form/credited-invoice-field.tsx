@@ -3,8 +3,10 @@ import { useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { PickerField } from "@/components/form/picker-field"
+import { Banner } from "@/components/ui/banner"
 import type { Option } from "@/components/ui/option"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+import { joinTexts } from "@/domain/join-texts"
 import { useCreditableInvoicesQuery } from "@/hooks/finances/use-invoice-form-queries"
 import { useInvoicePreview } from "@/hooks/finances/use-invoice-preview"
 import { useFormatters } from "@/hooks/use-formatters"
@@ -13,18 +15,22 @@ export function CreditedInvoiceField(): ReactElement {
   const { t } = useTranslation()
   const { formatMoney } = useFormatters()
   const { control, setValues } = useFormContext<InvoiceFormValues>()
-  const { project, invoiceId, invoice } = useInvoicePreview()
+  const { project, invoiceId, invoice, creditableCents } = useInvoicePreview()
   const { creditedInvoiceId } = invoice
   const invoices = useCreditableInvoicesQuery(invoiceId, invoice).data
+  const paidCents = invoices?.find(({ id }) => id === creditedInvoiceId)?.paidCents ?? 0
+  const isOverpaidByLink =
+    paidCents > 0 && creditableCents !== null && paidCents > creditableCents - invoice.grossCents
 
   const options = useMemo((): Option[] => {
     if (invoices === undefined) return []
-    const invoiceOptions = invoices.map(({ id, number, companyName, grossCents }) => ({
+    const invoiceOptions = invoices.map(({ id, number, companyName, openCents }) => ({
       value: id,
       label: number,
-      sublabel: [companyName, formatMoney(grossCents, project.currency)]
-        .filter(Boolean)
-        .join(" · "),
+      sublabel: joinTexts([
+        companyName,
+        t("finances.hints.open", { amount: formatMoney(openCents, project.currency) }),
+      ]),
     }))
     // A restored draft can name an invoice that was deleted since. It must stay clearable.
     const isDeleted =
@@ -46,14 +52,26 @@ export function CreditedInvoiceField(): ReactElement {
   }
 
   return (
-    <PickerField
-      control={control}
-      name="creditedInvoiceId"
-      label={t("finances.fields.creditedInvoice")}
-      hint={t("finances.form.creditedInvoiceHint")}
-      options={options}
-      isClearable
-      onValueChange={copyCompanyAndTrade}
-    />
+    <>
+      <PickerField
+        control={control}
+        name="creditedInvoiceId"
+        label={t("finances.fields.creditedInvoice")}
+        hint={t("finances.form.creditedInvoiceHint")}
+        options={options}
+        isClearable
+        onValueChange={copyCompanyAndTrade}
+      />
+      {isOverpaidByLink && (
+        <Banner
+          tone="warning"
+          message={t("finances.form.creditOverpays")}
+          action={{
+            label: t("finances.form.unlinkCreditNote"),
+            onPress: () => setValues({ creditedInvoiceId: "" }),
+          }}
+        />
+      )}
+    </>
   )
 }

@@ -12,9 +12,7 @@ import { AddRow } from "@/components/form/add-row"
 import { AmountField } from "@/components/form/amount-field"
 import { FormSection } from "@/components/form/form-section"
 import { PercentField } from "@/components/form/percent-field"
-import { convertAmountMode } from "@/domain/finances/convert-amount-mode"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
-import { useFormatters } from "@/hooks/use-formatters"
 
 export interface InvoiceAmountSectionProps {
   currency: string
@@ -22,25 +20,18 @@ export interface InvoiceAmountSectionProps {
 
 export function InvoiceAmountSection({ currency }: InvoiceAmountSectionProps): ReactElement {
   const { t } = useTranslation()
-  const { locale } = useFormatters()
-  const { control, getValues, setValue, setValues } = useFormContext<InvoiceFormValues>()
+  const { control, setValue } = useFormContext<InvoiceFormValues>()
   const [amountMode, hasVatAdjustment] = useWatch({
     control,
     name: ["amountMode", "hasVatAdjustment"],
   })
   const vatLines = useFieldArray({ control, name: "furtherVatLines" })
-
-  function addVatLine(): void {
-    // A gross amount can be split for one rate only.
-    if (amountMode === "gross") setValues(convertAmountMode(getValues(), "net", locale))
-    vatLines.append({ netAmount: "", vatRate: "" })
-  }
+  const lineAmountName = amountMode === "gross" ? "lineGrossAmount" : "lineNetAmount"
 
   return (
     <FormSection title={t("finances.sections.amount")}>
       <AmountFields currency={currency} />
-      {amountMode === "cumulative" && <CumulativeSubtraction />}
-      {amountMode !== "cumulative" && vatLines.fields.length === 0 && <GrossModeButton />}
+      {amountMode === "cumulative" ? <CumulativeSubtraction /> : <GrossModeButton />}
       {vatLines.fields.map((line, index) => {
         const lineNumber = index + 2
         return (
@@ -52,8 +43,8 @@ export function InvoiceAmountSection({ currency }: InvoiceAmountSectionProps): R
             <View className="flex-row flex-wrap gap-3">
               <AmountField
                 control={control}
-                name={`furtherVatLines.${index}.netAmount`}
-                label={t("finances.fields.lineNetAmount", { lineNumber })}
+                name={`furtherVatLines.${index}.amount`}
+                label={t(`finances.fields.${lineAmountName}`, { lineNumber })}
                 currency={currency}
                 hasSignToggle
                 className="min-w-48 flex-5"
@@ -70,7 +61,10 @@ export function InvoiceAmountSection({ currency }: InvoiceAmountSectionProps): R
       })}
       <GrossFigures />
       <View>
-        <AddRow label={t("finances.form.addVatLine")} onPress={addVatLine} />
+        <AddRow
+          label={t("finances.form.addVatLine")}
+          onPress={() => vatLines.append({ amount: "", vatRate: "" })}
+        />
         {!hasVatAdjustment && amountMode !== "gross" && (
           <AddRow
             label={t("finances.form.addVatAdjustment")}

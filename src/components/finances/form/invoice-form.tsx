@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from "react"
 import { FormProvider, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { AttachmentField } from "@/components/attachments/attachment-field"
 import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
 import { ImportedFileSection } from "@/components/finances/e-invoice/imported-file-section"
 import { InvoiceAmountSection } from "@/components/finances/form/invoice-amount-section"
@@ -11,8 +10,7 @@ import { InvoicePaymentsSection } from "@/components/finances/form/invoice-payme
 import { InvoicePreviewProvider } from "@/components/finances/form/invoice-preview-provider"
 import { InvoiceSaveButton } from "@/components/finances/form/invoice-save-button"
 import { InvoiceTermsSection } from "@/components/finances/form/invoice-terms-section"
-import { FormSection } from "@/components/form/form-section"
-import { TextField } from "@/components/form/text-field"
+import { ReceiptLayout } from "@/components/finances/form/receipt-layout"
 import { saveInvoice } from "@/database/repositories/invoice-repository"
 import type { Project } from "@/domain/entities/project"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
@@ -24,9 +22,14 @@ import { ignoreFailure } from "@/services/ignore-failure"
 export interface InvoiceFormProps {
   project: Project
   session: FormSession<InvoiceFormValues>
+  focusedPaymentRowIndex: number | undefined
 }
 
-export function InvoiceForm({ project, session }: InvoiceFormProps): ReactElement {
+export function InvoiceForm({
+  project,
+  session,
+  focusedPaymentRowIndex,
+}: InvoiceFormProps): ReactElement {
   const { t } = useTranslation()
   const { id: projectId, currency } = project
   const invoiceId = session.identity.recordId
@@ -38,7 +41,12 @@ export function InvoiceForm({ project, session }: InvoiceFormProps): ReactElemen
   const { form, draft } = draftForm
   const { control, subscribe, trigger } = form
   const { isSubmitted } = form.formState
-  const isImported = useWatch({ control, name: "importedFileName" }) !== ""
+  const [kind, importedFileName, eInvoice] = useWatch({
+    control,
+    name: ["kind", "importedFileName", "eInvoice"],
+  })
+  const isImported = importedFileName !== ""
+  const recordName = kind === "credit_note" ? "CreditNote" : "Invoice"
 
   // react-hook-form revalidates only the changed field, but a rule's error can be fixed in another.
   useEffect(() => {
@@ -50,27 +58,24 @@ export function InvoiceForm({ project, session }: InvoiceFormProps): ReactElemen
     <DraftFormScreen
       // An imported file always arrives as a draft, and has a notice of its own.
       draftForm={isImported ? { ...draftForm, draft: { ...draft, isRestored: false } } : draftForm}
-      title={invoiceId === null ? t("finances.form.newInvoice") : t("finances.detail.edit")}
+      title={t(`finances.form.${invoiceId === null ? "new" : "edit"}${recordName}`)}
       subtitle={project.name}
       footer={<InvoiceSaveButton draftForm={draftForm} currency={currency} />}
     >
       <FormProvider {...form}>
         <InvoicePreviewProvider project={project} invoiceId={invoiceId}>
           {isImported && <ImportedFileSection project={project} />}
-          <InvoiceIdentitySection projectId={projectId} />
-          <InvoiceAmountSection currency={currency} />
-          <InvoiceTermsSection currency={currency} />
-          <InvoicePaymentsSection currency={currency} />
-          <FormSection title={t("finances.sections.receipts")}>
-            <AttachmentField
-              draft={draft}
-              projectId={projectId}
-              ownerType="invoice"
-              kind="receipt"
-              acceptsFiles
-            />
-            <TextField control={control} name="note" label={t("finances.fields.note")} multiline />
-          </FormSection>
+          <ReceiptLayout
+            draft={draft}
+            projectId={projectId}
+            ownerType="invoice"
+            isReceiptFirst={session.unsavedAttachments.length > 0 && eInvoice === null}
+          >
+            <InvoiceIdentitySection projectId={projectId} />
+            <InvoiceAmountSection currency={currency} />
+            <InvoiceTermsSection currency={currency} />
+            <InvoicePaymentsSection currency={currency} focusedRowIndex={focusedPaymentRowIndex} />
+          </ReceiptLayout>
         </InvoicePreviewProvider>
       </FormProvider>
     </DraftFormScreen>

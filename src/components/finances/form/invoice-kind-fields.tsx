@@ -4,29 +4,35 @@ import { useTranslation } from "react-i18next"
 
 import { CreditedInvoiceField } from "@/components/finances/form/credited-invoice-field"
 import { PickerField } from "@/components/form/picker-field"
+import { SwitchField } from "@/components/form/switch-field"
 import { ListRow } from "@/components/ui/list-row"
 import { INVOICE_KINDS } from "@/domain/entities/invoice"
 import { formatOptionalAmountInput } from "@/domain/finances/amount-form-values"
+import { convertAmountMode } from "@/domain/finances/convert-amount-mode"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import { useInvoicePreview } from "@/hooks/finances/use-invoice-preview"
 import { useFormatters } from "@/hooks/use-formatters"
 
 const CUMULATIVE_KINDS: string[] = ["progress", "final"]
 
-/** The invoice's kind, and the one further question that each kind raises. */
+/** The invoice's kind, and the further questions that each kind raises. */
 export function InvoiceKindFields(): ReactElement {
   const { t } = useTranslation()
   const { locale } = useFormatters()
-  const { control, setValues } = useFormContext<InvoiceFormValues>()
+  const { control, getValues, setValues } = useFormContext<InvoiceFormValues>()
   const { invoice } = useInvoicePreview()
   const isCumulative = useWatch({ control, name: "amountMode" }) === "cumulative"
 
+  /** Fills only an empty field, so that switching back and forth changes no amount. */
   function setCumulative(isEnabled: boolean): void {
     if (isEnabled) {
-      const cumulativeNetAmount = formatOptionalAmountInput(invoice.totalNetCents, locale)
-      setValues({ amountMode: "cumulative", cumulativeNetAmount })
+      const cumulativeNetAmount =
+        getValues("cumulativeNetAmount") || formatOptionalAmountInput(invoice.totalNetCents, locale)
+      const netValues = convertAmountMode(getValues(), "net", locale)
+      setValues({ ...netValues, amountMode: "cumulative", cumulativeNetAmount })
     } else {
-      const netAmount = formatOptionalAmountInput(Math.max(invoice.netCents, 0), locale)
+      const netAmount =
+        getValues("netAmount") || formatOptionalAmountInput(Math.max(invoice.netCents, 0), locale)
       setValues({ amountMode: "net", netAmount })
     }
   }
@@ -45,7 +51,17 @@ export function InvoiceKindFields(): ReactElement {
         options={INVOICE_KINDS.map((value) => ({ value, label: t(`finances.kinds.${value}`) }))}
         onValueChange={handleKindChange}
       />
-      {invoice.kind === "credit_note" && <CreditedInvoiceField />}
+      {invoice.kind === "credit_note" && (
+        <>
+          <CreditedInvoiceField />
+          <SwitchField
+            control={control}
+            name="isFinalCredit"
+            label={t("finances.fields.isFinalCredit")}
+            hint={t("finances.form.finalCreditHint")}
+          />
+        </>
+      )}
       {(isCumulative || CUMULATIVE_KINDS.includes(invoice.kind)) && (
         <ListRow
           label={t("finances.fields.isCumulative")}

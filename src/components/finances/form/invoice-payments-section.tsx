@@ -13,12 +13,14 @@ import { FormSection } from "@/components/form/form-section"
 import {
   EMPTY_PAYMENT_ROW,
   isBlankPaymentRow,
+  startsWithOrdinaryPayment,
   type InvoiceFormValues,
 } from "@/domain/finances/invoice-form-values"
 import { useToday } from "@/hooks/use-today"
 
 export interface InvoicePaymentsSectionProps {
   currency: string
+  focusedRowIndex: number | undefined
 }
 
 /** Gives the fields of each further row a label of their own, such as "Paid amount 2". */
@@ -28,6 +30,7 @@ function appendRowNumber(label: string, rowIndex: number): string {
 
 export function InvoicePaymentsSection({
   currency,
+  focusedRowIndex,
 }: InvoicePaymentsSectionProps): ReactElement | null {
   const { t } = useTranslation()
   const today = useToday()
@@ -42,8 +45,8 @@ export function InvoicePaymentsSection({
   if (kind === "credit_note" && creditedInvoiceId !== "" && isEmpty) return null
 
   function removeRow(index: number): void {
-    if (index === 0) payments.update(0, EMPTY_PAYMENT_ROW)
-    else payments.remove(index)
+    if (index > 0 || startsWithOrdinaryPayment(rows.slice(1))) payments.remove(index)
+    else payments.update(0, EMPTY_PAYMENT_ROW)
   }
 
   function fillEmptyDate(index: number, amount: string): void {
@@ -74,6 +77,7 @@ export function InvoicePaymentsSection({
             name={`payments.${index}.amount`}
             label={appendRowNumber(labels.amount, index)}
             currency={currency}
+            autoFocus={index === focusedRowIndex}
             onValueChange={(amount) => fillEmptyDate(index, amount)}
           />
         </RemovableSection>

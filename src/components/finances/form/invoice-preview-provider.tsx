@@ -35,8 +35,7 @@ export function InvoicePreviewProvider({
   function buildPreview(context: InvoiceFormContext): InvoicePreview {
     const input = readInvoiceFields(values, new FieldReader(locale), context)
     const amounts = calculateUnsignedAmounts(input, calculateCreditedCents(context.creditNotes))
-    const { billedInvoices } = context
-    return { project, invoiceId, invoice: { ...input, ...amounts }, billedInvoices }
+    return { ...context, project, invoiceId, invoice: { ...input, ...amounts } }
   }
 
   return (

@@ -1,19 +1,21 @@
-import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useToast } from "@/components/ui/toast"
 import { listFileDifferences, type FileDifference } from "@/domain/finances/e-invoice-source"
+import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { isDiscountPaidLate } from "@/domain/finances/rule-violations"
 import type { DraftForm } from "@/hooks/drafts/use-draft-form"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 import { useFormatters } from "@/hooks/use-formatters"
 
 type SaveWarning =
-  | { name: "late_discount"; discountDeadline: string }
+  | { name: "late_discount"; discountDeadline: string; paidCents: number; discountCents: number }
   | { name: "file_difference"; differences: FileDifference[] }
 
 export interface InvoiceSaveButtonProps {
@@ -29,22 +31,21 @@ export function InvoiceSaveButton({
   const { t } = useTranslation()
   const { showToast } = useToast()
   const { formatDate, formatMoney } = useFormatters()
-  const navigation = useNavigation()
+  const saveForm = useSaveForm(draft)
+  const closeScreen = useCloseScreen()
   const [warning, setWarning] = useState<SaveWarning | null>(null)
 
   function submitInvoice(): void {
     setWarning(null)
-    draft.submitForm(() => {
-      showToast(t("common.saved"), "success")
-      navigation.goBack()
-    })
+    saveForm(closeScreen)
   }
 
   function warnOrSubmit(invoice: InvoiceInput): void {
     const { discountDeadline } = invoice
     const differences = listFileDifferences(invoice, form.getValues("eInvoice"))
     if (discountDeadline !== null && isDiscountPaidLate(invoice)) {
-      setWarning({ name: "late_discount", discountDeadline })
+      const { paidCents, discountCents } = calculateUnsignedAmounts(invoice)
+      setWarning({ name: "late_discount", discountDeadline, paidCents, discountCents })
     } else if (differences.length > 0) {
       setWarning({ name: "file_difference", differences })
     } else {
@@ -78,8 +79,10 @@ export function InvoiceSaveButton({
         <ConfirmDialog
           isOpen
           title={t("finances.payment.lateTitle")}
-          message={t("finances.payment.lateMessage", {
+          message={t("finances.payment.lateDialogMessage", {
             date: formatDate(warning.discountDeadline),
+            paidAmount: formatMoney(warning.paidCents, currency),
+            discountAmount: formatMoney(warning.discountCents, currency),
           })}
           confirmLabel={t("finances.payment.saveWithoutDiscount")}
           onConfirm={handleSaveWithoutDiscount}

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { DiscountFigures } from "@/components/finances/form/invoice-figures"
 import { ReductionFields } from "@/components/finances/form/reduction-fields"
+import { AddRow } from "@/components/form/add-row"
+import { AmountField } from "@/components/form/amount-field"
 import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
 import { PercentField } from "@/components/form/percent-field"
@@ -16,8 +18,11 @@ export interface InvoiceTermsSectionProps {
 
 export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): ReactElement | null {
   const { t } = useTranslation()
-  const { control } = useFormContext<InvoiceFormValues>()
-  const [kind, invoiceDate] = useWatch({ control, name: ["kind", "invoiceDate"] })
+  const { control, setValue } = useFormContext<InvoiceFormValues>()
+  const [kind, invoiceDate, discountRate, hasDiscountBasis] = useWatch({
+    control,
+    name: ["kind", "invoiceDate", "discountRate", "hasDiscountBasis"],
+  })
   if (kind === "credit_note") return null
 
   return (
@@ -34,7 +39,22 @@ export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): Rea
         name="discountRate"
         label={t("finances.fields.discountRate")}
       />
+      {hasDiscountBasis && (
+        <AmountField
+          control={control}
+          name="discountBasis"
+          label={t("finances.fields.discountBasis")}
+          hint={t("finances.form.discountBasisHint")}
+          currency={currency}
+        />
+      )}
       <DiscountFigures />
+      {!hasDiscountBasis && discountRate !== "" && (
+        <AddRow
+          label={t("finances.form.addDiscountBasis")}
+          onPress={() => setValue("hasDiscountBasis", true)}
+        />
+      )}
       <DateField
         control={control}
         name="discountDeadline"

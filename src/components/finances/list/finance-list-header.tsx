@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { CompanyFilterCapsule, TradeFilterCapsule } from "@/components/companies/filter-capsules"
 import { FilterTotal } from "@/components/finances/list/filter-total"
-import { TradeFilter } from "@/components/finances/list/trade-filter"
 import { CsvExportSheet } from "@/components/reports/csv-export-sheet"
 import { Capsule } from "@/components/ui/capsule"
 import type { Project } from "@/domain/entities/project"
-import type { FinanceFilter } from "@/domain/finances/finance-filter"
+import { NO_TRADE, type FinanceFilter } from "@/domain/finances/finance-filter"
 import { useFinanceTotalsQuery } from "@/hooks/finances/use-finance-queries"
 
 export interface FinanceListHeaderProps {
@@ -31,10 +31,16 @@ export function FinanceListHeader({
     <View className="gap-3 px-4 pt-4 pb-3">
       <FilterTotal project={project} filter={filter} />
       <View className="flex-row flex-wrap justify-center gap-x-2">
-        <TradeFilter
+        <TradeFilterCapsule
           projectId={project.id}
-          value={filter.trade}
-          onChange={(trade) => onFilterChange({ ...filter, trade })}
+          value={filter.tradeId}
+          additionalOptions={[{ value: NO_TRADE, label: t("finances.filters.noTrade") }]}
+          onChange={(tradeId) => onFilterChange({ ...filter, tradeId })}
+        />
+        <CompanyFilterCapsule
+          projectId={project.id}
+          value={filter.companyId}
+          onChange={(companyId) => onFilterChange({ ...filter, companyId })}
         />
         <Capsule
           icon={Share}

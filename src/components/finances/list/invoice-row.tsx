@@ -11,6 +11,7 @@ import { Capsule } from "@/components/ui/capsule"
 import type { InvoiceSummary } from "@/database/repositories/finance-list-repository"
 import { listInvoiceHints } from "@/domain/finances/invoice-hints"
 import { getInvoiceState } from "@/domain/finances/invoice-state"
+import { joinTexts } from "@/domain/join-texts"
 import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
@@ -43,9 +44,9 @@ export function InvoiceRow({ invoice, currency, onRecordPayment }: InvoiceRowPro
   return (
     <>
       <RecordSummary
-        label={companyName === null ? number : `${companyName}, ${number}`}
+        label={joinTexts([companyName, number], ", ")}
         title={companyName ?? number}
-        subtitle={subtitleParts.filter(Boolean).join(" · ")}
+        subtitle={joinTexts(subtitleParts)}
         amount={formatMoney(invoice.grossCents, currency)}
         badge={<InvoiceStateBadge kind={kind} state={state} />}
         stateText={formatInvoiceState(kind, state, t)}

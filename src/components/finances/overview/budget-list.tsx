@@ -38,7 +38,7 @@ export function BudgetList({ project, usages }: BudgetListProps): ReactElement {
           key={usage.tradeId ?? NO_TRADE}
           usage={usage}
           currency={project.currency}
-          onPress={() => openFinanceList({ trade: usage.tradeId ?? NO_TRADE })}
+          onPress={() => openFinanceList({ tradeId: usage.tradeId ?? NO_TRADE })}
         />
       ))}
       {usages.length > maxTradeCount && (

@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
-import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { DraftFormSheetBody } from "@/components/drafts/draft-form-sheet"
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { CalculationPanel } from "@/components/finances/calculation-panel"
 import { LateDiscountBanner } from "@/components/finances/late-discount-banner"
 import { getPaymentLabels } from "@/components/finances/payment/payment-labels"
@@ -11,7 +11,6 @@ import { AmountField } from "@/components/form/amount-field"
 import { DateField } from "@/components/form/date-field"
 import { SwitchField } from "@/components/form/switch-field"
 import { AmountRow } from "@/components/ui/amount-row"
-import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import { recordPayment } from "@/database/repositories/invoice-repository"
@@ -26,6 +25,7 @@ import {
 } from "@/domain/finances/payment-form"
 import { applyPayment } from "@/domain/finances/payment-request"
 import { isDiscountPaidLate } from "@/domain/finances/rule-violations"
+import { joinTexts } from "@/domain/join-texts"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
@@ -55,6 +55,7 @@ export function PaymentForm({
       return invoice.id
     },
   })
+  const saveForm = useSaveForm(draft)
   const { control } = form
   const request = useWatch({
     control,
@@ -72,15 +73,18 @@ export function PaymentForm({
 
   function handleSave(): void {
     if (isLate) form.setValue("discountTaken", false)
-    draft.submitForm(onSaved)
+    saveForm(onSaved)
   }
 
   return (
-    <>
+    <DraftFormSheetBody
+      draft={draft}
+      saveLabel={isLate ? t("finances.payment.saveWithoutDiscount") : undefined}
+      onSave={handleSave}
+    >
       <Text tone="muted" numberOfLines={2}>
-        {[invoice.companyName, invoice.number].filter(Boolean).join(" · ")}
+        {joinTexts([invoice.companyName, invoice.number])}
       </Text>
-      <DraftRestoredBanner draft={draft} />
       <AmountField
         control={control}
         name="amount"
@@ -121,12 +125,6 @@ export function PaymentForm({
           />
         )}
       </CalculationPanel>
-      <SaveErrorBanner draft={draft} />
-      <Button
-        label={isLate ? t("finances.payment.saveWithoutDiscount") : t("common.save")}
-        isLoading={draft.isSaving}
-        onPress={handleSave}
-      />
-    </>
+    </DraftFormSheetBody>
   )
 }

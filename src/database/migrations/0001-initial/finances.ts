@@ -11,15 +11,20 @@ CREATE TABLE invoices (
   vat_bp INTEGER NOT NULL CHECK (vat_bp BETWEEN 0 AND 10000),
   vat_adjustment_cents INTEGER NOT NULL CHECK (vat_adjustment_cents BETWEEN -100 AND 100),
   cumulative_net_cents INTEGER CHECK (cumulative_net_cents BETWEEN 0 AND 100000000000),
+  billing_series_id TEXT,
+  is_final_credit INTEGER NOT NULL
+    CHECK (is_final_credit = 0 OR (is_final_credit = 1 AND kind = 'credit_note')),
   credited_invoice_id TEXT REFERENCES invoices (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
   due_date TEXT,
   discount_bp INTEGER NOT NULL CHECK (discount_bp BETWEEN 0 AND 2000),
+  discount_basis_cents INTEGER CHECK (discount_basis_cents BETWEEN 0 AND 100000000000),
   discount_deadline TEXT,
   discount_recipient TEXT,
   discount_taken INTEGER NOT NULL CHECK (discount_taken IN (0, 1)),
   deduction_cents INTEGER NOT NULL CHECK (deduction_cents BETWEEN 0 AND 100000000000),
   deduction_reason TEXT,
   retention_cents INTEGER NOT NULL CHECK (retention_cents BETWEEN 0 AND 100000000000),
+  retention_bp INTEGER CHECK (retention_bp BETWEEN 0 AND 10000),
   retention_due_date TEXT,
   note TEXT,
   created_at TEXT NOT NULL,
@@ -47,8 +52,9 @@ CREATE INDEX discountable_invoices_by_deadline ON invoices (discount_deadline)
 CREATE INDEX retained_invoices_by_due_date ON invoices (retention_due_date)
   WHERE retained_cents > 0;
 CREATE INDEX invoices_by_billing_series
-  ON invoices (project_id, company_id, trade_id, invoice_date, created_at)
-  WHERE kind <> 'standard';
+  ON invoices (billing_series_id, invoice_date, created_at) WHERE billing_series_id IS NOT NULL;
+CREATE INDEX series_invoices_by_company_and_trade
+  ON invoices (project_id, company_id, trade_id) WHERE billing_series_id IS NOT NULL;
 
 CREATE TABLE invoice_vat_lines (
   id TEXT PRIMARY KEY,

@@ -3,7 +3,7 @@ import { findDraft } from "@/database/repositories/draft-repository"
 import { getProject } from "@/database/repositories/project-repository"
 import { buildDraftKey } from "@/domain/drafts"
 import { resolveStoredUri } from "@/services/files/file-locations"
-import { createEInvoiceDraft } from "@/services/finances/create-e-invoice-draft"
+import { createEInvoiceDraft } from "@/services/e-invoice/create-e-invoice-draft"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createCompanyFixture } from "@test/fixtures/company-fixtures"
 import {
@@ -23,9 +23,13 @@ beforeEach(async () => {
   projectId = await createProjectFixture(context)
 })
 
-async function importFile(fileName: string, bytes: Uint8Array) {
+async function importFile(fileName: string, bytes: Uint8Array, sizeBytes?: number | null) {
   const project = await context.database.runRead((executor) => getProject(executor, projectId))
-  const pickedDocument = context.adapters.documentPicker.queueDocument({ fileName, bytes })
+  const pickedDocument = context.adapters.documentPicker.queueDocument({
+    fileName,
+    bytes,
+    sizeBytes,
+  })
   await createEInvoiceDraft(context, pickedDocument, {
     project,
     today: "2027-03-15",
@@ -56,7 +60,7 @@ test("fills the draft with the file's values and the matching company", async ()
     dueDate: "2027-04-09",
     netAmount: "1000.00",
     vatRate: "19",
-    furtherVatLines: [{ netAmount: "100.00", vatRate: "7" }],
+    furtherVatLines: [{ amount: "100.00", vatRate: "7" }],
     discountRate: "3",
     discountDeadline: "2027-03-17",
   })
@@ -97,5 +101,40 @@ test("a failed write keeps the earlier draft and its file", async () => {
   expect(await readDraft()).toMatchObject({
     values: { importedFileName: "first.xml" },
     files: [XML_BYTES],
+  })
+})
+
+test("no copy of the file remains in the cache", async () => {
+  const { fileStore } = context.adapters
+
+  await importFile("invoice.xml", XML_BYTES)
+
+  expect(fileStore.listFilePaths(fileStore.cacheDirectoryUri)).toEqual([])
+})
+
+test("a file without an extension is recognized by its content", async () => {
+  await importFile("417", XML_BYTES)
+
+  expect((await readDraft()).values).toMatchObject({ number: "00417" })
+})
+
+test("an invoice in another currency is refused with that currency", async () => {
+  const bytes = encodeText(UBL_INVOICE_XML.replaceAll("EUR", "CHF"))
+
+  await expect(importFile("invoice.xml", bytes)).rejects.toMatchObject({
+    reason: "currency_mismatch",
+    currency: "CHF",
+  })
+})
+
+test("a file over 20 MB is refused even when the picker reports no size", async () => {
+  await expect(importFile("invoice.xml", new Uint8Array(21_000_000), null)).rejects.toMatchObject({
+    reason: "too_large",
+  })
+})
+
+test("an incomplete copy is refused", async () => {
+  await expect(importFile("invoice.xml", new Uint8Array(10), 2000)).rejects.toMatchObject({
+    reason: "unreadable_file",
   })
 })

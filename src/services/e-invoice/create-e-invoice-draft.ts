@@ -8,6 +8,7 @@ import { deleteDraft, findDraft, saveDraft } from "@/database/repositories/draft
 import type { PickedDocument } from "@/device/document-picker"
 import { buildDraftKey, hasChangedValues } from "@/domain/drafts"
 import { MAX_E_INVOICE_BYTES, type EInvoice } from "@/domain/e-invoice/e-invoice"
+import { EInvoiceError } from "@/domain/e-invoice/e-invoice-error"
 import { mapEInvoiceToInvoice } from "@/domain/e-invoice/map-e-invoice"
 import type { AttachmentTarget } from "@/domain/entities/attachment"
 import type { Draft, DraftIdentity } from "@/domain/entities/draft"
@@ -17,13 +18,14 @@ import {
   buildNewInvoiceFormValues,
   type InvoiceFormValues,
 } from "@/domain/finances/invoice-form-values"
-import { runWithLocalCopy } from "@/services/attachments/picked-document"
+import { AttachmentError } from "@/services/attachments/attachment-error"
+import { runWithLocalCopy, type LocalDocument } from "@/services/attachments/picked-document"
 import { stageDocument } from "@/services/attachments/stage-attachment"
 import { readEInvoice } from "@/services/e-invoice/read-e-invoice"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 import type { ServiceContext } from "@/services/service-context"
 
-export interface EInvoiceDraftOptions {
+interface EInvoiceDraftOptions {
   project: Project
   today: string
   locale: string
@@ -57,18 +59,15 @@ async function loadStatedValues(
   return buildInvoiceFormValues({ ...invoice, payments: [] }, locale)
 }
 
-/**
- * Replaces the draft of the project's new invoice with the values of a picked file, and attaches the
- * file, in one transaction. Rejects with an `EInvoiceError` for a file that cannot be imported.
- */
-export async function createEInvoiceDraft(
+async function replaceDraft(
   context: ServiceContext,
-  pickedDocument: PickedDocument,
+  localDocument: LocalDocument,
   options: EInvoiceDraftOptions,
 ): Promise<void> {
   const { adapters, database } = context
   const { project, today, locale } = options
-  const eInvoice = await readEInvoice(adapters, pickedDocument, project.currency)
+  const bytes = await adapters.fileStore.readBytes(localDocument.uri)
+  const eInvoice = await readEInvoice(bytes, project.currency)
   const baseValues = buildNewInvoiceFormValues(project, today, locale)
   const statedValues = eInvoice
     ? await database.runRead((executor) => loadStatedValues(executor, eInvoice, options))
@@ -81,7 +80,7 @@ export async function createEInvoiceDraft(
     baseValues,
     editedValues: {
       ...statedValues,
-      importedFileName: pickedDocument.fileName,
+      importedFileName: localDocument.fileName,
       eInvoice,
     } satisfies InvoiceFormValues,
     removedAttachmentIds: [],
@@ -94,16 +93,30 @@ export async function createEInvoiceDraft(
     draftKey: draft.key,
   }
 
-  await runWithLocalCopy(adapters, pickedDocument, MAX_E_INVOICE_BYTES, async (localDocument) => {
-    const content = await stageDocument(adapters, localDocument)
-    await runWriteTransaction(
-      context,
-      { stagedFileUris: [content.fileUri] },
-      async (transaction) => {
-        await deleteDraft(transaction, draft.key)
-        await saveDraft(transaction, draft)
-        await insertAttachment(transaction, target, content)
-      },
-    )
+  const content = await stageDocument(adapters, localDocument)
+  await runWriteTransaction(context, { stagedFileUris: [content.fileUri] }, async (transaction) => {
+    await deleteDraft(transaction, draft.key)
+    await saveDraft(transaction, draft)
+    await insertAttachment(transaction, target, content)
   })
+}
+
+/**
+ * Replaces the draft of the project's new invoice with the values of a picked file, and attaches the
+ * file, in one transaction. Rejects with an `EInvoiceError` for a file that cannot be imported.
+ */
+export async function createEInvoiceDraft(
+  context: ServiceContext,
+  pickedDocument: PickedDocument,
+  options: EInvoiceDraftOptions,
+): Promise<void> {
+  try {
+    await runWithLocalCopy(context.adapters, pickedDocument, MAX_E_INVOICE_BYTES, (localDocument) =>
+      replaceDraft(context, localDocument, options),
+    )
+  } catch (error) {
+    if (!(error instanceof AttachmentError)) throw error
+    const reason = error.reason === "too_large" ? "too_large" : "unreadable_file"
+    throw new EInvoiceError(reason, `Cannot read ${pickedDocument.fileName}`, { cause: error })
+  }
 }
