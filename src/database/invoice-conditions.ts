@@ -14,7 +14,7 @@ export const IS_PAYABLE_INVOICE: SQL = sql`${invoices.openCents} > 0`
 export const HAS_HELD_RETENTION: SQL = sql`${invoices.retainedCents} > 0`
 
 /** Holds whether or not the discount deadline has passed. */
-export const HAS_UNUSED_DISCOUNT: SQL = sql`(
+const HAS_UNUSED_DISCOUNT: SQL = sql`(
   ${IS_PAYABLE_INVOICE} and ${invoices.discountCents} > 0 and ${invoices.discountTaken} = 0
 )`
 

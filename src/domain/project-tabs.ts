@@ -19,8 +19,6 @@ export interface ProjectTabRequest {
   tab: ProjectTab
   /** The tab clears its filters, then scrolls to this record and highlights it. */
   recordId?: string
-  /** The name of one of the tab's own filters, such as "overdue". */
-  filter?: string
   financeFilter?: Partial<FinanceFilter>
   defectFilter?: Partial<DefectFilter>
 }

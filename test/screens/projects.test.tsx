@@ -143,6 +143,19 @@ test("Search starts empty on a second visit", async () => {
   expect(await screen.findByRole("searchbox")).toHaveDisplayValue("")
 })
 
+test("a search result opens its list at a row beyond the first pages", async () => {
+  const context = await createTestContext()
+  const projectId = await createProjectFixture(context)
+  await createDefectFixture(context, projectId, { title: "Loose socket" })
+  for (let index = 0; index < 100; index++) await createDefectFixture(context, projectId)
+  await renderApp(context.adapters)
+
+  await searchAllProjects("socket")
+  await pressButton("#1 Loose socket, Haus Lindenweg")
+
+  expect(await screen.findByTestId("target-row")).toHaveTextContent(/Loose socket/)
+})
+
 describe("deleting a project", () => {
   beforeEach(async () => {
     await renderApp(await createDeviceWithInvoiceDueToday())

@@ -6,8 +6,7 @@ import { RecordPickerField } from "@/components/companies/record-picker-field"
 import type { FieldProps } from "@/components/form/field-props"
 import { saveCompany } from "@/database/repositories/company-repository"
 import type { Company } from "@/domain/entities/company"
-import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
-import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+import { useCompaniesQuery, useTradesQuery } from "@/hooks/companies/use-company-queries"
 
 export interface CompanyPickerFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   FieldProps<TValues, TOutput>,
@@ -15,7 +14,7 @@ export interface CompanyPickerFieldProps<TValues extends FieldValues, TOutput> e
 > {
   projectId: string
   label?: string
-  /** The form's trade field. A picked company fills it, and a new company takes its value. */
+  /** The form's trade field. It follows the trade of the selected company. */
   tradeName?: FieldPathByValue<TValues, string>
   /** Receives null when the field is cleared or the company was created in the picker. */
   onCompanyChange?: (company: Company | null) => void
@@ -36,9 +35,6 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
   const tradeField = tradeName === undefined ? undefined : tradeController.field
 
   const selectedCompanyId = useWatch({ control: props.control, name: props.name })
-  const selectedCompany = companies?.find(({ id }) => id === selectedCompanyId)
-  // A trade that the selected company filled in does not pass on to the next company.
-  const chosenTradeId = tradeField?.value === selectedCompany?.tradeId ? "" : tradeField?.value
 
   const options = useMemo(() => {
     const tradeNamesById = new Map(trades?.map((trade) => [trade.id, trade.name]))
@@ -51,7 +47,9 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
 
   function handleValueChange(companyId: string): void {
     const company = companies?.find(({ id }) => id === companyId) ?? null
-    tradeField?.onChange(company?.tradeId ?? chosenTradeId)
+    const previousCompany = companies?.find(({ id }) => id === selectedCompanyId)
+    if (company?.tradeId) tradeField?.onChange(company.tradeId)
+    else if (tradeField?.value === previousCompany?.tradeId) tradeField?.onChange("")
     onCompanyChange?.(company)
   }
 
@@ -67,7 +65,7 @@ export function CompanyPickerField<TValues extends FieldValues, TOutput>({
         saveCompany(transaction, null, {
           projectId,
           name,
-          tradeId: chosenTradeId || null,
+          tradeId: null,
           address: null,
           note: null,
         })

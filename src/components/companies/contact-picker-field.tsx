@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { RecordPickerField } from "@/components/companies/record-picker-field"
 import type { FieldProps } from "@/components/form/field-props"
 import { type ContactWithCompany, saveContact } from "@/database/repositories/contact-repository"
-import { useContactsQuery } from "@/hooks/companies/use-contacts-query"
+import { useContactsQuery } from "@/hooks/companies/use-company-queries"
 
 export interface ContactPickerFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   FieldProps<TValues, TOutput>,

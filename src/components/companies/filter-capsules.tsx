@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import type { Option } from "@/components/ui/option"
 import { PickerCapsule, type PickerCapsuleProps } from "@/components/ui/picker-capsule"
-import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
-import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+import { useCompaniesQuery, useTradesQuery } from "@/hooks/companies/use-company-queries"
 
 export interface FilterCapsuleProps extends Pick<PickerCapsuleProps, "value" | "onChange"> {
   projectId: string

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { RecordPickerField } from "@/components/companies/record-picker-field"
 import type { FieldProps } from "@/components/form/field-props"
 import { saveTrade } from "@/database/repositories/trade-repository"
-import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+import { useTradesQuery } from "@/hooks/companies/use-company-queries"
 
 export interface TradePickerFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   FieldProps<TValues, TOutput>,

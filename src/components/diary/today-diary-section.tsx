@@ -24,7 +24,7 @@ export function TodayDiarySection({ project }: TodayDiarySectionProps): ReactEle
   const lastEntryQuery = useLastDiaryEntryQuery(project.id, today)
 
   return (
-    <QueryBoundary query={lastEntryQuery}>
+    <QueryBoundary query={lastEntryQuery} hasSpinner={false}>
       {(lastEntry) => (
         <ListSection title={t("diary.todayTitle")}>
           {lastEntry?.date === today ? (

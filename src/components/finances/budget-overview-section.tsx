@@ -18,10 +18,10 @@ export function BudgetOverviewSection({ project }: BudgetOverviewSectionProps): 
   const spendingQuery = useMonthlySpendingQuery(project.id)
   return (
     <>
-      <QueryBoundary query={usagesQuery}>
+      <QueryBoundary query={usagesQuery} hasSpinner={false}>
         {(usages) => <BudgetList project={project} usages={usages} />}
       </QueryBoundary>
-      <QueryBoundary query={spendingQuery}>
+      <QueryBoundary query={spendingQuery} hasSpinner={false}>
         {(series) => <SpendingChart series={series} currency={project.currency} />}
       </QueryBoundary>
     </>

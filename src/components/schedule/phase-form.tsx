@@ -10,6 +10,7 @@ import { TextField } from "@/components/form/text-field"
 import { DeleteRecordButton } from "@/components/records/delete-record-button"
 import { PhaseDatesSection } from "@/components/schedule/phase-dates-section"
 import { PhaseProgressSection } from "@/components/schedule/phase-progress-section"
+import { assignFirstRecordTrade } from "@/database/repositories/company-repository"
 import {
   deleteSchedulePhase,
   saveSchedulePhase,
@@ -29,8 +30,10 @@ export function PhaseForm({ projectId, session }: PhaseFormProps): ReactElement 
   const draftForm = useDraftForm({
     session,
     schema: phaseFormSchema,
-    saveRecord: (transaction, input) =>
-      saveSchedulePhase(transaction, phaseId, { ...input, projectId }),
+    saveRecord: async (transaction, input) => {
+      await assignFirstRecordTrade(transaction, input)
+      return saveSchedulePhase(transaction, phaseId, { ...input, projectId })
+    },
   })
   const { control } = draftForm.form
 

@@ -24,7 +24,7 @@ export function UpcomingPhasesSection({ project }: UpcomingPhasesSectionProps): 
   }
 
   return (
-    <QueryBoundary query={phasesQuery}>
+    <QueryBoundary query={phasesQuery} hasSpinner={false}>
       {(phases) => (
         <ListSection title={t("schedule.upcomingTitle")}>
           {phases.map((phase) => (

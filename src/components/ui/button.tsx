@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from "@/components/ui/icon"
 import { PressableScale, type PressableScaleProps } from "@/components/ui/pressable-scale"
 import { Text, type Tone } from "@/components/ui/text"
 
-export type ButtonVariant = "primary" | "secondary" | "outline" | "ghost" | "destructive"
+export type ButtonVariant = "primary" | "secondary" | "ghost" | "destructive"
 
 /** The button of an empty state, banner or status view. */
 export interface ButtonAction {
@@ -19,7 +19,6 @@ export interface ButtonAction {
 export const BUTTON_APPEARANCES: Record<ButtonVariant, { className: string; tone: Tone }> = {
   primary: { className: "bg-primary", tone: "inverted" },
   secondary: { className: "bg-muted", tone: "default" },
-  outline: { className: "border border-input", tone: "default" },
   ghost: { className: "", tone: "default" },
   destructive: { className: "bg-destructive-fill", tone: "destructive" },
 }

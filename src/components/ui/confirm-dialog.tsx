@@ -18,7 +18,6 @@ export interface ConfirmDialogProps {
   message: string
   confirmLabel: string
   onConfirm: () => void
-  cancelLabel?: string
   /** A third choice, between Confirm and Cancel. */
   secondaryAction?: ButtonAction
   isDestructive?: boolean
@@ -55,7 +54,6 @@ function ConfirmDialogBody({
   message,
   confirmLabel,
   onConfirm,
-  cancelLabel,
   onClose,
   secondaryAction,
   isDestructive = false,
@@ -102,7 +100,7 @@ function ConfirmDialogBody({
           <Button variant="secondary" disabled={isLoading} {...secondaryAction} />
         )}
         <Button
-          label={cancelLabel ?? t("common.cancel")}
+          label={t("common.cancel")}
           variant={secondaryAction ? "ghost" : "secondary"}
           disabled={isLoading}
           onPress={onClose}

@@ -13,6 +13,7 @@ import {
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native"
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated"
 
+import { useToast } from "@/components/ui/toast"
 import { useIsVisible } from "@/hooks/use-is-visible"
 import { useRequiredContext } from "@/hooks/use-required-context"
 
@@ -51,6 +52,7 @@ export interface OverlayProps {
  */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const portalName = useId()
+  const { hideToast } = useToast()
   const isOwnerVisible = useIsVisible()
   const setOverlayCount = useRequiredContext(SetOverlayCountContext, "SetOverlayCountContext")
 
@@ -62,13 +64,14 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   useEffect(() => {
     if (!isOwnerVisible) return undefined
     Keyboard.dismiss()
+    hideToast()
     setOverlayCount((count) => count + 1)
     const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress)
     return () => {
       subscription.remove()
       setOverlayCount((count) => count - 1)
     }
-  }, [isOwnerVisible, setOverlayCount])
+  }, [isOwnerVisible, hideToast, setOverlayCount])
 
   return (
     <Portal name={portalName}>

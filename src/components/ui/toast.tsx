@@ -29,6 +29,7 @@ interface ToastProps {
 export interface ToastControls {
   /** Replaces the current toast. The kind "success" also plays the success haptic. */
   showToast: (message: string, kind?: ToastKind) => void
+  hideToast: () => void
 }
 
 const DURATION_MS_BY_KIND: Record<ToastKind, number> = { info: 4000, success: 2500, error: 7000 }
@@ -46,7 +47,10 @@ export interface ToastProviderProps {
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null)
   const controls = useMemo<ToastControls>(
-    () => ({ showToast: (message, kind = "info") => setToast({ message, kind }) }),
+    () => ({
+      showToast: (message, kind = "info") => setToast({ message, kind }),
+      hideToast: () => setToast(null),
+    }),
     [],
   )
 

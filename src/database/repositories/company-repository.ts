@@ -1,7 +1,10 @@
-import { eq } from "drizzle-orm"
+import { and, eq, isNull, notExists } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
 import { companies } from "@/database/schema/companies"
+import { defects } from "@/database/schema/defects"
+import { invoices } from "@/database/schema/finances"
+import { schedulePhases } from "@/database/schema/schedule"
 import type { Company } from "@/domain/entities/company"
 import { buildRecordSearchText } from "@/domain/search/searchable-fields"
 
@@ -39,6 +42,24 @@ export async function saveCompany(
   const id = createUuid()
   await executor.insert(companies).values({ ...columns, id })
   return id
+}
+
+/**
+ * Gives a company without a trade, such as one created in a picker, the trade of its first invoice,
+ * defect or phase. Call it before saving that record.
+ */
+export async function assignFirstRecordTrade(
+  { executor }: Transaction,
+  { companyId, tradeId }: { companyId: string | null; tradeId: string | null },
+): Promise<void> {
+  if (companyId === null || tradeId === null) return
+  const hasNoRecords = [invoices, defects, schedulePhases].map((table) =>
+    notExists(executor.select({ id: table.id }).from(table).where(eq(table.companyId, companyId))),
+  )
+  await executor
+    .update(companies)
+    .set({ tradeId })
+    .where(and(eq(companies.id, companyId), isNull(companies.tradeId), ...hasNoRecords))
 }
 
 /** Deletes the company's contacts too. Its invoices, defects and phases remain, without a company. */

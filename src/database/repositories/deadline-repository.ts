@@ -12,7 +12,7 @@ import { companies } from "@/database/schema/companies"
 import { defects } from "@/database/schema/defects"
 import { invoices } from "@/database/schema/finances"
 import { projects } from "@/database/schema/projects"
-import { isInList } from "@/database/sql-expressions"
+import { DEFECT_LABEL, isInList } from "@/database/sql-expressions"
 import {
   DEADLINE_KINDS,
   type Deadline,
@@ -42,7 +42,7 @@ function getDeadlineColumns(today: string): Record<DeadlineKind, DeadlineColumns
     defect: {
       table: defects,
       date: defects.deadline,
-      title: sql`'#' || ${defects.number} || ' ' || ${defects.title}`,
+      title: DEFECT_LABEL,
       amountCents: sql`null`,
       // The literals match the WHERE clause of the partial index.
       condition: sql`${defects.status} in ('open', 'in_progress')`,

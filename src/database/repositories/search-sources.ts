@@ -7,6 +7,7 @@ import { defectEvents, defects, drawings } from "@/database/schema/defects"
 import { diaryAdditions, diaryAttendances, diaryEntries } from "@/database/schema/diary"
 import { costItems, invoices } from "@/database/schema/finances"
 import { projects } from "@/database/schema/projects"
+import { DEFECT_LABEL } from "@/database/sql-expressions"
 import type { SearchResultType } from "@/domain/search/search-results"
 import { SEARCHABLE_FIELDS } from "@/domain/search/searchable-fields"
 
@@ -93,7 +94,7 @@ export const SEARCH_SOURCES: Record<SearchResultType, SearchSource[]> = {
       ...pickSearchedColumns(defects, SEARCHABLE_FIELDS.defect),
       id: defects.id,
       projectId: defects.projectId,
-      title: sql`'#' || ${defects.number} || ' ' || ${defects.title}`,
+      title: DEFECT_LABEL,
       relations: [
         createCompanyNameRelation(defects.companyId),
         createTradeRelation(defects.tradeId),

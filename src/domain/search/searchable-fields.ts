@@ -52,7 +52,7 @@ export type SearchableRecord<Name extends SearchableEntityName> = Record<
 >
 
 /** Returns the non-empty searchable values. A defect's number reads "#12", as it does on screen. */
-export function listSearchableValues<Name extends SearchableEntityName>(
+function listSearchableValues<Name extends SearchableEntityName>(
   entityName: Name,
   record: SearchableRecord<Name>,
 ): string[] {

@@ -9,7 +9,6 @@ export const common: typeof english = {
   deleteTitle: "„{{name}}“ löschen?",
   done: "Fertig",
   edit: "Bearbeiten",
-  moreActions: "Weitere Aktionen",
   openSettings: "Einstellungen öffnen",
   overdue: "Überfällig",
   recordDeleted: "Dieser Eintrag wurde gelöscht",

@@ -7,7 +7,6 @@ export const common = {
   deleteTitle: "Delete “{{name}}”?",
   done: "Done",
   edit: "Edit",
-  moreActions: "More actions",
   openSettings: "Open settings",
   overdue: "Overdue",
   recordDeleted: "This item was deleted",

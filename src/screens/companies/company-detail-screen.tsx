@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { deleteCompany } from "@/database/repositories/company-repository"
-import { useCompanySummaryQuery } from "@/hooks/companies/use-company-summary-query"
+import { useCompanySummaryQuery } from "@/hooks/companies/use-company-queries"
 import { useProjectQuery } from "@/hooks/projects/use-project-queries"
 import type { StackScreenProps } from "@/navigation/routes"
 

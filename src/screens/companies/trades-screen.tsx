@@ -6,7 +6,7 @@ import { QueryBoundary } from "@/components/query/query-boundary"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { useTradesQuery } from "@/hooks/companies/use-trades-query"
+import { useTradesQuery } from "@/hooks/companies/use-company-queries"
 import { useProjectQuery } from "@/hooks/projects/use-project-queries"
 import type { StackScreenProps } from "@/navigation/routes"
 

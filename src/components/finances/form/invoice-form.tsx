@@ -11,6 +11,7 @@ import { InvoicePreviewProvider } from "@/components/finances/form/invoice-previ
 import { InvoiceSaveButton } from "@/components/finances/form/invoice-save-button"
 import { InvoiceTermsSection } from "@/components/finances/form/invoice-terms-section"
 import { ReceiptLayout } from "@/components/finances/form/receipt-layout"
+import { assignFirstRecordTrade } from "@/database/repositories/company-repository"
 import { saveInvoice } from "@/database/repositories/invoice-repository"
 import type { Project } from "@/domain/entities/project"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
@@ -36,7 +37,10 @@ export function InvoiceForm({
   const draftForm = useDraftForm({
     session,
     schema: useInvoiceFormSchema(projectId, invoiceId),
-    saveRecord: (transaction, input) => saveInvoice(transaction, invoiceId, input),
+    saveRecord: async (transaction, input) => {
+      await assignFirstRecordTrade(transaction, input)
+      return saveInvoice(transaction, invoiceId, input)
+    },
   })
   const { form, draft } = draftForm
   const { control, subscribe, trigger } = form
