@@ -11,7 +11,6 @@ const config: ExpoConfig = {
   version: releaseConfig.version,
   userInterfaceStyle: releaseConfig.userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { favicon: "../assets/favicon.png" },
 }
 
 export default config

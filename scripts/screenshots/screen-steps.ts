@@ -39,6 +39,7 @@ export const createProject: Step = async (page, translate) => {
   await fillField(page, translate("projects.fields.name"), "Birkenweg 12")
   await pressButton(page, translate("common.save"))
   await getControl(page, "tab", translate("projects.tabs.overview")).waitFor()
+  await page.getByText(translate("common.saved"), { exact: true }).waitFor({ state: "hidden" })
 }
 
 export const capturePhoto: Step = async (page, translate) => {
