@@ -89,6 +89,7 @@ export async function addSampleInvoices(
     deductionCents: 420_00,
     deductionReason: { en: "Site power and water", de: "Baustrom und Bauwasser" }[context.language],
     retentionCents: 2_017_05,
+    retentionBp: 500,
     retentionDueDate: getSampleDate(context, 1399),
     payments: [buildPayment(-45, 37_903_95)],
   })

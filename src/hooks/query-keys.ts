@@ -31,6 +31,7 @@ import type { Project } from "@/domain/entities/project"
 import type { Settings } from "@/domain/entities/settings"
 import type { Trade } from "@/domain/entities/trade"
 import type { TradeBudgetUsage } from "@/domain/finances/budget"
+import type { SeriesInvoice } from "@/domain/finances/cumulative-billing"
 import type { InvoiceFormContext } from "@/domain/finances/invoice-form-schema"
 import type { MonthlySpending } from "@/domain/finances/monthly-spending"
 import type { ProjectTotals } from "@/domain/finances/project-totals"
@@ -73,10 +74,12 @@ export interface QueryDataByName {
   listPage: unknown[]
   monthlySpending: MonthlySpending[]
   noticeCounts: NoticeCounts
+  outdatedInvoices: SeriesInvoice[]
   ownerAttachments: Attachment[]
   phaseWindow: PhaseWindow
   project: Project
   projectList: Project[]
+  projectName: string | null
   projectRecordCounts: RecordCount[]
   projectStorage: ProjectStorage[]
   projectSummaries: ProjectSummary[]

@@ -71,12 +71,13 @@ test("the Overview marks a trade that is over its budget", async () => {
 })
 
 describe("an invoice", () => {
-  test("is recalculated in one tap after an earlier one has changed", async () => {
+  test("that the Overview flags is recalculated in one tap", async () => {
     await renderFinancesTab(
       { kind: "progress", number: "A-1", netCents: 1_200_000 },
       { kind: "progress", number: "A-2", netCents: 1_500_000, cumulativeNetCents: 2_500_000 },
     )
-    await pressButton("A-2")
+    await selectTab("Overview")
+    await pressButton("Open invoice")
 
     await pressButton("Recalculate")
 

@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { FigureRow } from "@/components/finances/figure-row"
 import { GrossHeadline } from "@/components/finances/overview/gross-headline"
+import { OutdatedTotalsBanner } from "@/components/finances/overview/outdated-totals-banner"
 import { PaidOpenBar } from "@/components/finances/overview/paid-open-bar"
 import { QueryBoundary } from "@/components/query/query-boundary"
 import { ListSection } from "@/components/ui/list-section"
@@ -55,6 +56,7 @@ export function FinanceOverviewSection({ project }: FinanceOverviewSectionProps)
             currency={currency}
             onPress={(state) => openFinanceList({ state })}
           />
+          <OutdatedTotalsBanner projectId={project.id} />
           <ListSection>
             {FIGURES.map(({ state, tone, isShownAtZero }) => {
               const totalName = FILTER_TOTAL_NAMES[state]

@@ -83,13 +83,34 @@ export async function getBilledInvoices(
   return listBilledInvoices(await selectSeriesInvoices(executor, condition))
 }
 
+/** `condition` must select whole series. */
+async function selectOutdatedInvoices(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<SeriesInvoice[]> {
+  const rows = await selectSeriesInvoices(executor, condition)
+  return [...groupByKey(rows, (row) => row.billingSeriesId).values()].flatMap(listOutdatedInvoices)
+}
+
 /** Returns the ids of the invoices that need recalculating, in the series of `shownInvoices`. */
 export async function getOutdatedInvoiceIds(
   executor: Executor,
   shownInvoices: Pick<Invoice, "billingSeriesId">[],
 ): Promise<Set<string>> {
-  const seriesIds = shownInvoices.flatMap((invoice) => invoice.billingSeriesId ?? [])
-  const rows = await selectSeriesInvoices(executor, inArray(invoices.billingSeriesId, seriesIds))
-  const seriesById = groupByKey(rows, (row) => row.billingSeriesId)
-  return new Set([...seriesById.values()].flatMap(listOutdatedInvoices).map(({ id }) => id))
+  const seriesIds = new Set(shownInvoices.flatMap((invoice) => invoice.billingSeriesId ?? []))
+  const rows = await selectOutdatedInvoices(
+    executor,
+    inArray(invoices.billingSeriesId, [...seriesIds]),
+  )
+  return new Set(rows.map((row) => row.id))
+}
+
+export function listProjectOutdatedInvoices(
+  executor: Executor,
+  projectId: string,
+): Promise<SeriesInvoice[]> {
+  return selectOutdatedInvoices(
+    executor,
+    and(eq(invoices.projectId, projectId), isNotNull(invoices.billingSeriesId)),
+  )
 }

@@ -4,7 +4,6 @@ import type { Executor } from "@/database/database"
 import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
 import {
   findInvoice,
-  INVOICE_ORDER,
   type InvoiceWithCreditNotes,
 } from "@/database/repositories/calculated-invoice-repository"
 import { findCompany } from "@/database/repositories/company-repository"
@@ -66,20 +65,6 @@ export async function findDuplicateInvoiceDate(
     )
     .limit(1)
   return duplicate?.invoiceDate ?? null
-}
-
-/** Returns the trade of the company's latest invoice. */
-export async function findLatestTradeId(
-  executor: Executor,
-  companyId: string,
-): Promise<string | null> {
-  const [invoice] = await executor
-    .select({ tradeId: invoices.tradeId })
-    .from(invoices)
-    .where(eq(invoices.companyId, companyId))
-    .orderBy(...INVOICE_ORDER.map(desc))
-    .limit(1)
-  return invoice?.tradeId ?? null
 }
 
 export interface CreditableInvoice extends Pick<

@@ -237,6 +237,14 @@ describe("5% retained and 3% discount taken in time", () => {
   })
 })
 
+test("a paid invoice cannot become a credit note with the same payments", async () => {
+  const invoiceId = await createInvoice({ payments: [buildPaymentFixture(50_000)] })
+
+  await expect(updateInvoice(invoiceId, { kind: "credit_note" })).rejects.toThrow(
+    "payments_change_sign",
+  )
+})
+
 test("an overpayment does not reduce another invoice's open amount", async () => {
   await createInvoice({ payments: [buildPaymentFixture(120_000)] })
   await createInvoice()

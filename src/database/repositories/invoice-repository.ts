@@ -5,11 +5,11 @@ import {
   findBillingSeriesId,
   getBilledInvoices,
 } from "@/database/repositories/billing-series-repository"
-import { getCreditLinks, getInvoice } from "@/database/repositories/calculated-invoice-repository"
+import { getSaveContext, getInvoice } from "@/database/repositories/calculated-invoice-repository"
 import { invoices, invoiceVatLines, payments } from "@/database/schema/finances"
 import { invoiceSchema } from "@/domain/entities/invoice"
 import { calculateCreditedCents } from "@/domain/finances/calculated-invoice"
-import { listSaveViolations } from "@/domain/finances/credit-links"
+import { listSaveViolations } from "@/domain/finances/save-violations"
 import {
   belongsToSeries,
   calculateNetCents,
@@ -72,14 +72,16 @@ export async function saveInvoice(
 ): Promise<string> {
   const { executor, startedAt, createUuid } = transaction
   const savedInvoice = invoiceId === null ? null : await getInvoice(executor, invoiceId)
-  const links = await getCreditLinks(executor, invoiceId, input)
-  const violations = listSaveViolations(input, links)
+  const saveContext = await getSaveContext(executor, invoiceId, input)
+  const violations = listSaveViolations(input, saveContext)
   if (violations.length > 0) throw new RuleViolationError(violations)
 
   const id = invoiceId ?? createUuid()
   const columns = {
     ...enteredColumnsSchema.parse(input),
-    ...pickStoredAmounts(calculateInvoiceAmounts(input, calculateCreditedCents(links.creditNotes))),
+    ...pickStoredAmounts(
+      calculateInvoiceAmounts(input, calculateCreditedCents(saveContext.creditNotes)),
+    ),
     billingSeriesId: belongsToSeries(input)
       ? ((await findBillingSeriesId(executor, invoiceId, input)) ?? createUuid())
       : null,

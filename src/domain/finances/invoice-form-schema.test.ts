@@ -17,6 +17,7 @@ const VALUES = buildInvoiceFormValues(buildInvoiceFixture(), "en-US")
 const PAYMENT_ROW = { date: "2027-03-10", amount: "100", isRetentionPayout: false }
 const CONTEXT: InvoiceFormContext = {
   projectId: "project",
+  paidKind: null,
   creditNotes: [],
   creditableCents: 50_000,
   billedInvoices: [

@@ -1,7 +1,7 @@
 import type { z } from "zod"
 
 import { AMOUNT_FIELD_NAMES } from "@/domain/finances/amount-form-values"
-import { listSaveViolations, type CreditLinks } from "@/domain/finances/credit-links"
+import { listSaveViolations, type SaveContext } from "@/domain/finances/save-violations"
 import { isPrepaymentUndecided } from "@/domain/finances/e-invoice-source"
 import { createReaderSchema, type FieldIssue } from "@/domain/finances/field-reader"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
@@ -10,7 +10,7 @@ import { readInvoiceFields, type InvoiceFieldContext } from "@/domain/finances/r
 import type { RuleViolation } from "@/domain/finances/rule-violations"
 
 /** The saved records that the form's amounts and rules depend on. */
-export type InvoiceFormContext = InvoiceFieldContext & CreditLinks
+export type InvoiceFormContext = InvoiceFieldContext & SaveContext
 
 /** A late discount gets a dialog that offers to save without it, and no field error. */
 type FieldViolation = Exclude<RuleViolation, "discount_paid_late">
@@ -35,6 +35,7 @@ function buildViolationIssue(violation: FieldViolation, values: InvoiceFormValue
     discount_without_payment: ["discountTaken", "finances.errors.discountPaymentRequired"],
     credit_note_with_reductions: ["kind", "finances.errors.creditNoteWithReductions"],
     credit_note_is_credited: ["kind", "finances.errors.creditNoteIsCredited"],
+    payments_change_sign: ["kind", "finances.errors.paymentsChangeSign"],
     linked_credit_note_with_payments: ["creditedInvoiceId", "finances.errors.linkedAndRefunded"],
     invalid_credited_invoice: ["creditedInvoiceId", "finances.errors.invalidCreditedInvoice"],
     credit_above_amount_due: [amountField, "finances.errors.creditAboveAmountDue"],

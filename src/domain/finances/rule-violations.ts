@@ -17,6 +17,7 @@ export type RuleViolation =
   | "discount_paid_late"
   | "credit_note_with_reductions"
   | "credit_note_is_credited"
+  | "payments_change_sign"
   | "linked_credit_note_with_payments"
   | "invalid_credited_invoice"
   | "credit_above_amount_due"

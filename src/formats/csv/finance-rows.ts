@@ -4,6 +4,7 @@ import {
   type VatRateTotal,
 } from "@/domain/finances/invoice-amounts"
 import { getInvoiceState } from "@/domain/finances/invoice-state"
+import { joinTexts } from "@/domain/join-texts"
 import {
   getPaymentType,
   type CostItemRecord,
@@ -52,9 +53,11 @@ function buildInvoiceRow({ t, today }: DocumentContext, invoice: InvoiceRecord):
     ...invoice,
     type: t(`finances.kinds.${kind}`),
     date: invoice.invoiceDate,
-    description:
+    description: joinTexts([
+      invoice.isOutdated && t("finances.hints.outdated"),
       creditedInvoiceNumber &&
-      t("reports.project.creditsInvoice", { number: creditedInvoiceNumber }),
+        t("reports.project.creditsInvoice", { number: creditedInvoiceNumber }),
+    ]),
     amounts: {
       netCents: invoice.totalNetCents,
       vatCents: invoice.vatCents,

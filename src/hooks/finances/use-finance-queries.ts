@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
+import { listProjectOutdatedInvoices } from "@/database/repositories/billing-series-repository"
 import {
   listMonthlySpending,
   listTradeBudgetUsages,
@@ -15,6 +16,7 @@ import {
 } from "@/database/repositories/invoice-lookup-repository"
 import { selectTotals } from "@/database/repositories/project-totals-repository"
 import type { TradeBudgetUsage } from "@/domain/finances/budget"
+import type { SeriesInvoice } from "@/domain/finances/cumulative-billing"
 import { DEFAULT_FINANCE_FILTER, type FinanceFilter } from "@/domain/finances/finance-filter"
 import type { MonthlySpending } from "@/domain/finances/monthly-spending"
 import type { ProjectTotals } from "@/domain/finances/project-totals"
@@ -49,6 +51,12 @@ export function useTradeBudgetUsagesQuery(projectId: string): UseQueryResult<Tra
 export function useMonthlySpendingQuery(projectId: string): UseQueryResult<MonthlySpending[]> {
   return useDatabaseQuery(["monthlySpending", projectId], (executor) =>
     listMonthlySpending(executor, projectId),
+  )
+}
+
+export function useOutdatedInvoicesQuery(projectId: string): UseQueryResult<SeriesInvoice[]> {
+  return useDatabaseQuery(["outdatedInvoices", projectId], (executor) =>
+    listProjectOutdatedInvoices(executor, projectId),
   )
 }
 

@@ -4,7 +4,7 @@ import type { z } from "zod"
 
 import type { Executor } from "@/database/database"
 import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
-import { getCreditLinks } from "@/database/repositories/calculated-invoice-repository"
+import { getSaveContext } from "@/database/repositories/calculated-invoice-repository"
 import {
   findDuplicateInvoiceDate,
   listCreditableInvoices,
@@ -47,7 +47,7 @@ async function loadFormContext(
 ): Promise<InvoiceFormContext> {
   const { projectId, isCumulative } = references
   return {
-    ...(await getCreditLinks(executor, invoiceId, references)),
+    ...(await getSaveContext(executor, invoiceId, references)),
     projectId,
     billedInvoices: isCumulative ? await getBilledInvoices(executor, invoiceId, references) : [],
   }

@@ -23,6 +23,7 @@ export const eInvoice: typeof english = {
   differenceTitle: "Die Beträge weichen von der Datei ab",
   grossDifference: "Brutto sind es hier {{formAmount}}, in der Datei {{fileAmount}}.",
   openDifference: "Offen sind hier {{formAmount}}, in der Datei {{fileAmount}}.",
+  billedEarlier: "Die Summe der Datei enthält die früher abgerechneten {{amount}}.",
   saveAnyway: "Diese Beträge speichern",
   errors: {
     too_large: "Diese Datei ist größer als 20 MB, die Obergrenze für E-Rechnungen.",

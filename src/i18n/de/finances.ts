@@ -121,6 +121,8 @@ export const finances: typeof english = {
     saved: "{{amount}} gespart",
   },
   overview: {
+    outdated: "Rechnung {{number}} ist neu zu berechnen. Die Summen können daher falsch sein.",
+    openInvoice: "Rechnung öffnen",
     paidShare: "Bezahlter Anteil",
     budget: "Budget",
     invoiced: "Abgerechnet",
@@ -144,7 +146,7 @@ export const finances: typeof english = {
   },
   subtraction: {
     title: "Kumulierte Abrechnung",
-    total: "Leistungsstand gesamt",
+    total: "Leistungsstand",
     saved: "Bisher abgezogen",
     empty: "Keine frühere Abschlagsrechnung dieser Firma in diesem Gewerk abzuziehen.",
     difference: "Netto dieser Rechnung",
@@ -197,13 +199,15 @@ export const finances: typeof english = {
     deductionReasonPlaceholder: "Baustrom, Versicherung, Korrektur …",
     addRetention: "Einbehalt hinzufügen",
     retentionModes: { percent: "Prozent", amount: "Betrag" },
+    dueDateEarly: "Das liegt vor dem Rechnungsdatum.",
+    dateInFuture: "Dieses Datum liegt in der Zukunft.",
     addDiscountBasis: "Skontobasis hinzufügen",
     discountBasisHint: "Der skontofähige Betrag. Ohne Angabe gilt Brutto minus Abzug.",
     discountTakenHint: "Setzt Skontosatz und Skontofrist voraus.",
     discountAmount: "Skontobetrag",
     dueWithDiscount: "Mit Skonto zu zahlen",
     duplicateNumber:
-      "Von dieser Firma gibt es schon eine Rechnung mit dieser Nummer vom {{date}}. Sie können trotzdem speichern.",
+      "Es gibt schon eine Rechnung mit dieser Nummer vom {{date}}. Sie können trotzdem speichern.",
     creditedInvoiceHint:
       "Mindert den Zahlbetrag dieser Rechnung. Lassen Sie das Feld leer, wenn Ihnen das Geld erstattet wird.",
     creditOverpays:
@@ -236,6 +240,8 @@ export const finances: typeof english = {
     cumulativeStandardInvoice: "Wählen Sie zum Kumulieren eine Abschlags- oder Schlussrechnung.",
     creditNoteWithReductions: "Entfernen Sie Skonto, Abzug und Einbehalt aus dieser Gutschrift.",
     creditNoteIsCredited: "Zu dieser Rechnung gehören Gutschriften. Wählen Sie eine andere Art.",
+    paymentsChangeSign:
+      "Bei dieser Art würden Zahlungen und Erstattungen vertauscht. Entfernen Sie sie zuerst oder erfassen Sie eine eigene Gutschrift.",
     linkedAndRefunded:
       "Eine Gutschrift wird verrechnet oder erstattet. Leeren Sie dieses Feld oder die Erstattung.",
     invalidCreditedInvoice:

@@ -118,6 +118,8 @@ export const finances = {
     saved: "{{amount}} saved",
   },
   overview: {
+    outdated: "Invoice {{number}} needs recalculating, so these totals may be wrong.",
+    openInvoice: "Open invoice",
     paidShare: "Share paid",
     budget: "Budget",
     invoiced: "Invoiced",
@@ -194,13 +196,15 @@ export const finances = {
     deductionReasonPlaceholder: "Site power, insurance, correction…",
     addRetention: "Add retention",
     retentionModes: { percent: "Percent", amount: "Amount" },
+    dueDateEarly: "This is before the invoice date.",
+    dateInFuture: "This date is in the future.",
     addDiscountBasis: "Add discount basis",
     discountBasisHint: "The amount that the percent applies to. Empty means gross less deduction.",
     discountTakenHint: "Needs a discount percent and a deadline.",
     discountAmount: "Discount amount",
     dueWithDiscount: "Due with discount",
     duplicateNumber:
-      "This company already has an invoice with this number, dated {{date}}. You can still save.",
+      "An invoice with this number already exists, dated {{date}}. You can still save.",
     creditedInvoiceHint:
       "Lowers that invoice's amount due. Leave it empty if the money is refunded to you.",
     creditOverpays:
@@ -233,6 +237,8 @@ export const finances = {
     cumulativeStandardInvoice: "Choose a progress or final invoice for cumulative billing.",
     creditNoteWithReductions: "Remove discount, deduction and retention from this credit note.",
     creditNoteIsCredited: "Credit notes are linked to this invoice. Choose another type.",
+    paymentsChangeSign:
+      "With this type, payments and refunds would swap. Remove them first, or add a separate credit note.",
     linkedAndRefunded:
       "A credit note is either offset or refunded. Clear this field or the refund.",
     invalidCreditedInvoice: "This invoice cannot be credited. Choose another, or clear the field.",

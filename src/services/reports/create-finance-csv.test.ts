@@ -5,17 +5,23 @@ import { sumCents } from "@/domain/money"
 import { createFinanceCsv } from "@/services/reports/create-finance-csv"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createBilledProjectFixture } from "@test/fixtures/billed-project-fixture"
+import { createInvoiceFixture } from "@test/fixtures/finance-fixtures"
+import { createProjectFixture } from "@test/fixtures/project-fixture"
 
 let context: TestContext
 let projectId: string
 let rows: Record<string, string>[]
 
+async function exportRows(exportedProjectId: string) {
+  const { uri } = await createFinanceCsv(context, exportedProjectId, "english")
+  const csv = new TextDecoder().decode(context.adapters.fileStore.getFileBytes(uri))
+  return parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data
+}
+
 beforeAll(async () => {
   context = await createTestContext()
   projectId = await createBilledProjectFixture(context)
-  const { uri } = await createFinanceCsv(context, projectId, "english")
-  const csv = new TextDecoder().decode(context.adapters.fileStore.getFileBytes(uri))
-  rows = parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data
+  rows = await exportRows(projectId)
 })
 
 function sumColumnCents(header: string) {
@@ -88,4 +94,14 @@ test("payments follow by date, and a refund is negative", () => {
       ["Payment", "2027-03-10", "R-4", "1200.00"],
     ],
   )
+})
+
+test("an invoice that needs recalculating says so", async () => {
+  const otherProjectId = await createProjectFixture(context)
+  await createInvoiceFixture(context, otherProjectId, {
+    kind: "final",
+    cumulativeNetCents: 400_000,
+  })
+
+  expect(await exportRows(otherProjectId)).toMatchObject([{ Description: "Needs recalculating" }])
 })

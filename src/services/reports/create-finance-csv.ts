@@ -2,6 +2,7 @@ import { getFinanceRecords } from "@/database/repositories/report-repository"
 import type { CsvDialectName } from "@/domain/reports/csv-dialect"
 import { formatFinanceCsv } from "@/formats/csv/finance-csv"
 import { createTemporaryUri } from "@/services/files/file-locations"
+import { writeFileStream } from "@/services/files/write-file-stream"
 import { loadDocumentContext } from "@/services/reports/load-document-context"
 import { buildFileStem, type ShareableFile } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
@@ -21,11 +22,8 @@ export async function createFinanceCsv(
   const { t, project, today } = documentContext
   const fileStem = buildFileStem(t("projects.tabs.finances"), project.name, today)
   const uri = createTemporaryUri(adapters, `${fileStem}.csv`)
-  const handle = await adapters.fileStore.openWriteHandle(uri)
-  try {
-    await handle.writeBytes(new TextEncoder().encode(csv))
-  } finally {
-    await handle.close()
-  }
+  await writeFileStream(adapters.fileStore, uri, (writeBytes) =>
+    writeBytes(new TextEncoder().encode(csv)),
+  )
   return { uri, mimeType: CSV_MIME_TYPE }
 }

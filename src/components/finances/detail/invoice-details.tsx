@@ -53,7 +53,7 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
   return (
     <ScrollView contentContainerClassName="gap-6 p-4">
       <View className="items-center gap-2">
-        <Text role="heading" tone="muted" className="text-center">
+        <Text role="heading" tone="muted" className="self-stretch text-center">
           {invoice.companyName ?? invoice.number}
         </Text>
         <HeadlineAmount amount={formatMoney(invoice.grossCents, currency)} />

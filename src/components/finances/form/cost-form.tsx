@@ -52,7 +52,6 @@ export function CostForm({ project, session }: CostFormProps): ReactElement {
     <DraftFormScreen
       draftForm={draftForm}
       title={costItemId === null ? t("finances.form.newCost") : t("finances.form.editCost")}
-      subtitle={project.name}
       headerRight={
         costItemId !== null && (
           <DeleteRecordButton

@@ -63,7 +63,6 @@ export function InvoiceForm({
       // An imported file always arrives as a draft, and has a notice of its own.
       draftForm={isImported ? { ...draftForm, draft: { ...draft, isRestored: false } } : draftForm}
       title={t(`finances.form.${invoiceId === null ? "new" : "edit"}${recordName}`)}
-      subtitle={project.name}
       footer={<InvoiceSaveButton draftForm={draftForm} currency={currency} />}
     >
       <FormProvider {...form}>

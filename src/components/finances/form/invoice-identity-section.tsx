@@ -10,7 +10,6 @@ import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
 import { TextField } from "@/components/form/text-field"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
-import { useTradeProposal } from "@/hooks/finances/use-trade-proposal"
 
 export interface InvoiceIdentitySectionProps {
   projectId: string
@@ -19,7 +18,6 @@ export interface InvoiceIdentitySectionProps {
 export function InvoiceIdentitySection({ projectId }: InvoiceIdentitySectionProps): ReactElement {
   const { t } = useTranslation()
   const { control } = useFormContext<InvoiceFormValues>()
-  const proposeTrade = useTradeProposal()
   return (
     <FormSection>
       <CompanyPickerField
@@ -27,7 +25,6 @@ export function InvoiceIdentitySection({ projectId }: InvoiceIdentitySectionProp
         name="companyId"
         projectId={projectId}
         tradeName="tradeId"
-        onCompanyChange={proposeTrade}
       />
       <TradePickerField control={control} name="tradeId" projectId={projectId} />
       <TextField

@@ -70,6 +70,7 @@ export function InvoicePaymentsSection({
             control={control}
             name={`payments.${index}.date`}
             label={appendRowNumber(labels.date, index)}
+            hint={(rows[index]?.date ?? "") > today ? t("finances.form.dateInFuture") : undefined}
             isClearable
           />
           <AmountField

@@ -5,6 +5,8 @@ import { useSaveForm } from "@/components/drafts/use-save-form"
 import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useToast } from "@/components/ui/toast"
+import { getStatedAmounts } from "@/domain/e-invoice/map-e-invoice"
+import { joinTexts } from "@/domain/join-texts"
 import { listFileDifferences, type FileDifference } from "@/domain/finances/e-invoice-source"
 import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
@@ -72,6 +74,13 @@ export function InvoiceSaveButton({
     })
   }
 
+  function formatBilledEarlier(): string | null {
+    const { eInvoice, prepaymentTreatment } = form.getValues()
+    if (eInvoice === null || prepaymentTreatment !== "billed_earlier") return null
+    const amount = formatMoney(getStatedAmounts(eInvoice).prepaidCents, currency)
+    return t("eInvoice.billedEarlier", { amount })
+  }
+
   return (
     <>
       <Button label={t("common.save")} isLoading={draft.isSaving} onPress={handleSave} />
@@ -93,7 +102,10 @@ export function InvoiceSaveButton({
         <ConfirmDialog
           isOpen
           title={t("eInvoice.differenceTitle")}
-          message={warning.differences.map(formatDifference).join("\n\n")}
+          message={joinTexts(
+            [...warning.differences.map(formatDifference), formatBilledEarlier()],
+            "\n\n",
+          )}
           confirmLabel={t("eInvoice.saveAnyway")}
           onConfirm={submitInvoice}
           onClose={() => setWarning(null)}

@@ -19,9 +19,9 @@ export interface InvoiceTermsSectionProps {
 export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): ReactElement | null {
   const { t } = useTranslation()
   const { control, setValue } = useFormContext<InvoiceFormValues>()
-  const [kind, invoiceDate, discountRate, hasDiscountBasis] = useWatch({
+  const [kind, invoiceDate, dueDate, discountRate, hasDiscountBasis] = useWatch({
     control,
-    name: ["kind", "invoiceDate", "discountRate", "hasDiscountBasis"],
+    name: ["kind", "invoiceDate", "dueDate", "discountRate", "hasDiscountBasis"],
   })
   if (kind === "credit_note") return null
 
@@ -31,6 +31,7 @@ export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): Rea
         control={control}
         name="dueDate"
         label={t("finances.fields.dueDate")}
+        hint={dueDate !== "" && dueDate < invoiceDate ? t("finances.form.dueDateEarly") : undefined}
         isClearable
         shortcutBaseDate={invoiceDate}
       />
