@@ -12,6 +12,9 @@ import type { Attachment } from "@/domain/entities/attachment"
 import type { PhotoFormName } from "@/domain/entities/draft"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createPhotoFixture } from "@test/fixtures/attachment-fixture"
+import { createDefectFixture } from "@test/fixtures/defect-fixture"
+import { createDiaryEntryFixture } from "@test/fixtures/diary-fixture"
+import { createCostItemFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 
 let context: TestContext
@@ -67,22 +70,23 @@ test("discarding a draft leaves its linked photo in the project", async () => {
 })
 
 test.each([
-  ["defect", "photo"],
-  ["diary", "photo"],
-  ["invoice", "receipt"],
-  ["cost", "receipt"],
+  ["defect", "photo", createDefectFixture],
+  ["diary", "photo", createDiaryEntryFixture],
+  ["invoice", "receipt", createInvoiceFixture],
+  ["cost", "receipt", createCostItemFixture],
 ] as const)(
   "saving the %s form makes its linked photo the record's %s",
-  async (formName, expectedKind) => {
+  async (formName, expectedKind, createRecord) => {
+    const ownerId = await createRecord(context, photo.projectId)
     await linkPhoto(formName)
 
     await context.runWrite((transaction) =>
-      commitDraft(transaction, buildEditedDraft(formName), "record"),
+      commitDraft(transaction, buildEditedDraft(formName), ownerId),
     )
 
     expect(await readPhoto()).toMatchObject({
       ownerType: formName,
-      ownerId: "record",
+      ownerId,
       kind: expectedKind,
     })
   },

@@ -67,8 +67,8 @@ export async function insertProjectRecords(
   await insertRows(diaryAttendances, addSearchText("diaryAttendance", records.diaryAttendances))
   await insertRows(diaryAdditions, addSearchText("diaryAddition", records.diaryAdditions))
   await insertRows(schedulePhases, records.schedulePhases)
-  await insertRows(attachments, addSearchText("attachment", records.attachments))
   await insertRows(drawings, addSearchText("drawing", records.drawings))
+  await insertRows(attachments, addSearchText("attachment", records.attachments))
   await insertRows(defectPins, records.defectPins)
 
   // A signed entry accepts no attendances or attachments, so it is signed after they are inserted.

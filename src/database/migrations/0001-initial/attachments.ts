@@ -23,6 +23,22 @@ BEGIN
 END;`
 }
 
+/** Enforces `owner_id` as a foreign key. An import refuses an attachment whose owner does not exist. */
+function buildOwnerTriggerSql(name: string, event: string): string {
+  return `
+CREATE TRIGGER ${name} BEFORE ${event} ON attachments
+WHEN new.owner_id IS NOT NULL AND new.project_id IS NOT CASE new.owner_type
+  WHEN 'invoice' THEN (SELECT project_id FROM invoices WHERE id = new.owner_id)
+  WHEN 'cost' THEN (SELECT project_id FROM cost_items WHERE id = new.owner_id)
+  WHEN 'defect' THEN (SELECT project_id FROM defects WHERE id = new.owner_id)
+  WHEN 'diary' THEN (SELECT project_id FROM diary_entries WHERE id = new.owner_id)
+  WHEN 'drawing' THEN (SELECT project_id FROM drawings WHERE id = new.owner_id)
+END
+BEGIN
+  SELECT RAISE(ABORT, 'owner_id constraint failed: the project has no such record');
+END;`
+}
+
 export const ATTACHMENT_TABLES_SQL = `
 CREATE TABLE drafts (
   key TEXT PRIMARY KEY,
@@ -77,5 +93,7 @@ BEGIN
   DELETE FROM drafts WHERE record_id = old.id;
 END;
 ${OWNER_TABLE_NAMES.map(buildCascadeTriggerSql).join("\n")}
+${buildOwnerTriggerSql("check_owner_on_insert", "INSERT")}
+${buildOwnerTriggerSql("check_owner_on_update", "UPDATE OF owner_type, owner_id")}
 ${SIGNED_DIARY_TRIGGERS_SQL}
 `

@@ -50,7 +50,8 @@ CREATE TABLE drawings (
   id TEXT PRIMARY KEY,
   project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 120),
-  source_attachment_id TEXT REFERENCES attachments (id) ON DELETE SET NULL,
+  source_attachment_id TEXT
+    REFERENCES attachments (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
   page_number INTEGER CHECK (page_number >= 1),
   created_at TEXT NOT NULL,
   search_text TEXT NOT NULL
