@@ -3,10 +3,17 @@ import { readFile } from "node:fs/promises"
 import type { Page } from "@playwright/test"
 import JSZip from "jszip"
 
-import { chooseFiles, openApp, receiveSharedFile } from "./support/device-actions"
+import { chooseFiles, createPhotoFile, openApp, receiveSharedFile } from "./support/device-actions"
+import { insertOrientationSegment } from "./support/exif-orientation"
 import { expect, test } from "./support/fixtures"
 import { readPdfContent } from "./support/pdf-content"
-import { getControl, getVisibleText, pressButton } from "./support/user-actions"
+import {
+  fillField,
+  getControl,
+  getVisibleText,
+  pressButton,
+  selectTab,
+} from "./support/user-actions"
 
 const PROJECT_NAME = "Birkenweg family house"
 const GROSS_TOTAL = "€261,496.58"
@@ -41,14 +48,43 @@ async function hashArchivedPhotos(zip: JSZip): Promise<string[]> {
   return digests.sort()
 }
 
-test("the sample project is exported and imported again", async ({ page }) => {
-  await openApp(page, "sample")
+/** Starts on the project list, and returns the path of the shared archive. */
+async function exportProject(page: Page, projectName: string): Promise<string> {
   await pressButton(page, "Settings")
   await pressButton(page, "Export project")
   const download = await receiveSharedFile(page, () =>
-    getControl(page, "radio", PROJECT_NAME).click(),
+    getControl(page, "radio", projectName).click(),
   )
-  const archivePath = await download.path()
+  return download.path()
+}
+
+test("a report embeds both photos, and the one with EXIF orientation 6 is upright", async ({
+  page,
+}) => {
+  await openApp(page)
+  await pressButton(page, /^Create/)
+  await fillField(page, /name/i, "Haus Lindenweg")
+  await pressButton(page, "Save")
+  await selectTab(page, "Documents")
+  const photo = await createPhotoFile(page)
+  const rotatedPhoto = { ...photo, buffer: insertOrientationSegment(photo.buffer) }
+  await pressButton(page, "Add document")
+  await chooseFiles(page, () => pressButton(page, "Choose photos"), [photo, rotatedPhoto])
+  await expect(page.getByRole("button", { name: "Photo", exact: true })).toHaveCount(2)
+  await openApp(page)
+
+  const zip = await JSZip.loadAsync(await readFile(await exportProject(page, "Haus Lindenweg")))
+
+  const { imageSizes } = await readPdfContent(await readEntry(zip, "report.pdf"))
+  expect(imageSizes).toEqual([
+    { width: 640, height: 480 },
+    { width: 480, height: 640 },
+  ])
+})
+
+test("the sample project is exported and imported again", async ({ page }) => {
+  await openApp(page, "sample")
+  const archivePath = await exportProject(page, PROJECT_NAME)
   const zip = await JSZip.loadAsync(await readFile(archivePath), { checkCRC32: true })
 
   await test.step("project.json is valid", async () => {

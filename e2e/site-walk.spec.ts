@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises"
+
 import type { Locator, Page } from "@playwright/test"
 
 import { chooseFiles, createPhotoFile, openApp, receiveSharedFile } from "./support/device-actions"
@@ -10,7 +12,6 @@ import {
   pressButton,
   selectTab,
 } from "./support/user-actions"
-import { readFile } from "node:fs/promises"
 
 const PIN_TOLERANCE = 0.005
 
@@ -84,8 +85,13 @@ async function addPlanFromPdf(page: Page) {
   await getControl(page, "button", "Zoom in").click({ trial: true })
 }
 
-async function pinNewDefect(page: Page, position: Position) {
-  await page.mouse.click(...(await getScreenPoint(page.getByTestId("drawing-page"), position)))
+async function measurePageWidth(page: Page) {
+  return (await getBoundingBox(page.getByTestId("drawing-page"))).width
+}
+
+async function pinNewDefect(page: Page, position: Position, pressDurationMs = 0) {
+  const screenPoint = await getScreenPoint(page.getByTestId("drawing-page"), position)
+  await page.mouse.click(...screenPoint, { delay: pressDurationMs })
   await fillField(page, "Title", "Loose socket")
   await pressButton(page, "Save")
   await getControl(page, "button", "Pin #1").waitFor()
@@ -172,7 +178,7 @@ test("a tap on a PDF plan pins a defect that survives a restart", async ({ page 
   await pressButton(page, "Open defect")
   await expect(getControl(page, "heading", "Loose socket")).toBeVisible()
   await expect(getControl(page, "button", "Show on plan")).toHaveText("1")
-  await expect(getVisibleText(page, "vector (1/3)")).toBeVisible()
+  await expect(getVisibleText(page, "(1/3) vector")).toBeVisible()
 })
 
 test("a pin keeps its size and stays within 0.5% of its position at any zoom", async ({ page }) => {
@@ -180,16 +186,28 @@ test("a pin keeps its size and stays within 0.5% of its position at any zoom", a
   await openNewProject(page)
   await addPlanFromPdf(page)
   await pinNewDefect(page, position)
-  const measurePageWidth = async () =>
-    (await getBoundingBox(page.getByTestId("drawing-page"))).width
-  const unzoomedWidth = await measurePageWidth()
+  const unzoomedWidth = await measurePageWidth(page)
 
   for (const expectedScale of [1, 2, 4, 8, 12]) {
-    await expect.poll(measurePageWidth).toBeCloseTo(unzoomedWidth * expectedScale, 0)
+    await expect.poll(() => measurePageWidth(page)).toBeCloseTo(unzoomedWidth * expectedScale, 0)
     expect(await measurePinError(page, position)).toBeLessThan(PIN_TOLERANCE)
     expect((await getBoundingBox(getControl(page, "button", "Pin #1"))).height).toBeCloseTo(48, 0)
     await pressButton(page, "Zoom in")
   }
+})
+
+test("a slow tap after a double-tap zoom pins the defect under the finger", async ({ page }) => {
+  const position = { xFraction: 0.3, yFraction: 0.4 }
+  await openNewProject(page)
+  await addPlanFromPdf(page)
+  const unzoomedWidth = await measurePageWidth(page)
+  const zoomCenter = { xFraction: 0.4, yFraction: 0.5 }
+  await page.mouse.dblclick(...(await getScreenPoint(page.getByTestId("drawing-page"), zoomCenter)))
+  await expect.poll(() => measurePageWidth(page)).toBeCloseTo(unzoomedWidth * 2, 0)
+
+  await pinNewDefect(page, position, 330)
+
+  await expect.poll(() => measurePinError(page, position)).toBeLessThan(PIN_TOLERANCE)
 })
 
 test("a pin dragged on a zoomed plan stays where it was dropped", async ({ page }) => {
@@ -200,7 +218,7 @@ test("a pin dragged on a zoomed plan stays where it was dropped", async ({ page 
   await pressButton(page, "Pin #1")
   await pressButton(page, "Move pin")
   const drawingPage = page.getByTestId("drawing-page")
-  await expect.poll(async () => (await getBoundingBox(drawingPage)).width).toBeGreaterThan(1000)
+  await expect.poll(() => measurePageWidth(page)).toBeGreaterThan(1000)
 
   await dragMouse(
     page,
@@ -230,9 +248,9 @@ test("a company's notice holds its own defect and not another company's", async 
   await getControl(page, "radio", "Elektro Huber").click()
   const download = await receiveSharedFile(page, () => pressButton(page, "Share PDF"))
 
-  const { text, imageCount } = await readPdfContent(await readFile(await download.path()))
+  const { text, imageSizes } = await readPdfContent(await readFile(await download.path()))
   expect(text).toContain("Elektro Huber")
   expect(text).toMatch(/Loose socket.*Kitchen.*The frame moves when a plug is pulled\./s)
   expect(text).not.toMatch(/Marino Putz|Cracked plaster/)
-  expect(imageCount).toBe(1)
+  expect(imageSizes).toHaveLength(1)
 })

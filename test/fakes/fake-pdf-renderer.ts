@@ -8,6 +8,8 @@ export class FakePdfRenderer implements PdfRenderer {
   readonly renderedHtml: string[] = []
   /** While set, `renderPdf` rejects with it. */
   error: Error | null = null
+  /** Awaited during each print job. */
+  interceptor: (() => void | Promise<void>) | null = null
 
   private readonly fileStore: FakeFileStore
 
@@ -18,6 +20,7 @@ export class FakePdfRenderer implements PdfRenderer {
   async renderPdf(html: string): Promise<string> {
     if (this.error) throw this.error
     const jobNumber = this.renderedHtml.push(html)
+    await this.interceptor?.()
     const uri = `${this.fileStore.cacheDirectoryUri}Print/${jobNumber}.pdf`
     this.fileStore.createOutputFile(uri, Buffer.from(`%PDF-1.7\n% job ${jobNumber}\n%%EOF\n`))
     return uri

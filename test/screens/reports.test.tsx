@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { updateSettings } from "@/database/repositories/settings-repository"
 import { createTestContext, type TestContext } from "@test/create-test-context"
@@ -8,7 +8,16 @@ import { createDiaryEntryFixture } from "@test/fixtures/diary-fixture"
 import { createCostItemFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
-import { openProjectTab, pickDate, pressButton, selectOption, selectTab } from "@test/user-actions"
+import { listLeftoverFiles } from "@test/data-state"
+import { suspendPrintJob } from "@test/suspend-print-job"
+import {
+  fillField,
+  openProjectTab,
+  pickDate,
+  pressButton,
+  selectOption,
+  selectTab,
+} from "@test/user-actions"
 
 let context: TestContext
 let projectId: string
@@ -53,12 +62,49 @@ describe("defect notice", () => {
     expect(context.adapters.pdfRenderer.getLastHtml()).toContain("Loose tile")
   })
 
-  test("missing sender details lead to their form", async () => {
+  test("the sheet returns after the missing sender details are entered", async () => {
     await openNoticeSheet()
 
     await pressButton("Enter sender details")
+    await fillField("Name", "Anna Berger")
+    await pressButton("Save")
+    await pressButton("Share PDF")
+    await findSharedFile()
 
-    expect(await screen.findByRole("heading", { name: "Sender details" })).toBeOnTheScreen()
+    expect(context.adapters.pdfRenderer.getLastHtml()).toContain("Anna Berger")
+  })
+
+  test("closing the sheet cancels a notice that is still printing", async () => {
+    const { adapters } = context
+    const printJob = suspendPrintJob(adapters)
+    await openNoticeSheet()
+    await pressButton("Share PDF")
+    await printJob.waitUntilStarted()
+
+    await pressButton("Close")
+    await printJob.finishPrinting()
+
+    expect(listLeftoverFiles(adapters)).toEqual([])
+    expect(adapters.shareSheet.sharedFiles).toEqual([])
+  })
+
+  test("a notice that finishes in the background is shared only after the unlock", async () => {
+    const { adapters } = context
+    const printJob = suspendPrintJob(adapters)
+    await context.runWrite((transaction) => updateSettings(transaction, { lockEnabled: true }))
+    await openNoticeSheet()
+    await pressButton("Share PDF")
+    await printJob.waitUntilStarted()
+    adapters.authenticator.queueResult("cancelled")
+
+    await act(() => adapters.appLifecycle.setState("background"))
+    await printJob.finishPrinting()
+    adapters.clock.advanceTime(60_000)
+    await act(() => adapters.appLifecycle.setState("active"))
+
+    expect(adapters.shareSheet.sharedFiles).toEqual([])
+    await pressButton("Unlock")
+    expect((await findSharedFile()).mimeType).toBe("application/pdf")
   })
 
   test("a failed print job shows an error", async () => {

@@ -7,6 +7,7 @@ import { ShareFileButton } from "@/components/reports/share-file-button"
 import { CapsuleTabs } from "@/components/ui/capsule-tabs"
 import { Text } from "@/components/ui/text"
 import type { DefectFilter } from "@/domain/defects/defect-filter"
+import { joinTexts } from "@/domain/join-texts"
 import { buildCompanyNoticeFilter } from "@/domain/reports/notice-filter"
 import type { FileCreator } from "@/hooks/reports/use-file-sharing"
 import type { NoticeCounts } from "@/hooks/reports/use-report-queries"
@@ -33,7 +34,7 @@ function selectInitialCompanyId({ counts, filter, companyId }: DefectNoticeFormP
 
 export function DefectNoticeForm(props: DefectNoticeFormProps): ReactElement {
   const { projectId, filter, onShared } = props
-  const { companyCounts, filteredDefectCount } = props.counts
+  const { companyCounts, filteredDefectCount, filteredCompanyCount } = props.counts
   const { t } = useTranslation()
   const [scope, setScope] = useState<(typeof SCOPES)[number]>(
     filter && companyCounts.length === 0 ? "filter" : "company",
@@ -46,15 +47,23 @@ export function DefectNoticeForm(props: DefectNoticeFormProps): ReactElement {
   const noticeFilter = scope === "filter" && filter ? filter : buildCompanyNoticeFilter(companyId)
 
   function describeSelection(): string {
-    if (scope === "filter") return t("reports.notice.filterSummary", { count: defectCount })
+    if (scope === "filter") {
+      const companyNote =
+        filteredCompanyCount > 1 &&
+        t("reports.notice.severalCompanies", { companyCount: filteredCompanyCount })
+      return joinTexts(
+        [t("reports.notice.filterSummary", { count: defectCount }), companyNote],
+        " ",
+      )
+    }
     if (companyId === "") return t("reports.notice.chooseCompany")
     if (defectCount === 0) return t("reports.notice.noDefects")
     return t("reports.notice.companySummary", { count: defectCount })
   }
 
-  const createFile: FileCreator = async (context, onProgress) => {
+  const createFile: FileCreator = async (context, taskOptions) => {
     const { createDefectNotice } = await import("@/services/reports/create-defect-notice")
-    return createDefectNotice(context, projectId, noticeFilter, onProgress)
+    return createDefectNotice(context, projectId, noticeFilter, taskOptions)
   }
 
   return (

@@ -26,17 +26,15 @@ export function DefectNoticeSheet({
   const navigation = useNavigation()
   const { sender } = useSettings()
 
-  function openSenderForm(): void {
-    onClose()
-    navigation.navigate("SenderForm")
-  }
-
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t("reports.notice.title")}>
       {!sender?.name && !sender?.companyName && (
         <Banner
           message={t("reports.notice.senderMissing")}
-          action={{ label: t("reports.notice.addSender"), onPress: openSenderForm }}
+          action={{
+            label: t("reports.notice.addSender"),
+            onPress: () => navigation.navigate("SenderForm"),
+          }}
         />
       )}
       <NoticeCountsLoader {...formProps} onShared={onClose} />

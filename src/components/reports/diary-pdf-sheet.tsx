@@ -81,9 +81,9 @@ function DiaryPdfForm({ projectId, initialDate, onClose }: DiaryPdfFormProps): R
     validatePeriod(nextMode)
   }
 
-  const createFile: FileCreator = async (context, onProgress) => {
+  const createFile: FileCreator = async (context, taskOptions) => {
     const { createDiaryPdf } = await import("@/services/reports/create-diary-pdf")
-    return createDiaryPdf(context, projectId, period, onProgress)
+    return createDiaryPdf(context, projectId, period, taskOptions)
   }
 
   return (

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
+import { getOutdatedInvoiceIds } from "@/database/repositories/billing-series-repository"
 import {
   listMonthlySpending,
   listTradeBudgetUsages,
@@ -37,6 +38,7 @@ export async function getFinanceRecords(
   const companiesById = indexById(await listCompanies(executor, projectId))
   const invoiceRows = await listProjectInvoices(executor, projectId)
   const invoicesById = indexById(invoiceRows)
+  const outdatedIds = await getOutdatedInvoiceIds(executor, invoiceRows)
   const costItemRows = await executor
     .select()
     .from(costItems)
@@ -49,6 +51,7 @@ export async function getFinanceRecords(
       companyName: companiesById.get(invoice.companyId)?.name ?? null,
       tradeName: tradesById.get(invoice.tradeId)?.name ?? null,
       creditedInvoiceNumber: invoicesById.get(invoice.creditedInvoiceId)?.number ?? null,
+      isOutdated: outdatedIds.has(invoice.id),
     })),
     costItems: costItemRows.map((costItem) => ({
       ...costItem,

@@ -6,6 +6,8 @@ export interface InvoiceRecord extends CalculatedInvoice {
   companyName: string | null
   tradeName: string | null
   creditedInvoiceNumber: string | null
+  /** An earlier invoice of its cumulative series has changed since its net was calculated. */
+  isOutdated: boolean
 }
 
 export interface CostItemRecord extends CostItem {

@@ -11,13 +11,14 @@ import {
   type Block,
 } from "@/formats/pdf/blocks"
 import { html, type Html } from "@/formats/pdf/html"
-import { renderVectorGraphic, type Size } from "@/formats/pdf/shapes"
-import { COLORS, type ColorName } from "@/formats/pdf/styles"
+import type { Size } from "@/domain/geometry"
+import { renderVectorGraphic } from "@/formats/pdf/shapes"
+import { COLORS, PAGE_WIDTH_PX, type ColorName } from "@/formats/pdf/styles"
 import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 
-/** Three tiles and their gaps fill the page width. */
-export const TILE_SIZE: Size = { width: 220, height: 156 }
-const TILES_PER_ROW = 3
+/** A portrait photo of this height fills a third of the page width. */
+export const MAX_TILE_HEIGHT_PX = 293
+const PLACEHOLDER_SIZE: Size = { width: 220, height: 165 }
 const TILE_GAP_PX = 10
 const MIN_PIN_RADIUS_PX = 10
 const PIN_RADIUS_PER_DIGIT_PX = 4
@@ -26,7 +27,7 @@ export interface Figure {
   /** Null prints `missingText` in place of the image. */
   jpegBase64: string | null
   missingText: string
-  caption: string
+  caption: string | null
 }
 
 export interface PinMarker extends PinPosition {
@@ -52,7 +53,7 @@ function createFigure(
       jpegBase64 === null
         ? html`<p class="caption muted placeholder">${missingText}</p>`
         : html`<img src="data:image/jpeg;base64,${jpegBase64}" />${renderOverlay(size)}`
-    const { width, height } = jpegBase64 === null ? TILE_SIZE : size
+    const { width, height } = jpegBase64 === null ? PLACEHOLDER_SIZE : size
     const style = `width:${width}px;height:${height}px`
     return [
       { markup: html`<div class="frame" style="${style}">${content}</div>`, heightPx: height },
@@ -64,7 +65,7 @@ function createFigure(
 export function createPhotoFigure(
   figure: Figure,
   photo: Photo,
-  maxHeightPx = TILE_SIZE.height,
+  maxHeightPx = MAX_TILE_HEIGHT_PX,
 ): Block {
   const graphic = buildMarkupGraphic(photo)
   return createFigure(
@@ -97,12 +98,15 @@ export function createDrawingFigure(
 }
 
 /** Places `aside` beside the last row of tiles, or below it when that row is full. */
-export function createGallery(tiles: Block[], aside: Block = EMPTY_BLOCK): Block {
-  const fullRowTileCount = tiles.length - (tiles.length % TILES_PER_ROW)
-  const fullRows = createGrid(tiles.slice(0, fullRowTileCount), TILES_PER_ROW, TILE_GAP_PX)
-  const lastTiles = tiles
-    .slice(fullRowTileCount)
-    .map((block) => ({ block, widthPx: TILE_SIZE.width }))
+export function createGallery(
+  tiles: Block[],
+  columnCount: number,
+  aside: Block = EMPTY_BLOCK,
+): Block {
+  const widthPx = Math.floor((PAGE_WIDTH_PX - TILE_GAP_PX * (columnCount - 1)) / columnCount)
+  const fullRowTileCount = tiles.length - (tiles.length % columnCount)
+  const fullRows = createGrid(tiles.slice(0, fullRowTileCount), columnCount, TILE_GAP_PX)
+  const lastTiles = tiles.slice(fullRowTileCount).map((block) => ({ block, widthPx }))
   const lastRow =
     lastTiles.length === 0 ? aside : createColumns([...lastTiles, { block: aside }], TILE_GAP_PX)
   return createStack([fullRows, lastRow], TILE_GAP_PX)

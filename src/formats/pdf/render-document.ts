@@ -5,7 +5,8 @@ import { paginateSections } from "@/formats/pdf/pagination"
 import type { Section } from "@/formats/pdf/sections"
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from "@/formats/pdf/styles"
 import { renderStylesheet } from "@/formats/pdf/stylesheet"
-import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 
 const HEADER_SPACE_PX = 20
 const PAGE_NUMBER_WIDTH_PX = 120

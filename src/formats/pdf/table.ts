@@ -30,7 +30,7 @@ export interface TableColumn {
 export interface TableRow {
   cells: TableCell[]
   /** Printed under the cells, across all columns. */
-  note?: string | null
+  note?: TableCell
   isTotal?: boolean
 }
 
@@ -58,14 +58,14 @@ function sizeColumns(columns: TableColumn[], rows: TableRow[]): TableColumn[] {
   })
 }
 
+function createCellBlock(cell: TableCell, style: TextStyle): Block {
+  return typeof cell === "function" ? cell : createText(cell, style)
+}
+
 function createCellRow(columns: TableColumn[], cells: TableCell[], style: TextStyle): Block {
   const cellColumns = columns.map(({ isNumeric, widthPx }, index) => {
-    const cell = cells[index] ?? null
     const align = isNumeric ? "right" : "left"
-    return {
-      widthPx,
-      block: typeof cell === "function" ? cell : createText(cell, { ...style, align }),
-    }
+    return { widthPx, block: createCellBlock(cells[index] ?? null, { ...style, align }) }
   })
   return createColumns(cellColumns, COLUMN_GAP_PX)
 }
@@ -79,7 +79,7 @@ export function createTable(columns: TableColumn[], rows: TableRow[]): Section {
 
   const rowBlocks = rows.map(({ cells, note = null, isTotal }, index) => {
     const cellRow = createCellRow(sizedColumns, cells, { font: isTotal ? "strong" : "body" })
-    const content = createStack([cellRow, createText(note, CAPTION_STYLE)], 2)
+    const content = createStack([cellRow, createCellBlock(note, CAPTION_STYLE)], 2)
     const ruleColor = isTotal || rows[index + 1]?.isTotal ? "foreground" : "separator"
     return keepTogether(
       addRuleBelow(content, ruleColor, ROW_PADDING_PX),

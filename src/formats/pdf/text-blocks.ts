@@ -39,11 +39,6 @@ export function createText(text: string | null, style: TextStyle = {}): Block {
     })
 }
 
-/** Joins the parts that are present. */
-export function joinTexts(parts: (string | null | undefined | false)[], separator = " · "): string {
-  return parts.filter(Boolean).join(separator)
-}
-
 export interface Fact {
   label: string
   value: string | null

@@ -1,12 +1,14 @@
 import { formatAddressLine } from "@/domain/address"
 import type { DefectDetails } from "@/domain/defects/defect-details"
 import type { Company } from "@/domain/entities/company"
-import { addRuleBelow, createStack, type Block } from "@/formats/pdf/blocks"
+import { addRuleBelow, createStack, EMPTY_BLOCK, type Block } from "@/formats/pdf/blocks"
+import { OPEN_DEFECT_STATUSES } from "@/domain/entities/defect"
 import { html } from "@/formats/pdf/html"
 import { renderDocument } from "@/formats/pdf/render-document"
 import { createSection, type Section } from "@/formats/pdf/sections"
 import { createTable } from "@/formats/pdf/table"
-import { createFactGrid, createText, joinTexts, type Fact } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { createFactGrid, createText, type Fact } from "@/formats/pdf/text-blocks"
 import { createDefectSection } from "@/formats/reports/defect-section"
 import { createDrawingChapter, createExcerptTile } from "@/formats/reports/drawing-figures"
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"
@@ -45,16 +47,39 @@ function createLetterhead(context: ReportContext, recipient: Company | null): Se
   return createSection(createStack(blocks, 14))
 }
 
-function createSummaryTable({ t, formatters }: ReportContext, defects: DefectDetails[]): Section {
+function needsRepair({ status }: DefectDetails): boolean {
+  return OPEN_DEFECT_STATUSES.includes(status)
+}
+
+function describeRequest({ t }: ReportContext, defects: DefectDetails[]): string {
+  const count = defects.filter(needsRepair).length
+  if (count === defects.length) return t("reports.notice.request", { count })
+  return count === 0 ? t("reports.notice.noRequest") : t("reports.notice.partialRequest", { count })
+}
+
+function createSummaryTable(
+  { t, formatters }: ReportContext,
+  recipient: Company | null,
+  defects: DefectDetails[],
+): Section {
   return createTable(
     [
-      { header: t("reports.columns.defectNumber"), widthPx: 36 },
+      { header: t("reports.columns.defectNumber"), widthPx: 30 },
       { header: t("reports.columns.defect") },
-      { header: t("defects.fields.location"), widthPx: 190 },
+      { header: t("defects.fields.location"), widthPx: recipient ? 190 : 130 },
+      ...(recipient ? [] : [{ header: t("companies.company"), widthPx: 120 }]),
+      { header: t("reports.columns.status"), widthPx: 80 },
       { header: t("defects.fields.deadline"), isNumeric: true },
     ],
-    defects.map(({ number, title, location, deadline }) => ({
-      cells: [String(number), title, location, deadline && formatters.formatDate(deadline)],
+    defects.map(({ number, title, location, companyName, status, deadline }) => ({
+      cells: [
+        String(number),
+        title,
+        location,
+        ...(recipient ? [] : [companyName]),
+        t(`defects.status.${status}`),
+        deadline && formatters.formatDate(deadline),
+      ],
     })),
   )
 }
@@ -78,13 +103,13 @@ export function renderDefectNotice(
   const defectSections = defects.map((defect) =>
     createDefectSection(context, defect, [
       createPhotoGallery(context, defect.photos, { lastTile: createExcerptTile(context, defect) }),
-      createConfirmationBox(context),
+      needsRepair(defect) ? createConfirmationBox(context) : EMPTY_BLOCK,
     ]),
   )
   return renderDocument(context, t("reports.notice.title"), [
     createLetterhead(context, recipient),
-    createSection(createText(t("reports.notice.request", { count: defects.length }))),
-    ...(hasSummary ? [createSummaryTable(context, defects)] : []),
+    createSection(createText(describeRequest(context, defects))),
+    ...(hasSummary ? [createSummaryTable(context, recipient, defects)] : []),
     ...defectSections,
     ...createDrawingChapter(context, defects),
   ])

@@ -10,12 +10,12 @@ import {
 import { createRecordSection, type Section } from "@/formats/pdf/sections"
 import { renderVectorGraphic } from "@/formats/pdf/shapes"
 import { COLORS } from "@/formats/pdf/styles"
+import { joinTexts } from "@/domain/join-texts"
 import {
   CAPTION_STYLE,
   createFact,
   createFactGrid,
   createText,
-  joinTexts,
   type Fact,
 } from "@/formats/pdf/text-blocks"
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"

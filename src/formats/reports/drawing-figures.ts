@@ -1,11 +1,13 @@
 import type { DefectDetails } from "@/domain/defects/defect-details"
 import { calculateDrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
-import { getDrawingSize } from "@/domain/drawings/drawing-image"
+import { getDrawingSize, type DrawingWithImage } from "@/domain/drawings/drawing-image"
 import type { DefectStatus } from "@/domain/entities/defect"
-import { groupByKey } from "@/domain/group-by-key"
+import { joinTexts } from "@/domain/join-texts"
+import { listPinnedDrawings } from "@/domain/reports/image-selection"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 import type { Block } from "@/formats/pdf/blocks"
-import { createDrawingFigure, TILE_SIZE } from "@/formats/pdf/image-blocks"
-import { createChapter, createSection, type Section } from "@/formats/pdf/sections"
+import { createDrawingFigure, MAX_TILE_HEIGHT_PX } from "@/formats/pdf/image-blocks"
+import { addSectionTitle, createChapter, createSection, type Section } from "@/formats/pdf/sections"
 import type { ColorName } from "@/formats/pdf/styles"
 import type { ReportContext } from "@/formats/reports/report-context"
 
@@ -18,41 +20,55 @@ export const DEFECT_STATUS_COLORS: Record<DefectStatus, ColorName> = {
   accepted: "muted",
 }
 
-/** Returns null for a defect without a pin, and for one whose excerpt exceeds the PDF's limit. */
+/** Returns null for a defect without a pin, and a note when the excerpt exceeds the PDF's limit. */
 export function createExcerptTile(
   { t, images }: ReportContext,
   { id, number, status, pin }: DefectDetails,
 ): Block | null {
+  if (pin === null) return null
   const jpegBase64 = images.excerptsByDefectId.get(id)
-  if (pin === null || jpegBase64 === undefined) return null
+  if (jpegBase64 === undefined) {
+    return createText(t("reports.pdf.omittedExcerpt", { title: pin.drawing.title }), CAPTION_STYLE)
+  }
 
   const excerpt = calculateDrawingExcerpt(getDrawingSize(pin.drawing), pin)
   const caption = t("reports.pdf.drawing", { title: pin.drawing.title })
   const figure = { jpegBase64, missingText: t("reports.pdf.drawingMissing"), caption }
   const marker = { ...excerpt.pin, number, color: DEFECT_STATUS_COLORS[status] }
-  return createDrawingFigure(figure, excerpt.region, TILE_SIZE.height, [marker])
+  return createDrawingFigure(figure, excerpt.region, MAX_TILE_HEIGHT_PX, [marker])
 }
 
-/** Shows each whole drawing with the pins of `defects`, and with no other pin. */
-export function createDrawingChapter(
+function createOverviewSection(
   { t, images }: ReportContext,
+  drawing: DrawingWithImage,
   defects: DefectDetails[],
-): Section[] {
+): Section {
   const markers = defects.flatMap(({ pin, number, status }) =>
-    pin ? { ...pin, number, color: DEFECT_STATUS_COLORS[status] } : [],
+    pin?.drawingId === drawing.id ? { ...pin, number, color: DEFECT_STATUS_COLORS[status] } : [],
   )
-  const markersByDrawingId = groupByKey(markers, (marker) => marker.drawingId)
-  const sections = [...markersByDrawingId].flatMap(([drawingId, drawingMarkers]) => {
-    const drawing = drawingMarkers[0]?.drawing
-    const jpegBase64 = images.overviewsByDrawingId.get(drawingId)
-    if (!drawing || !jpegBase64) return []
-    const figure = {
-      jpegBase64,
-      missingText: t("reports.pdf.drawingMissing"),
-      caption: drawing.title,
-    }
-    const imageSize = getDrawingSize(drawing)
-    return createSection(createDrawingFigure(figure, imageSize, OVERVIEW_HEIGHT_PX, drawingMarkers))
-  })
-  return createChapter(t("reports.pdf.drawings"), t("reports.pdf.drawingsNote"), sections)
+  const figure = {
+    jpegBase64: images.overviewsByDrawingId.get(drawing.id) ?? null,
+    missingText: t("reports.pdf.drawingMissing"),
+    caption: null,
+  }
+  const imageSize = getDrawingSize(drawing)
+  const content = createDrawingFigure(figure, imageSize, OVERVIEW_HEIGHT_PX, markers)
+  return addSectionTitle(drawing.title, createSection(content))
+}
+
+/** Shows each drawing with the pins of `defects` only, and names those that exceed the PDF's limit. */
+export function createDrawingChapter(context: ReportContext, defects: DefectDetails[]): Section[] {
+  const { t, images, omittedImageLocation } = context
+  const drawings = listPinnedDrawings(defects.flatMap((defect) => defect.pin ?? []))
+  const sections = drawings
+    .filter(({ id }) => images.overviewsByDrawingId.has(id))
+    .map((drawing) => createOverviewSection(context, drawing, defects))
+  const omittedTitles = drawings
+    .filter(({ id }) => !images.overviewsByDrawingId.has(id))
+    .map(({ title }) => title)
+  const omissionNote =
+    omittedTitles.length > 0 &&
+    t(`reports.pdf.omittedDrawings.${omittedImageLocation}`, { titles: omittedTitles.join(", ") })
+  const note = joinTexts([t("reports.pdf.drawingsNote"), omissionNote], "\n")
+  return createChapter(t("reports.pdf.drawings"), note, sections)
 }

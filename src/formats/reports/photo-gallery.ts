@@ -2,7 +2,8 @@ import { isPhoto, type Photo } from "@/domain/attachments/photo"
 import type { Attachment } from "@/domain/entities/attachment"
 import { createStack, type Block } from "@/formats/pdf/blocks"
 import { createGallery, createPhotoFigure } from "@/formats/pdf/image-blocks"
-import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 import type { ReportContext } from "@/formats/reports/report-context"
 
 function createPhotoTile({ t, formatters, images }: ReportContext, photo: Photo): Block | null {
@@ -20,7 +21,7 @@ function createPhotoTile({ t, formatters, images }: ReportContext, photo: Photo)
 interface GalleryOptions {
   /** Follows the photos. */
   lastTile?: Block | null
-  /** Fills the rest of the last row. */
+  /** Fills the rest of the last row. Without it, one or two tiles are printed larger. */
   aside?: Block
 }
 
@@ -34,8 +35,12 @@ export function createPhotoGallery(
   const count = photoTiles.filter((tile) => tile === null).length
   const omissionNote =
     count > 0
-      ? context.t(`reports.pdf.omittedPhotos.${context.omittedPhotoLocation}`, { count })
+      ? context.t(`reports.pdf.omittedPhotos.${context.omittedImageLocation}`, { count })
       : null
   const tiles = [...photoTiles, lastTile].filter((tile) => tile !== null)
-  return createStack([createGallery(tiles, aside), createText(omissionNote, CAPTION_STYLE)], 4)
+  const columnCount = aside === undefined && tiles.length <= 2 ? 2 : 3
+  return createStack(
+    [createGallery(tiles, columnCount, aside), createText(omissionNote, CAPTION_STYLE)],
+    4,
+  )
 }

@@ -3,6 +3,6 @@ import type { DocumentImages } from "@/formats/pdf/document-images"
 
 export interface ReportContext extends DocumentContext {
   images: DocumentImages
-  /** Where a reader finds the photos that exceed the PDF's limit. */
-  omittedPhotoLocation: "archive" | "app"
+  /** Where a reader finds the photos and drawings that exceed the PDF's limits. */
+  omittedImageLocation: "archive" | "app"
 }

@@ -1,7 +1,8 @@
 import type { DocumentContext } from "@/formats/document-context"
 import { addRuleBelow, createStack } from "@/formats/pdf/blocks"
 import { createSection, type Section } from "@/formats/pdf/sections"
-import { createFactGrid, createText, joinTexts, type Fact } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { createFactGrid, createText, type Fact } from "@/formats/pdf/text-blocks"
 
 /** The project's name under the document's name, then the project's facts and `furtherFacts`. */
 export function createTitleSection(

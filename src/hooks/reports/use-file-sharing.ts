@@ -1,14 +1,15 @@
 import { useEffect, useRef, useState } from "react"
 
 import { useExportAuthorization } from "@/hooks/lock/use-export-authorization"
-import { useLockController } from "@/hooks/lock/use-lock-controller"
+import { useUnlockWaiter } from "@/hooks/lock/use-unlock-waiter"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
-import type { ProgressListener, ShareableFile } from "@/services/reports/shareable-file"
+import type { TaskOptions } from "@/services/files/progress-tracker"
+import type { ShareableFile } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
 
 export type FileCreator = (
   context: ServiceContext,
-  onProgress: ProgressListener,
+  taskOptions: TaskOptions,
 ) => Promise<ShareableFile>
 
 export interface FileSharing {
@@ -22,32 +23,22 @@ export interface FileSharing {
 /** Authorizes the export, creates a file and opens the share sheet. Unmounting cancels it. */
 export function useFileSharing(onShared: () => void): FileSharing {
   const authorizeExport = useExportAuthorization()
-  const lockController = useLockController()
+  const waitUntilUnlocked = useUnlockWaiter()
   const [progressFraction, setProgressFraction] = useState<number | null>(null)
   const [hasFailed, setHasFailed] = useState(false)
-  const isMountedRef = useRef(false)
-
-  useEffect(() => {
-    isMountedRef.current = true
-    return () => {
-      isMountedRef.current = false
-    }
-  }, [])
-
-  function handleProgress(fraction: number): void {
-    if (!isMountedRef.current) throw new Error("File creation was cancelled by unmounting")
-    setProgressFraction(fraction)
-  }
+  const controllerRef = useRef<AbortController | null>(null)
+  useEffect(() => () => controllerRef.current?.abort(), [])
 
   async function createAndShare(context: ServiceContext, createFile: FileCreator): Promise<void> {
+    controllerRef.current = new AbortController()
+    const { signal } = controllerRef.current
     setHasFailed(false)
     setProgressFraction(null)
     if (!(await authorizeExport())) return
 
-    const file = await createFile(context, handleProgress)
-    if (!isMountedRef.current) return
-    // The app can lock during a long print job, and the share sheet would open above the lock.
-    if (lockController.getState().isLocked && !(await authorizeExport())) return
+    const file = await createFile(context, { signal, onProgress: setProgressFraction })
+    await waitUntilUnlocked()
+    if (signal.aborted) return
     await context.adapters.shareSheet.shareFile(file.uri, file.mimeType)
     onShared()
   }

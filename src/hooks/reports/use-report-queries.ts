@@ -15,6 +15,7 @@ import { useToday } from "@/hooks/use-today"
 export interface NoticeCounts {
   companyCounts: CompanyDefectCount[]
   filteredDefectCount: number
+  filteredCompanyCount: number
 }
 
 export function useNoticeCountsQuery(
@@ -22,19 +23,15 @@ export function useNoticeCountsQuery(
   filter: DefectFilter | undefined,
 ): UseQueryResult<NoticeCounts> {
   const today = useToday()
-  return useDatabaseQuery(
-    ["noticeCounts", projectId, filter, today],
-    async (executor) => ({
-      companyCounts: await listCompanyDefectCounts(executor, {
-        projectId,
-        filter: buildCompanyNoticeFilter(null),
-        today,
-      }),
-      filteredDefectCount: filter ? await countDefects(executor, { projectId, filter, today }) : 0,
-    }),
-    // The form takes its initial company from the first result, which must not be a stale one.
-    { gcTime: 0 },
-  )
+  return useDatabaseQuery(["noticeCounts", projectId, filter, today], async (executor) => {
+    const unresolvedSelection = { projectId, filter: buildCompanyNoticeFilter(null), today }
+    const selection = filter ? { projectId, filter, today } : unresolvedSelection
+    return {
+      companyCounts: await listCompanyDefectCounts(executor, unresolvedSelection),
+      filteredDefectCount: await countDefects(executor, selection),
+      filteredCompanyCount: (await listCompanyDefectCounts(executor, selection)).length,
+    }
+  })
 }
 
 export function useDiaryEntryCountQuery(

@@ -45,6 +45,11 @@ export const reports: typeof english = {
     drawings: "Pläne",
     drawingsNote: "Jede Markierung zeigt die Nummer ihres Mangels.",
     drawingMissing: "Die Plandatei fehlt oder ist beschädigt",
+    omittedExcerpt: "Im Plan „{{title}}“ markiert. Der Ausschnitt ist hier nicht abgedruckt.",
+    omittedDrawings: {
+      archive: "Hier nicht abgedruckt, aber im Projektarchiv: {{titles}}",
+      app: "Hier nicht abgedruckt, aber beim Absender erhältlich: {{titles}}",
+    },
     omittedPhotos: {
       archive_one: "{{count}} Foto ist hier nicht abgedruckt. Es liegt im Projektarchiv.",
       archive_other: "{{count}} Fotos sind hier nicht abgedruckt. Sie liegen im Projektarchiv.",
@@ -59,12 +64,16 @@ export const reports: typeof english = {
     openItems: "Offene Posten",
     total: "Gesamt",
     budget: "Budget nach Gewerk (brutto)",
+    unbudgetedCosts: "Auch Kosten ohne Budget mindern den verbleibenden Gesamtbetrag.",
+    noDefects: "Es sind keine Mängel erfasst.",
     invoices: "Rechnungen",
     allInvoices: "Alle Rechnungen",
     costItems: "Nebenkosten und sonstige Kosten",
     allCostItems: "Alle Kosten",
     dueOn: "fällig {{date}}",
     cumulativeNet: "Netto kumuliert: {{amount}}",
+    outdatedInvoice:
+      "Neu zu berechnen: Eine frühere Rechnung wurde nach der Berechnung dieses Nettobetrags geändert.",
     creditsInvoice: "Gutschrift zu Rechnung {{number}}",
     discountOffer: "{{amount}} Skonto bis {{date}}",
     retentionDue: "Einbehalt fällig am {{date}}",
@@ -72,6 +81,8 @@ export const reports: typeof english = {
     scheduleLegend:
       "Die Füllung zeigt den Fortschritt, eine senkrechte Linie den Stand des Berichts.",
     otherPhotos: "Weitere Fotos",
+    omittedFiles:
+      "Belege, Dokumente und Pläne ohne Markierung sind nicht abgedruckt. Sie liegen im Projektarchiv.",
     truncated:
       "Aufgeführt sind die letzten {{listed}} von {{total}}. Die Datei project.json im Projektarchiv enthält alle.",
   },
@@ -86,11 +97,17 @@ export const reports: typeof english = {
       "Auf der Baustelle wurde der folgende Mangel festgestellt. Bitte beheben Sie ihn, beachten Sie eine angegebene Frist, bestätigen Sie die Behebung im Feld darunter und senden Sie diese Anzeige zurück.",
     request_other:
       "Auf der Baustelle wurden die folgenden {{count}} Mängel festgestellt. Bitte beheben Sie diese, beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+    partialRequest_one:
+      "Von den folgenden Mängeln ist noch {{count}} zu beheben. Bitte beachten Sie eine angegebene Frist, bestätigen Sie die Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+    partialRequest_other:
+      "Von den folgenden Mängeln sind noch {{count}} zu beheben. Bitte beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+    noRequest: "Alles hier Aufgeführte ist behoben. Diese Anzeige ist für Ihre Unterlagen.",
     repairedOn: "Behoben am",
     signature: "Name und Unterschrift",
     scopes: { company: "Eine Firma", filter: "Aktueller Filter" },
     filterSummary_one: "{{count}} Mangel entspricht dem aktuellen Filter.",
     filterSummary_other: "{{count}} Mängel entsprechen dem aktuellen Filter.",
+    severalCompanies: "Die Anzeige nennt {{companyCount}} Firmen und hat keinen Empfänger.",
     companySummary_one: "Die Anzeige enthält {{count}} zu behebenden Mangel und keine Preise.",
     companySummary_other: "Die Anzeige enthält {{count}} zu behebende Mängel und keine Preise.",
     noCompanies:

@@ -39,6 +39,11 @@ export const reports = {
     drawings: "Plans",
     drawingsNote: "Each pin shows the number of its defect.",
     drawingMissing: "The plan file is missing or damaged",
+    omittedExcerpt: "Pinned on the plan “{{title}}”. The excerpt is not printed here.",
+    omittedDrawings: {
+      archive: "Not printed here, but in the project archive: {{titles}}",
+      app: "Not printed here, but available from the sender: {{titles}}",
+    },
     omittedPhotos: {
       archive_one: "{{count}} photo is not printed here. It is in the project archive.",
       archive_other: "{{count}} photos are not printed here. They are in the project archive.",
@@ -53,18 +58,24 @@ export const reports = {
     openItems: "Open items",
     total: "Total",
     budget: "Budget by trade (gross)",
+    unbudgetedCosts: "Costs without a budget also reduce the remaining total.",
+    noDefects: "No defects are recorded.",
     invoices: "Invoices",
     allInvoices: "All invoices",
     costItems: "Additional and miscellaneous costs",
     allCostItems: "All costs",
     dueOn: "due {{date}}",
     cumulativeNet: "Cumulative net: {{amount}}",
+    outdatedInvoice:
+      "Needs recalculating: an earlier invoice has changed since this net was calculated.",
     creditsInvoice: "Credits invoice {{number}}",
     discountOffer: "Discount of {{amount}} until {{date}}",
     retentionDue: "Retention due {{date}}",
     schedule: "Schedule",
     scheduleLegend: "Bars are filled to the percent done. A vertical line marks the report’s date.",
     otherPhotos: "Other photos",
+    omittedFiles:
+      "Receipts, documents and plans without pins are not printed. They are in the project archive.",
     truncated:
       "The last {{listed}} of {{total}} are listed. The file project.json in the project archive holds all of them.",
   },
@@ -79,11 +90,17 @@ export const reports = {
       "The defect below was found on the site. Please repair it, by its deadline where one is given, confirm the repair in its box and return this notice.",
     request_other:
       "The {{count}} defects below were found on the site. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
+    partialRequest_one:
+      "{{count}} of the defects below still needs repair. Please repair it, by its deadline where one is given, confirm the repair in its box and return this notice.",
+    partialRequest_other:
+      "{{count}} of the defects below still need repair. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
+    noRequest: "Everything listed below has been fixed. This notice is for your records.",
     repairedOn: "Repaired on",
     signature: "Name and signature",
     scopes: { company: "One company", filter: "Current filter" },
     filterSummary_one: "{{count}} defect matches the current filter.",
     filterSummary_other: "{{count}} defects match the current filter.",
+    severalCompanies: "The notice names {{companyCount}} companies and has no recipient.",
     companySummary_one: "The notice lists {{count}} defect to be fixed. It holds no prices.",
     companySummary_other: "The notice lists {{count}} defects to be fixed. It holds no prices.",
     noCompanies: "No company has defects to be fixed. Assign a company to a defect first.",

@@ -21,20 +21,21 @@ export function assertNotCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError()
 }
 
-/** Adds `byteCount` to the progress. Rejects with a `CancellationError` once the task is aborted. */
-export type AdvanceProgress = (byteCount: number) => Promise<void>
+/** Adds `work` to the progress. Rejects with a `CancellationError` once the task is aborted. */
+export type AdvanceProgress = (work: number) => Promise<void>
 
+/** The caller chooses the unit of work, such as a byte or an image. */
 export function createProgressTracker(
   clock: Clock,
-  totalBytes: number,
+  totalWork: number,
   options: TaskOptions,
 ): AdvanceProgress {
-  let completedBytes = 0
+  let completedWork = 0
   let lastYieldMs = clock.getMonotonicMs()
-  return async (byteCount) => {
-    completedBytes += byteCount
+  return async (work) => {
+    completedWork += work
     if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
-      options.onProgress?.(Math.min(1, completedBytes / Math.max(1, totalBytes)))
+      options.onProgress?.(Math.min(1, completedWork / Math.max(1, totalWork)))
       await yieldToEventLoop()
       lastYieldMs = clock.getMonotonicMs()
     }

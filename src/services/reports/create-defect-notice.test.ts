@@ -1,3 +1,7 @@
+import { CancellationError } from "@/services/files/progress-tracker"
+import { listLeftoverFiles } from "@test/data-state"
+import { createJpegBytes } from "@test/fakes/jpeg-bytes"
+import { createPhotoFixture } from "@test/fixtures/attachment-fixture"
 import { appendDefectEvent } from "@/database/repositories/defect-event-repository"
 import { updateSettings } from "@/database/repositories/settings-repository"
 import { EMPTY_DEFECT_FILTER } from "@/domain/defects/defect-filter"
@@ -114,15 +118,51 @@ describe("history", () => {
     expect(await listNoticeRecipients(defectId)).toEqual([])
   })
 
-  test("a cancelled notice writes no row", async () => {
-    const creation = createDefectNotice(context, projectId, EMPTY_DEFECT_FILTER, () => {
-      throw new Error("Cancelled")
+  test("a notice that is cancelled while it prints writes no row and leaves no file", async () => {
+    const controller = new AbortController()
+    context.adapters.pdfRenderer.interceptor = () => controller.abort()
+
+    const creation = createDefectNotice(context, projectId, EMPTY_DEFECT_FILTER, {
+      signal: controller.signal,
     })
 
-    await expect(creation).rejects.toThrow("Cancelled")
+    await expect(creation).rejects.toThrow(CancellationError)
     expect(await listNoticeRecipients(defectId)).toEqual([])
+    expect(listLeftoverFiles(context.adapters)).toEqual([])
   })
 })
+
+describe("a notice of the current filter", () => {
+  beforeEach(async () => {
+    await createDefectFixture(context, projectId, { title: "Dent", status: "accepted" })
+  })
+
+  test("asks for no repair of an accepted defect", async () => {
+    const html = await printHtml(EMPTY_DEFECT_FILTER)
+
+    expect(html).toContain("2 of the defects below still need repair.")
+    expect(html.match(/Repaired on/g)).toHaveLength(2)
+  })
+
+  test("lists each defect's company and status in its summary", async () => {
+    expect(extractText(await printHtml(EMPTY_DEFECT_FILTER))).toContain(
+      "2 Loose tile Dach Lang Open 3 Dent Accepted",
+    )
+  })
+})
+
+test.each([
+  { widthPixels: 800, heightPixels: 600, expectedStyle: "width:335px;height:251px" },
+  { widthPixels: 600, heightPixels: 800, expectedStyle: "width:220px;height:293px" },
+])(
+  "a single photo of $widthPixels by $heightPixels pixels has $expectedStyle",
+  async ({ expectedStyle, ...size }) => {
+    const bytes = createJpegBytes(size)
+    await createPhotoFixture(context, projectId, { ownerType: "defect", ownerId: defectId, bytes })
+
+    expect(await printHtml()).toContain(expectedStyle)
+  },
+)
 
 describe("pins", () => {
   let drawingId: string
@@ -160,11 +200,35 @@ describe("pins", () => {
     }).toEqual(expectedPosition)
   })
 
-  test("a missing plan file is printed as a placeholder", async () => {
+  test("a missing plan file has a placeholder for its excerpt and for the whole plan", async () => {
     const { fileStore } = context.adapters
     await createPinFixture(context, { defectId, drawingId })
     await fileStore.deleteDirectory(`${fileStore.dataDirectoryUri}attachments/`)
 
-    expect(await printHtml()).toContain("The plan file is missing or damaged")
+    expect((await printHtml()).match(/The plan file is missing or damaged/g)).toHaveLength(2)
+  })
+
+  async function createPinnedDefect(pinnedDrawingId: string) {
+    const pinnedDefectId = await createDefectFixture(context, projectId, { companyId })
+    await createPinFixture(context, { defectId: pinnedDefectId, drawingId: pinnedDrawingId })
+  }
+
+  test("the 101st pin has a note in place of its excerpt, and is shown on its plan", async () => {
+    for (let index = 0; index < 100; index += 1) await createPinnedDefect(drawingId)
+    await createPinnedDefect(await createDrawingFixture(context, projectId, { title: "Attic" }))
+
+    const html = await printHtml()
+
+    expect(html).toContain("Pinned on the plan “Attic”. The excerpt is not printed here.")
+    expect(listPrintedPins(html).filter((pin) => pin.number === 103)).toHaveLength(1)
+  })
+
+  test("the ninth plan is named as not printed", async () => {
+    for (let level = 1; level <= 9; level += 1) {
+      const drawing = { title: `Level ${level}`, widthPixels: 400, heightPixels: 300 }
+      await createPinnedDefect(await createDrawingFixture(context, projectId, drawing))
+    }
+
+    expect(await printHtml()).toContain("Not printed here, but available from the sender: Level 9<")
   })
 })

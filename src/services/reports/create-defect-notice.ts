@@ -1,3 +1,4 @@
+import type { TaskOptions } from "@/services/files/progress-tracker"
 import { findCompany } from "@/database/repositories/company-repository"
 import { listDefectDetails } from "@/database/repositories/defect-details-repository"
 import { recordDefectNotice } from "@/database/repositories/defect-event-repository"
@@ -11,7 +12,6 @@ import { loadDocumentImages } from "@/services/reports/load-document-images"
 import {
   buildFileStem,
   printShareablePdf,
-  type ProgressListener,
   type ShareableFile,
 } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
@@ -31,7 +31,7 @@ export async function createDefectNotice(
   context: ServiceContext,
   projectId: string,
   filter: DefectFilter,
-  onProgress: ProgressListener = () => {},
+  taskOptions: TaskOptions = {},
 ): Promise<ShareableFile> {
   const { database, adapters } = context
   const documentContext = await loadDocumentContext(context, projectId)
@@ -45,16 +45,14 @@ export async function createDefectNotice(
     attachmentsPerRecord: defects.map((defect) => defect.photos),
     pins: defects.flatMap((defect) => defect.pin ?? []),
   }
-  const images = await loadDocumentImages(adapters, imageRequest, onProgress)
+  const images = await loadDocumentImages(adapters, imageRequest, taskOptions)
   const html = renderDefectNotice(
-    { ...documentContext, images, omittedPhotoLocation: "app" },
+    { ...documentContext, images, omittedImageLocation: "app" },
     recipient,
     defects,
   )
   const fileStem = buildFileStem(t("reports.notice.title"), (recipient ?? project).name, today)
-  const file = await printShareablePdf(adapters, html, fileStem)
-  // History rows cannot be removed, so this is the last point at which the caller can cancel.
-  onProgress(1)
+  const file = await printShareablePdf(adapters, html, fileStem, taskOptions)
 
   const defectIds = defects.map((defect) => defect.id)
   await runWriteTransaction(context, { changedProjectId: projectId }, (transaction) =>

@@ -1,3 +1,4 @@
+import type { TaskOptions } from "@/services/files/progress-tracker"
 import { listDiaryEntries } from "@/database/repositories/diary-list-repository"
 import type { DiaryPeriod } from "@/domain/reports/diary-period"
 import { renderDiaryDocument } from "@/formats/reports/diary-document"
@@ -6,7 +7,6 @@ import { loadDocumentImages } from "@/services/reports/load-document-images"
 import {
   buildFileStem,
   printShareablePdf,
-  type ProgressListener,
   type ShareableFile,
 } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
@@ -15,7 +15,7 @@ export async function createDiaryPdf(
   context: ServiceContext,
   projectId: string,
   period: DiaryPeriod,
-  onProgress: ProgressListener = () => {},
+  taskOptions: TaskOptions = {},
 ): Promise<ShareableFile> {
   const { database, adapters } = context
   const documentContext = await loadDocumentContext(context, projectId)
@@ -24,9 +24,9 @@ export async function createDiaryPdf(
   )
 
   const imageRequest = { attachmentsPerRecord: entries.map((entry) => entry.attachments), pins: [] }
-  const images = await loadDocumentImages(adapters, imageRequest, onProgress)
+  const images = await loadDocumentImages(adapters, imageRequest, taskOptions)
   const html = renderDiaryDocument(
-    { ...documentContext, images, omittedPhotoLocation: "app" },
+    { ...documentContext, images, omittedImageLocation: "app" },
     period,
     entries,
   )
@@ -34,5 +34,5 @@ export async function createDiaryPdf(
   const { startDate, endDate } = period
   const dates = startDate === endDate ? startDate : `${startDate} - ${endDate}`
   const fileStem = buildFileStem(t("reports.diary.title"), project.name, dates)
-  return printShareablePdf(adapters, html, fileStem)
+  return printShareablePdf(adapters, html, fileStem, taskOptions)
 }

@@ -7,7 +7,7 @@ import { createBilledProjectFixture } from "@test/fixtures/billed-project-fixtur
 import { createCompanyFixture, createContactFixture } from "@test/fixtures/company-fixtures"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createDiaryEntryFixture } from "@test/fixtures/diary-fixture"
-import { createCostItemFixture } from "@test/fixtures/finance-fixtures"
+import { createCostItemFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { createPhaseFixture } from "@test/fixtures/schedule-phase-fixture"
 import { extractText, listEmbeddedJpegs } from "@test/printed-html"
@@ -46,8 +46,9 @@ describe("finances", () => {
 
   test.each([
     ["a budget overrun", "Electrical · Over budget €1,000.00 €1,190.00 €1,094.80 -€190.00"],
+    ["why the remaining budgets do not add up", "Costs without a budget also reduce"],
     ["spending by month", "Feb 2027 €9.99 Mar 2027 €2,284.80"],
-    ["each payment", "Payment 03/05/2027: €500.00 · Payment 03/10/2027: €594.80"],
+    ["each payment", "Payment 03/05/2027: €500.00 Payment 03/10/2027: €594.80"],
     ["a retention's due date", "Retention due 03/01/2031"],
     ["a further VAT line", "VAT 7%: €7.00"],
     ["a deduction with its reason", "Deduction (Site power): -€20.00"],
@@ -77,11 +78,27 @@ describe("other records", () => {
     }
   }
 
-  test("an empty project prints one page without empty chapters", async () => {
+  test("an empty project prints one page, whose only empty chapter is the defects", async () => {
     const text = await printText()
 
     expect(text).toContain("Page 1 of 1")
-    expect(text).not.toMatch(/Defects|diary|Schedule|Companies/)
+    expect(text).toMatch(/Defects No defects are recorded\.$/)
+  })
+
+  test("the report says where the files are that it does not print", async () => {
+    expect(await printText()).toContain(
+      "Receipts, documents and plans without pins are not printed. They are in the project archive.",
+    )
+  })
+
+  test("a cumulative invoice whose net no longer follows from the earlier ones is flagged", async () => {
+    await createInvoiceFixture(context, projectId, {
+      kind: "final",
+      cumulativeNetCents: 4_000_000,
+      netCents: 1_500_000,
+    })
+
+    expect(await printText()).toContain("Needs recalculating")
   })
 
   test("a defect is printed with its history", async () => {

@@ -1,3 +1,4 @@
+import type { TaskOptions } from "@/services/files/progress-tracker"
 import { getProjectReportData } from "@/database/repositories/report-repository"
 import { OPEN_DEFECT_STATUSES } from "@/domain/entities/defect"
 import {
@@ -8,7 +9,6 @@ import {
 import { renderProjectReport } from "@/formats/reports/project-report/project-report"
 import { loadDocumentContext } from "@/services/reports/load-document-context"
 import { loadDocumentImages, type ImageRequest } from "@/services/reports/load-document-images"
-import type { ProgressListener } from "@/services/reports/shareable-file"
 import type { ServiceContext } from "@/services/service-context"
 
 /** Open defects come first, then the other defects and the diary, each newest first. */
@@ -33,15 +33,15 @@ function buildImageRequest(data: ProjectReportData): ImageRequest {
 export async function createProjectReport(
   context: ServiceContext,
   projectId: string,
-  onProgress: ProgressListener = () => {},
+  taskOptions: TaskOptions = {},
 ): Promise<string> {
   const documentContext = await loadDocumentContext(context, projectId)
   const data = await context.database.runRead((executor) =>
     getProjectReportData(executor, projectId, documentContext.today),
   )
-  const images = await loadDocumentImages(context.adapters, buildImageRequest(data), onProgress)
+  const images = await loadDocumentImages(context.adapters, buildImageRequest(data), taskOptions)
   const html = renderProjectReport(
-    { ...documentContext, images, omittedPhotoLocation: "archive" },
+    { ...documentContext, images, omittedImageLocation: "archive" },
     data,
   )
   return context.adapters.pdfRenderer.renderPdf(html)

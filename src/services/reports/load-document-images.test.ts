@@ -14,7 +14,7 @@ test.each([
   const photos = Array.from({ length: photoCount }, (_, index) => ({ ...photo, id: `${index}` }))
 
   const request = { attachmentsPerRecord: [photos], pins: [] }
-  const images = await loadDocumentImages(context.adapters, request, () => {})
+  const images = await loadDocumentImages(context.adapters, request)
 
   const jpegBytes = Buffer.from(images.photosByAttachmentId.get("0") ?? "", "base64")
   expect(describeJpeg(jpegBytes).widthPixels).toBe(expectedPixels)

@@ -3,15 +3,18 @@ import type { JpegFile, JpegOptions } from "@/device/image-processor"
 import type { Photo } from "@/domain/attachments/photo"
 import type { PinWithDrawing } from "@/domain/defects/defect-details"
 import { calculateDrawingExcerpt } from "@/domain/drawings/drawing-excerpt"
-import { getDrawingSize } from "@/domain/drawings/drawing-image"
+import { getDrawingSize, type DrawingWithImage } from "@/domain/drawings/drawing-image"
 import type { Attachment } from "@/domain/entities/attachment"
-import { groupByKey } from "@/domain/group-by-key"
 import { BYTES_PER_MEGABYTE } from "@/domain/limits"
-import { selectPhotos } from "@/domain/reports/photo-selection"
-import type { DocumentImages } from "@/formats/pdf/document-images"
+import { listPinnedDrawings, selectPhotos } from "@/domain/reports/image-selection"
+import type { DocumentImages, ImageMap } from "@/formats/pdf/document-images"
 import { resolveStoredUri } from "@/services/files/file-locations"
 import { ignoreFailure } from "@/services/ignore-failure"
-import type { ProgressListener } from "@/services/reports/shareable-file"
+import {
+  createProgressTracker,
+  type AdvanceProgress,
+  type TaskOptions,
+} from "@/services/files/progress-tracker"
 
 // iOS builds the whole PDF in memory, and a notice must stay small enough to e-mail.
 const MAX_PHOTO_COUNT = 200
@@ -70,44 +73,69 @@ async function readExcerpts(
   return Promise.all(files.map((file) => readAndDeleteJpeg(adapters, file)))
 }
 
-/** A missing or damaged image file yields null, which the document prints as a placeholder. */
-export async function loadDocumentImages(
+async function loadPhotos(
   adapters: DeviceAdapters,
-  request: ImageRequest,
-  onProgress: ProgressListener,
-): Promise<DocumentImages> {
-  const photos = selectPhotos(request.attachmentsPerRecord, MAX_PHOTO_COUNT)
-  const pins = request.pins.slice(0, MAX_EXCERPT_COUNT)
-  const photosByAttachmentId = new Map<string, string | null>()
-  const excerptsByDefectId = new Map<string, string | null>()
-  const overviewsByDrawingId = new Map<string, string | null>()
-
-  function reportProgress(): void {
-    const loadedCount = photosByAttachmentId.size + excerptsByDefectId.size
-    onProgress((IMAGE_PROGRESS_FRACTION * loadedCount) / (photos.length + pins.length))
-  }
-
+  photos: Photo[],
+  advanceProgress: AdvanceProgress,
+): Promise<ImageMap> {
   const thumbnailBytes = photos.reduce((total, photo) => total + (photo.thumbnailSizeBytes ?? 0), 0)
+  const images = new Map<string, string | null>()
   for (const photo of photos) {
     const pendingJpeg =
       thumbnailBytes > MAX_THUMBNAIL_TOTAL_BYTES
         ? readResizedImage(adapters, photo.thumbnailUri, REDUCED_PHOTO_OPTIONS)
         : readThumbnail(adapters, photo)
-    photosByAttachmentId.set(photo.id, await pendingJpeg.catch(() => null))
-    reportProgress()
+    images.set(photo.id, await pendingJpeg.catch(() => null))
+    await advanceProgress(1)
   }
+  return images
+}
 
-  for (const [drawingId, drawingPins] of groupByKey(pins, (pin) => pin.drawingId)) {
-    const image = drawingPins[0]?.drawing.image
+async function loadExcerpts(
+  adapters: DeviceAdapters,
+  pins: PinWithDrawing[],
+  advanceProgress: AdvanceProgress,
+): Promise<ImageMap> {
+  const images = new Map<string, string | null>()
+  for (const { id, image } of listPinnedDrawings(pins)) {
+    const drawingPins = pins.filter((pin) => pin.drawingId === id)
     const excerpts = image ? await readExcerpts(adapters, image, drawingPins).catch(() => []) : []
     for (const [index, pin] of drawingPins.entries()) {
-      excerptsByDefectId.set(pin.defectId, excerpts[index] ?? null)
+      images.set(pin.defectId, excerpts[index] ?? null)
     }
-    if (image && overviewsByDrawingId.size < MAX_OVERVIEW_COUNT) {
-      const pendingJpeg = readResizedImage(adapters, image.fileUri, OVERVIEW_OPTIONS)
-      overviewsByDrawingId.set(drawingId, await pendingJpeg.catch(() => null))
-    }
-    reportProgress()
+    await advanceProgress(drawingPins.length)
   }
-  return { photosByAttachmentId, excerptsByDefectId, overviewsByDrawingId }
+  return images
+}
+
+async function loadOverviews(
+  adapters: DeviceAdapters,
+  drawings: DrawingWithImage[],
+  advanceProgress: AdvanceProgress,
+): Promise<ImageMap> {
+  const images = new Map<string, string | null>()
+  for (const { id, image } of drawings) {
+    const pendingJpeg = image && readResizedImage(adapters, image.fileUri, OVERVIEW_OPTIONS)
+    images.set(id, pendingJpeg && (await pendingJpeg.catch(() => null)))
+    await advanceProgress(1)
+  }
+  return images
+}
+
+/** A missing or damaged image file yields null, which the document prints as a placeholder. */
+export async function loadDocumentImages(
+  adapters: DeviceAdapters,
+  request: ImageRequest,
+  taskOptions: TaskOptions = {},
+): Promise<DocumentImages> {
+  const photos = selectPhotos(request.attachmentsPerRecord, MAX_PHOTO_COUNT)
+  const pins = request.pins.slice(0, MAX_EXCERPT_COUNT)
+  const drawings = listPinnedDrawings(request.pins).slice(0, MAX_OVERVIEW_COUNT)
+  const totalWork = (photos.length + pins.length + drawings.length) / IMAGE_PROGRESS_FRACTION
+  const advanceProgress = createProgressTracker(adapters.clock, totalWork, taskOptions)
+  return {
+    photosByAttachmentId: await loadPhotos(adapters, photos, advanceProgress),
+    excerptsByDefectId: await loadExcerpts(adapters, pins, advanceProgress),
+    overviewsByDrawingId: await loadOverviews(adapters, drawings, advanceProgress),
+  }
 }

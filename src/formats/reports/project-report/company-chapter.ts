@@ -3,7 +3,7 @@ import type { DocumentContext } from "@/formats/document-context"
 import { createStack } from "@/formats/pdf/blocks"
 import { createChapter, type Section } from "@/formats/pdf/sections"
 import { createDetailCell, createTable, type TableRow } from "@/formats/pdf/table"
-import { joinTexts } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
 import { describeTruncation } from "@/formats/reports/project-report/truncation-note"
 
 function createCompanyRow(company: CompanyRecord): TableRow {

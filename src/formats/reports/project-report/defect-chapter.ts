@@ -3,8 +3,9 @@ import { isDefectOverdue } from "@/domain/defects/defect-status"
 import { DEFECT_STATUSES } from "@/domain/entities/defect"
 import { listAllDefectPhotos, selectListedRecords } from "@/domain/reports/project-report-data"
 import { addHeading, createStack, type Block } from "@/formats/pdf/blocks"
-import { createChapter, type Section } from "@/formats/pdf/sections"
-import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
+import { createChapter, createSection, type Section } from "@/formats/pdf/sections"
+import { joinTexts } from "@/domain/join-texts"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 import { createDefectSection } from "@/formats/reports/defect-section"
 import { createExcerptTile } from "@/formats/reports/drawing-figures"
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"
@@ -34,6 +35,11 @@ function describeStatusCounts({ t, today }: ReportContext, defects: DefectDetail
 }
 
 export function createDefectChapter(context: ReportContext, defects: DefectDetails[]): Section[] {
+  const title = context.t("projects.tabs.defects")
+  if (defects.length === 0) {
+    const emptyText = createText(context.t("reports.project.noDefects"))
+    return createChapter(title, null, [createSection(emptyText)])
+  }
   const sections = selectListedRecords(defects).map((defect) =>
     createDefectSection(context, defect, [
       createPhotoGallery(context, listAllDefectPhotos(defect), {
@@ -43,5 +49,5 @@ export function createDefectChapter(context: ReportContext, defects: DefectDetai
     ]),
   )
   const notes = [describeStatusCounts(context, defects), describeTruncation(context, defects)]
-  return createChapter(context.t("projects.tabs.defects"), joinTexts(notes, "\n"), sections)
+  return createChapter(title, joinTexts(notes, "\n"), sections)
 }

@@ -1,5 +1,6 @@
 import {
   calculateRemainingCents,
+  isOverBudget,
   sumBudgetUsages,
   type BudgetUsage,
   type TradeBudgetUsage,
@@ -13,7 +14,8 @@ import { addSectionTitle, createSection, type Section } from "@/formats/pdf/sect
 import { renderProgressBar } from "@/formats/pdf/shapes"
 import type { ColorName } from "@/formats/pdf/styles"
 import { createTable, type TableRow } from "@/formats/pdf/table"
-import { createFactGrid, createText, joinTexts, type Fact } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { createFactGrid, createText, type Fact } from "@/formats/pdf/text-blocks"
 
 const BAR_HEIGHT_PX = 5
 const BUDGET_BAR_TOP_PX = 1
@@ -77,7 +79,7 @@ function createBudgetRow(
 ): TableRow {
   const { budgetCents, invoicedCents, paidCents } = usage
   const remainingCents = calculateRemainingCents(usage)
-  const isOverrun = remainingCents !== null && remainingCents < 0
+  const isOverrun = isOverBudget(usage)
   const color = isOverrun ? "destructive" : "foreground"
   const label = joinTexts([name, isOverrun && t("finances.overview.overrun")])
   const bar = budgetCents ? createBar(invoicedCents / budgetCents, color, BUDGET_BAR_TOP_PX) : null
@@ -97,7 +99,8 @@ export function createBudgetSections(
 ): Section[] {
   if (usages.every((usage) => usage.tradeId === null)) return []
   const { t } = context
-  const totalRow = createBudgetRow(context, t("reports.project.total"), sumBudgetUsages(usages), {
+  const totalUsage = sumBudgetUsages(usages)
+  const totalRow = createBudgetRow(context, t("reports.project.total"), totalUsage, {
     isTotal: true,
   })
   const table = createTable(
@@ -115,7 +118,10 @@ export function createBudgetSections(
       totalRow,
     ],
   )
-  return [addSectionTitle(t("reports.project.budget"), table)]
+  const hasPartialBudget =
+    totalUsage.budgetCents !== null && usages.some((usage) => usage.budgetCents === null)
+  const note = hasPartialBudget ? t("reports.project.unbudgetedCosts") : null
+  return [addSectionTitle(t("reports.project.budget"), table, note)]
 }
 
 export function createSpendingSections(

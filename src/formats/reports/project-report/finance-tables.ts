@@ -6,8 +6,8 @@ import type { DocumentContext } from "@/formats/document-context"
 import { addSectionTitle, type Section } from "@/formats/pdf/sections"
 import type { ColorName } from "@/formats/pdf/styles"
 import { createDetailCell, createTable, type TableRow } from "@/formats/pdf/table"
-import { joinTexts } from "@/formats/pdf/text-blocks"
-import { describeInvoiceDetails } from "@/formats/reports/project-report/invoice-details"
+import { joinTexts } from "@/domain/join-texts"
+import { createInvoiceDetails } from "@/formats/reports/project-report/invoice-details"
 import { describeTruncation } from "@/formats/reports/project-report/truncation-note"
 import { formatInvoiceState } from "@/i18n/format-invoice-state"
 
@@ -16,6 +16,8 @@ const STATE_COLORS: Record<InvoiceState, ColorName> = {
   overdue: "destructive",
   paid: "success",
 }
+
+const INVOICE_AMOUNT_NAMES = ["totalNetCents", "grossCents", "paidCents", "openCents"] as const
 
 function createInvoiceRow(context: DocumentContext, invoice: InvoiceRecord): TableRow {
   const { t, formatters, formatAmount, today } = context
@@ -36,9 +38,9 @@ function createInvoiceRow(context: DocumentContext, invoice: InvoiceRecord): Tab
         font: "strong",
       }),
       createDetailCell(formatInvoiceState(kind, state, t), dueText, { color: STATE_COLORS[state] }),
-      ...[invoice.totalNetCents, invoice.grossCents, invoice.openCents].map(formatAmount),
+      ...INVOICE_AMOUNT_NAMES.map((amountName) => formatAmount(invoice[amountName])),
     ],
-    note: describeInvoiceDetails(context, invoice),
+    note: createInvoiceDetails(context, invoice),
   }
 }
 
@@ -48,7 +50,7 @@ export function createInvoiceSections(
 ): Section[] {
   if (invoices.length === 0) return []
   const { t, formatAmount } = context
-  const totals = (["totalNetCents", "grossCents", "openCents"] as const).map((amountName) =>
+  const totals = INVOICE_AMOUNT_NAMES.map((amountName) =>
     formatAmount(sumCents(invoices.map((invoice) => invoice[amountName]))),
   )
   const table = createTable(
@@ -57,6 +59,7 @@ export function createInvoiceSections(
       { header: t("reports.columns.status"), widthPx: 84 },
       { header: t("reports.amounts.netCents"), isNumeric: true },
       { header: t("reports.amounts.grossCents"), isNumeric: true },
+      { header: t("reports.amounts.paidCents"), isNumeric: true },
       { header: t("reports.amounts.openCents"), isNumeric: true },
     ],
     [

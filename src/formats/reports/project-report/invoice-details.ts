@@ -3,7 +3,9 @@ import { applyInvoiceSign } from "@/domain/finances/invoice-amounts"
 import { isDiscountAvailable } from "@/domain/finances/invoice-state"
 import { getPaymentType, type InvoiceRecord } from "@/domain/reports/finance-records"
 import type { DocumentContext } from "@/formats/document-context"
-import { joinTexts } from "@/formats/pdf/text-blocks"
+import { createGrid, createStack, type Block } from "@/formats/pdf/blocks"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
 
 /** These amounts are in the table's columns, or are listed payment by payment. */
 const OMITTED_STEP_NAMES: CalculationStepName[] = ["net", "gross", "open", "paid", "refunded"]
@@ -31,30 +33,42 @@ function describePayments(context: DocumentContext, { kind, payments }: InvoiceR
 function describeTerms(context: DocumentContext, invoice: InvoiceRecord): string {
   const { t, formatters, formatAmount, today } = context
   const { cumulativeNetCents, creditedInvoiceNumber, discountDeadline, retentionDueDate } = invoice
-  return joinTexts([
-    cumulativeNetCents !== null &&
-      t("reports.project.cumulativeNet", { amount: formatAmount(cumulativeNetCents) }),
-    creditedInvoiceNumber && t("reports.project.creditsInvoice", { number: creditedInvoiceNumber }),
-    discountDeadline &&
-      isDiscountAvailable(invoice, today) &&
-      t("reports.project.discountOffer", {
-        amount: formatAmount(invoice.discountCents),
-        date: formatters.formatDate(discountDeadline, "numeric"),
-      }),
-    retentionDueDate &&
-      invoice.retainedCents > 0 &&
-      t("reports.project.retentionDue", {
-        date: formatters.formatDate(retentionDueDate, "numeric"),
-      }),
-  ])
+  return joinTexts(
+    [
+      cumulativeNetCents !== null &&
+        t("reports.project.cumulativeNet", { amount: formatAmount(cumulativeNetCents) }),
+      creditedInvoiceNumber &&
+        t("reports.project.creditsInvoice", { number: creditedInvoiceNumber }),
+      discountDeadline &&
+        isDiscountAvailable(invoice, today) &&
+        t("reports.project.discountOffer", {
+          amount: formatAmount(invoice.discountCents),
+          date: formatters.formatDate(discountDeadline, "numeric"),
+        }),
+      retentionDueDate &&
+        invoice.retainedCents > 0 &&
+        t("reports.project.retentionDue", {
+          date: formatters.formatDate(retentionDueDate, "numeric"),
+        }),
+    ],
+    "\n",
+  )
 }
 
-/** Returns what the invoice table has no column for: VAT, reductions, payments, terms and note. */
-export function describeInvoiceDetails(context: DocumentContext, invoice: InvoiceRecord): string {
-  const details = joinTexts([
-    ...describeCalculation(context, invoice),
-    ...describePayments(context, invoice),
+/** Shows the calculation, terms and payments side by side, one per line, above the invoice's note. */
+export function createInvoiceDetails(context: DocumentContext, invoice: InvoiceRecord): Block {
+  const columns = [
+    describeCalculation(context, invoice).join("\n"),
     describeTerms(context, invoice),
-  ])
-  return joinTexts([details, invoice.note], "\n")
+    describePayments(context, invoice).join("\n"),
+  ].map((text) => createText(text, CAPTION_STYLE))
+  const warning = invoice.isOutdated ? context.t("reports.project.outdatedInvoice") : null
+  return createStack(
+    [
+      createText(warning, { font: "caption", color: "destructive" }),
+      createGrid(columns, 3, 12),
+      createText(invoice.note, CAPTION_STYLE),
+    ],
+    2,
+  )
 }

@@ -1,7 +1,7 @@
 import { selectListedRecords, type ProjectReportData } from "@/domain/reports/project-report-data"
 import { renderDocument } from "@/formats/pdf/render-document"
 import { createChapter, createSection, type Section } from "@/formats/pdf/sections"
-import type { Fact } from "@/formats/pdf/text-blocks"
+import { CAPTION_STYLE, createText, type Fact } from "@/formats/pdf/text-blocks"
 import { createDiaryEntrySection } from "@/formats/reports/diary-entry-section"
 import { createDrawingChapter } from "@/formats/reports/drawing-figures"
 import { createPhotoGallery } from "@/formats/reports/photo-gallery"
@@ -61,6 +61,7 @@ export function renderProjectReport(context: ReportContext, data: ProjectReportD
   const documentName = context.t("reports.project.title")
   return renderDocument(context, documentName, [
     createTitleSection(context, documentName, listProgressFacts(context)),
+    createSection(createText(context.t("reports.project.omittedFiles"), CAPTION_STYLE)),
     ...createFinanceChapter(context, data),
     ...createDefectChapter(context, data.defects),
     ...createDrawingChapter(context, selectListedRecords(data.defects)),

@@ -13,7 +13,8 @@ import { createChapter, type Section } from "@/formats/pdf/sections"
 import { renderProgressBar, renderRectangle } from "@/formats/pdf/shapes"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
 import { createDetailCell, createTable, type TableRow } from "@/formats/pdf/table"
-import { CAPTION_STYLE, createText, joinTexts } from "@/formats/pdf/text-blocks"
+import { joinTexts } from "@/domain/join-texts"
+import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
 import { describeTruncation } from "@/formats/reports/project-report/truncation-note"
 
 const CHART_WIDTH_PX = 290

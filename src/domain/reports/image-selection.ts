@@ -1,3 +1,5 @@
+import type { PinWithDrawing } from "@/domain/defects/defect-details"
+import type { DrawingWithImage } from "@/domain/drawings/drawing-image"
 import { isPhoto, type Photo } from "@/domain/attachments/photo"
 import type { Attachment } from "@/domain/entities/attachment"
 
@@ -11,4 +13,10 @@ export function selectPhotos(attachmentsPerRecord: Attachment[][], maxCount: num
     .sort((left, right) => left.index - right.index)
     .slice(0, maxCount)
     .map(({ photo }) => photo)
+}
+
+/** Returns each drawing once, in the order of its first pin. */
+export function listPinnedDrawings(pins: PinWithDrawing[]): DrawingWithImage[] {
+  const drawingsById = new Map(pins.map(({ drawing }) => [drawing.id, drawing]))
+  return [...drawingsById.values()]
 }
