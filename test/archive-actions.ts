@@ -9,6 +9,7 @@ import { exportProject } from "@/services/archive/export-project"
 import { importArchive, type ImportOptions } from "@/services/archive/import-archive"
 import type { ExportResult } from "@/services/archive/zip-file"
 import { createTestContext, type TestContext } from "@test/create-test-context"
+import { createDeviceFactory } from "@test/device-factory"
 import { createFakeAdapters } from "@test/fakes/create-fake-adapters"
 import { createCompleteProjectFixture } from "@test/fixtures/complete-project-fixture"
 
@@ -38,11 +39,20 @@ export async function createBackupBytes(context: TestContext) {
   return takeExportedBytes(context, await createBackup(context))
 }
 
-/** Creates a device with the complete project, and exports it. */
+async function createProjectTemplate() {
+  const template = await createTestContext()
+  const projectId = await createCompleteProjectFixture(template)
+  const bytes = await exportProjectBytes(template, projectId)
+  return { projectId, bytes, createDevice: await createDeviceFactory(template) }
+}
+
+let projectTemplate: ReturnType<typeof createProjectTemplate> | undefined
+
+/** Returns a new device with the complete project, and its archive. Both are built once per file. */
 export async function createExportedProject() {
-  const source = await createTestContext()
-  const projectId = await createCompleteProjectFixture(source)
-  return { source, projectId, bytes: await exportProjectBytes(source, projectId) }
+  projectTemplate ??= createProjectTemplate()
+  const { projectId, bytes, createDevice } = await projectTemplate
+  return { source: await createDevice(), projectId, bytes }
 }
 
 type ImportBytesOptions = Partial<ImportOptions & Pick<ImportSelection, "conflictResolution">>

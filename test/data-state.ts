@@ -31,9 +31,13 @@ function calculateFileDigest({ fileStore }: FakeAdapters, fileUri: string): stri
   return createHash("sha256").update(fileStore.getFileBytes(uri)).digest("hex")
 }
 
+/** Every device has the same schema, and reading it takes as long as reading all rows. */
+let columnsByTable: Map<string, string[]> | undefined
+
 export function readDataState(adapters: FakeAdapters): DataState {
   const state: DataState = { rowsByTable: {}, fileDigests: {} }
-  for (const [table, columns] of listColumnsByTable(adapters)) {
+  columnsByTable ??= listColumnsByTable(adapters)
+  for (const [table, columns] of columnsByTable) {
     if (table === "settings") continue
     const selectedColumns = columns.filter((column) => !column.endsWith("_uri"))
     state.rowsByTable[table] = adapters.sqlDriver.selectRows(

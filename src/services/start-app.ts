@@ -2,6 +2,7 @@ import type { Database } from "@/database/database"
 import { DatabaseOpenError, openDatabase } from "@/database/open-database"
 import { getSettings } from "@/database/repositories/settings-repository"
 import type { DeviceAdapters } from "@/device/device-adapters"
+import type { FileStore } from "@/device/file-store"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import type { Settings } from "@/domain/entities/settings"
 import { recoverPendingPhotos } from "@/services/attachments/recover-pending-photos"
@@ -11,14 +12,8 @@ import { ignoreFailure } from "@/services/ignore-failure"
 import { completeRequestedQuarantine } from "@/services/recovery/quarantine"
 import type { ServiceContext } from "@/services/service-context"
 
-/** The app's own temporary directory, and those in which the device adapters leave their output. */
-const CACHE_DIRECTORIES = [
-  TEMPORARY_DIRECTORY,
-  "Print/",
-  "ImagePicker/",
-  "ImageManipulator/",
-  "PdfRasterizer/",
-]
+/** The cache directories in which the device adapters leave their output. */
+const ADAPTER_DIRECTORIES = ["Print/", "ImagePicker/", "ImageManipulator/", "PdfRasterizer/"]
 
 export interface StartupResult {
   context: ServiceContext
@@ -35,9 +30,15 @@ async function readSettings(database: Database): Promise<Settings> {
   }
 }
 
+async function deleteCacheDirectory(fileStore: FileStore, directory: string): Promise<void> {
+  await ignoreFailure(fileStore.deleteDirectory(fileStore.cacheDirectoryUri + directory))
+}
+
 /** Opens the database and completes or reverts whatever the last process left unfinished. */
 export async function startApp(adapters: DeviceAdapters): Promise<StartupResult> {
   const { fileStore } = adapters
+  // An interrupted export can fill the storage, and the database may then fail to open.
+  await deleteCacheDirectory(fileStore, TEMPORARY_DIRECTORY)
   await completeRequestedQuarantine(fileStore)
   const database = await openDatabase(adapters)
   const context = { database, adapters }
@@ -46,9 +47,7 @@ export async function startApp(adapters: DeviceAdapters): Promise<StartupResult>
     await finalizeStagedFiles(context, await listStagedFileUris(fileStore))
     // With full storage the recovery cannot write, and the app must still open.
     const interruptedDraft = await recoverPendingPhotos(context).catch(() => null)
-    for (const directory of CACHE_DIRECTORIES) {
-      await ignoreFailure(fileStore.deleteDirectory(fileStore.cacheDirectoryUri + directory))
-    }
+    for (const directory of ADAPTER_DIRECTORIES) await deleteCacheDirectory(fileStore, directory)
     return { context, settings, interruptedDraft }
   } catch (error) {
     await ignoreFailure(database.close())

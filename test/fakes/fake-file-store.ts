@@ -2,7 +2,15 @@ import { Buffer } from "node:buffer"
 
 import type { FileReadHandle, FileStore, FileWriteHandle } from "@/device/file-store"
 
-export type FileOperation = "read" | "write" | "copy" | "move" | "delete" | "list"
+export type FileOperation =
+  | "read"
+  | "write"
+  | "copy"
+  | "move"
+  | "delete"
+  | "list"
+  | "stat"
+  | "close"
 
 /** Runs before each operation. Throw to inject an error; never resolve to suspend the caller. */
 export type FileInterceptor = (operation: FileOperation, uri: string) => void | Promise<void>
@@ -32,6 +40,7 @@ export class FakeFileStore implements FileStore {
   private containerNumber = 1
 
   async getFileSizeBytes(uri: string): Promise<number | null> {
+    await this.interceptor?.("stat", uri)
     return this.hasFile(uri) ? countBytes(this.getChunks(uri)) : null
   }
 
@@ -202,6 +211,7 @@ export class FakeFileStore implements FileStore {
       close: async () => {
         if (isOpen) this.openHandleCount -= 1
         isOpen = false
+        await this.interceptor?.("close", uri)
       },
     }
   }

@@ -1,5 +1,4 @@
-import { createTestContext, type TestContext } from "@test/create-test-context"
-import { createFakeAdapters } from "@test/fakes/create-fake-adapters"
+import type { TestContext } from "@test/create-test-context"
 
 export type FaultKind = "error" | "process death"
 
@@ -13,22 +12,6 @@ export interface FaultRun {
   outcome: "resolved" | "rejected" | "killed"
   /** A description of each step that the operation reached. */
   steps: string[]
-}
-
-/** Closes `template`, and returns a function that opens a new device with the same data. */
-export async function createDeviceFactory(template: TestContext) {
-  const { fileStore, sqlDriver } = template.adapters
-  await template.database.close()
-  return () => {
-    const adapters = createFakeAdapters({ uuidSeed: 3 })
-    adapters.clock.setCurrentDate("2027-03-16")
-    adapters.sqlDriver.fileBytes = sqlDriver.fileBytes
-    for (const path of fileStore.listFilePaths(fileStore.dataDirectoryUri)) {
-      const uri = fileStore.dataDirectoryUri + path
-      adapters.fileStore.setFileBytes(uri, fileStore.getFileBytes(uri))
-    }
-    return createTestContext(adapters)
-  }
 }
 
 /** A process death suspends the operation forever, so none of its cleanup code runs. */

@@ -5,7 +5,10 @@ import type { Draft } from "@/domain/entities/draft"
 import { exportProject } from "@/services/archive/export-project"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 import { createSecondDevice, exportProjectBytes, importBytes } from "@test/archive-actions"
-import type { TestContext } from "@test/create-test-context"
+import { createBackup } from "@/services/archive/create-backup"
+import { importDrawingFile } from "@/services/drawings/import-drawing-file"
+import { createTestContext, type TestContext } from "@test/create-test-context"
+import { createDeviceFactory } from "@test/device-factory"
 import { createDocumentFixture, createPhotoFixture } from "@test/fixtures/attachment-fixture"
 import { createCompleteProjectFixture } from "@test/fixtures/complete-project-fixture"
 import { buildDefectInput, createDefectFixture } from "@test/fixtures/defect-fixture"
@@ -17,6 +20,14 @@ export interface FaultScenario {
   name: string
   /** Fills `template` with the state before, and returns the operation under test. */
   prepareOperation: (template: TestContext) => Promise<Operation>
+}
+
+/** Each created device has the state before the operation, and a clock that is one day later. */
+export async function prepareScenario({ prepareOperation }: FaultScenario) {
+  const template = await createTestContext()
+  template.adapters.clock.setCurrentDate("2027-03-14")
+  const runOperation = await prepareOperation(template)
+  return { runOperation, createDevice: await createDeviceFactory(template) }
 }
 
 async function createDefectWithPhoto(context: TestContext) {
@@ -51,6 +62,22 @@ async function prepareEdit(template: TestContext): Promise<Operation> {
     })
 }
 
+async function prepareDrawingImport(template: TestContext): Promise<Operation> {
+  const projectId = await createProjectFixture(template)
+  const uri = "content://downloads/plans"
+  const pickedDocument = { uri, fileName: "Plans.pdf", mimeType: null, sizeBytes: 100 }
+  return (context) => {
+    context.adapters.fileStore.setFileBytes(uri, new Uint8Array(100))
+    const options = {
+      projectId,
+      defaultTitle: "Plan",
+      selectPages: async () => [1],
+      onPagePreview: () => {},
+    }
+    return importDrawingFile(context, pickedDocument, options)
+  }
+}
+
 export const EXPORT_SCENARIO: FaultScenario = {
   name: "Export",
   async prepareOperation(template) {
@@ -74,6 +101,7 @@ export const FAULT_SCENARIOS: FaultScenario[] = [
       return (context) => createDocumentFixture(context, projectId)
     },
   },
+  { name: "Add a plan", prepareOperation: prepareDrawingImport },
   { name: "Edit a record", prepareOperation: prepareEdit },
   {
     name: "Delete a record",
@@ -93,6 +121,13 @@ export const FAULT_SCENARIOS: FaultScenario[] = [
     },
   },
   EXPORT_SCENARIO,
+  {
+    name: "Back up",
+    async prepareOperation(template) {
+      await createDefectWithPhoto(template)
+      return createBackup
+    },
+  },
   {
     name: "Import",
     async prepareOperation(template) {

@@ -1,6 +1,7 @@
 import { Buffer } from "node:buffer"
 
 import { deleteProject } from "@/database/repositories/project-repository"
+import { createTemporaryUri } from "@/services/files/file-locations"
 import { exportDataFiles } from "@/services/recovery/export-data-files"
 import { completeRequestedQuarantine, requestQuarantine } from "@/services/recovery/quarantine"
 import { classifyStartupError } from "@/services/recovery/startup-failure"
@@ -51,6 +52,17 @@ test.each<[string, string, (context: TestContext) => unknown]>([
 
   expect(await startApp(context.adapters).catch(classifyStartupError)).toBe(expectedFailure)
   expect(listDataPaths(context)).toEqual(DATA_PATHS)
+})
+
+test("a launch deletes an interrupted export even when the database does not open", async () => {
+  const { adapters } = await createTestContext()
+  const exportUri = createTemporaryUri(adapters, "Backup.zip")
+  adapters.fileStore.setFileBytes(exportUri, new Uint8Array(100))
+  adapters.sqlDriver.failNextStatement(/./, "database or disk is full")
+
+  await expect(startApp(adapters)).rejects.toThrow()
+
+  expect(adapters.fileStore.hasFile(exportUri)).toBe(false)
 })
 
 test("a deletion whose commit and rollback both fail keeps its files", async () => {

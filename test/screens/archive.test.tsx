@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { markProjectUpdated } from "@/database/repositories/project-repository"
 import { updateSettings } from "@/database/repositories/settings-repository"
@@ -14,6 +14,7 @@ import { createTestContext, type TestContext } from "@test/create-test-context"
 import { listLeftoverFiles } from "@test/data-state"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
+import { suspendPrintJob } from "@test/suspend-print-job"
 import { pressButton, selectOption, toggleSwitch } from "@test/user-actions"
 
 const BACKUP_PROMPT = "Your changes have gone two weeks without a backup."
@@ -68,18 +69,35 @@ describe("export", () => {
 
   test("Cancel stops a running export and leaves no file", async () => {
     const adapters = await openSettings(await createDeviceWithProject())
-    let resumeWrites = () => {}
-    const suspension = new Promise<void>((resolve) => (resumeWrites = resolve))
-    adapters.fileStore.interceptor = () =>
-      adapters.fileStore.openHandleCount > 0 ? suspension : undefined
+    const printJob = suspendPrintJob(adapters)
     await startExport()
-    await waitFor(() => expect(listLeftoverFiles(adapters)).not.toEqual([]))
+    await printJob.waitUntilStarted()
 
     await pressButton("Cancel")
-    resumeWrites()
+    await printJob.finishPrinting()
 
     await waitFor(() => expect(listLeftoverFiles(adapters)).toEqual([]))
     expect(adapters.shareSheet.sharedFiles).toEqual([])
+  })
+
+  test("an export that finishes behind the lock is shared only after the unlock", async () => {
+    const context = await createDeviceWithProject()
+    await context.runWrite((transaction) => updateSettings(transaction, { lockEnabled: true }))
+    const adapters = await openSettings(context)
+    const printJob = suspendPrintJob(adapters)
+    await startExport()
+    await printJob.waitUntilStarted()
+    adapters.authenticator.queueResult("cancelled")
+
+    await act(() => adapters.appLifecycle.setState("background"))
+    adapters.clock.advanceTime(60_000)
+    await act(() => adapters.appLifecycle.setState("active"))
+    await printJob.finishPrinting()
+    await waitFor(() => expect(adapters.fileStore.openHandleCount).toBe(0))
+
+    expect(adapters.shareSheet.sharedFiles).toEqual([])
+    await pressButton("Unlock")
+    await waitFor(() => expect(adapters.shareSheet.sharedFiles).toHaveLength(1))
   })
 
   test("a cancelled prompt creates nothing, and the next attempt prompts again", async () => {
@@ -164,15 +182,28 @@ describe("import", () => {
     await waitFor(() => expect(notificationScheduler.getPendingNotifications()).toHaveLength(3))
   })
 
-  test("says when the phone's copy is newer", async () => {
+  async function pickOutdatedArchive() {
     const { source, projectId, bytes } = await createExportedProject()
     source.adapters.clock.setCurrentDate("2027-03-16")
     await source.runWrite((transaction) => markProjectUpdated(transaction, projectId))
     await openSettings(source)
-
     await pickArchive(source, bytes)
+  }
+
+  test("says when the phone's copy is newer", async () => {
+    await pickOutdatedArchive()
 
     expect(await screen.findByText(/The copy on this phone is newer/)).toBeOnTheScreen()
+  })
+
+  test("Replace asks before it deletes a newer copy", async () => {
+    await pickOutdatedArchive()
+
+    await pressButton("Replace")
+    await screen.findByText("Delete the newer changes?")
+    await pressButton("Replace anyway")
+
+    expect(await screen.findByText("1 project imported")).toBeOnTheScreen()
   })
 
   test("Replace names a damaged file and waits for confirmation", async () => {

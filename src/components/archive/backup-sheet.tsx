@@ -18,6 +18,7 @@ export function BackupSheet({ onClose }: BackupSheetProps): ReactElement {
   return (
     <ExportSheet
       title={t("archive.backup.title")}
+      advice={t("archive.backup.advice")}
       adapters={context.adapters}
       authorizeExport={authorizeExport}
       createArchive={async ({ signal, onProgress }) => {

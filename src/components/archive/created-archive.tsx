@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/button"
 import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
 import type { DeviceAdapters } from "@/device/device-adapters"
+import { joinTexts } from "@/domain/join-texts"
 import { useArchiveDelivery } from "@/hooks/archive/use-archive-delivery"
 import { useFormatters } from "@/hooks/use-formatters"
 import type { ExportResult } from "@/services/archive/zip-file"
@@ -18,6 +19,7 @@ import type { ExportResult } from "@/services/archive/zip-file"
 export interface CreatedArchiveProps {
   adapters: DeviceAdapters
   archive: ExportResult
+  advice?: string
   /** Opens the share sheet on mount, unless the user has skipped files to read about first. */
   sharesAutomatically?: boolean
   /** Called after the share sheet has closed, or the copy to a directory has finished. */
@@ -27,6 +29,7 @@ export interface CreatedArchiveProps {
 export function CreatedArchive({
   adapters,
   archive,
+  advice,
   sharesAutomatically = false,
   onDelivered,
 }: CreatedArchiveProps): ReactElement {
@@ -36,14 +39,13 @@ export function CreatedArchive({
   const { skippedPaths } = archive
 
   const handleMount = useEffectEvent(() => {
-    const isInBackground = adapters.appLifecycle.getState() === "background"
-    if (sharesAutomatically && skippedPaths.length === 0 && !isInBackground) delivery.shareArchive()
+    if (sharesAutomatically && skippedPaths.length === 0) delivery.shareArchive()
   })
   useEffect(() => handleMount(), [])
 
   return (
     <>
-      <ListSection footer={t("archive.export.created")}>
+      <ListSection footer={joinTexts([t("archive.export.created"), advice], " ")}>
         <ListRow
           icon={FileArchive}
           label={archive.fileName}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { ExportSheet } from "@/components/archive/export-sheet"
 import type { Project } from "@/domain/entities/project"
 import { useExportAuthorization } from "@/hooks/lock/use-export-authorization"
-import { useIsLocked } from "@/hooks/lock/use-is-locked"
+import { useUnlockWaiter } from "@/hooks/lock/use-unlock-waiter"
 import { useServiceContext } from "@/hooks/use-service-context"
 
 export interface ExportProjectSheetProps {
@@ -16,17 +16,18 @@ export function ExportProjectSheet({ project, onClose }: ExportProjectSheetProps
   const { t } = useTranslation()
   const context = useServiceContext()
   const authorizeExport = useExportAuthorization()
-  const isLocked = useIsLocked()
+  const waitUntilUnlocked = useUnlockWaiter()
   return (
     <ExportSheet
       title={t("archive.export.title")}
       adapters={context.adapters}
-      // The system's share sheet would open above the lock screen.
-      sharesAutomatically={!isLocked}
+      sharesAutomatically
       authorizeExport={authorizeExport}
       createArchive={async (options) => {
         const { exportProject } = await import("@/services/archive/export-project")
-        return exportProject(context, project.id, options)
+        const archive = await exportProject(context, project.id, options)
+        await waitUntilUnlocked()
+        return archive
       }}
       onClose={onClose}
     />

@@ -26,7 +26,7 @@ interface Attempt {
 }
 
 /** Authorizes, creates and hands over a zip. It needs no database, so the recovery screen uses it too. */
-export function ExportSheet(props: ExportSheetProps): ReactElement | null {
+export function ExportSheet({ authorizeExport, ...props }: ExportSheetProps): ReactElement | null {
   const [attempt, setAttempt] = useState<Attempt | null>(null)
 
   function handleAuthorization(isAuthorized: boolean): void {
@@ -34,9 +34,7 @@ export function ExportSheet(props: ExportSheetProps): ReactElement | null {
     else props.onClose()
   }
 
-  const requestAuthorization = useEffectEvent(() =>
-    props.authorizeExport().then(handleAuthorization),
-  )
+  const requestAuthorization = useEffectEvent(() => authorizeExport().then(handleAuthorization))
   useEffect(() => void requestAuthorization(), [])
 
   if (attempt === null) return null
@@ -50,7 +48,7 @@ export function ExportSheet(props: ExportSheetProps): ReactElement | null {
   )
 }
 
-interface ExportAttemptProps extends ExportSheetProps {
+interface ExportAttemptProps extends Omit<ExportSheetProps, "authorizeExport"> {
   includesReport: boolean
   onRetry: (includesReport: boolean) => void
 }
@@ -61,9 +59,7 @@ function ExportAttempt({
   includesReport,
   onRetry,
   onClose,
-  adapters,
-  sharesAutomatically,
-  onDelivered,
+  ...archiveProps
 }: ExportAttemptProps): ReactElement {
   const { t } = useTranslation()
   const task = useTask((options) => createArchive({ ...options, includesReport }))
@@ -78,14 +74,7 @@ function ExportAttempt({
         />
       )}
       {task.status === "failed" && <ExportFailure error={task.error} onRetry={onRetry} />}
-      {task.status === "finished" && (
-        <CreatedArchive
-          adapters={adapters}
-          archive={task.result}
-          sharesAutomatically={sharesAutomatically}
-          onDelivered={onDelivered}
-        />
-      )}
+      {task.status === "finished" && <CreatedArchive {...archiveProps} archive={task.result} />}
     </Sheet>
   )
 }

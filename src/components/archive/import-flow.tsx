@@ -8,6 +8,7 @@ import { TaskProgress } from "@/components/archive/task-progress"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Sheet } from "@/components/ui/sheet"
+import { Text } from "@/components/ui/text"
 import { useToast } from "@/components/ui/toast"
 import { useArchiveImport } from "@/hooks/archive/use-archive-import"
 import type { SkippedFiles } from "@/services/archive/import-archive"
@@ -58,6 +59,11 @@ export function ImportFlow({ children }: ImportFlowProps): ReactElement {
               title={t("archive.import.failedTitle")}
               message={t(`archive.import.failures.${step.failure}`)}
             />
+            {step.projectDirectory !== null && (
+              <Text tone="muted">
+                {t("archive.import.refusedProject", { directory: step.projectDirectory })}
+              </Text>
+            )}
             <Button label={t("archive.import.chooseAgain")} onPress={pickArchive} />
           </>
         )}

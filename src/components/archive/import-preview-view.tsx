@@ -93,12 +93,20 @@ interface ImportActionsProps extends Pick<ImportPreviewViewProps, "onSelect"> {
 
 function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): ReactElement {
   const { t } = useTranslation()
+  const [isConfirming, setIsConfirming] = useState(false)
   const projectIds = selectedProjects.map(({ id }) => id)
   const conflictCount = selectedProjects.filter(({ localCopy }) => localCopy !== null).length
-  const hasNewerCopy = selectedProjects.some(({ localCopy }) => localCopy?.age === "newer")
+  const newerNames = selectedProjects
+    .filter(({ localCopy }) => localCopy?.age === "newer")
+    .map(({ name }) => name)
+  const hasNewerCopy = newerNames.length > 0
 
   function handleAdd(): void {
     onSelect({ projectIds, conflictResolution: "keep_both" })
+  }
+
+  function handleReplace(): void {
+    onSelect({ projectIds, conflictResolution: "replace" })
   }
 
   if (conflictCount === 0) {
@@ -108,6 +116,30 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
         disabled={projectIds.length === 0}
         onPress={handleAdd}
       />
+    )
+  }
+  if (isConfirming && hasNewerCopy) {
+    return (
+      <>
+        <Banner
+          tone="destructive"
+          title={t("archive.import.replaceNewerTitle")}
+          message={t("archive.import.replaceNewerMessage", { names: newerNames.join(", ") })}
+        />
+        {/* Cancel has the position of Replace, so that a double tap deletes nothing. */}
+        <View className="gap-2">
+          <Button
+            variant="destructive"
+            label={t("archive.import.replaceAnyway")}
+            onPress={handleReplace}
+          />
+          <Button
+            variant="secondary"
+            label={t("common.cancel")}
+            onPress={() => setIsConfirming(false)}
+          />
+        </View>
+      </>
     )
   }
   return (
@@ -124,7 +156,7 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
         <Button
           variant="destructive"
           label={t("archive.import.replace")}
-          onPress={() => onSelect({ projectIds, conflictResolution: "replace" })}
+          onPress={hasNewerCopy ? () => setIsConfirming(true) : handleReplace}
         />
       </View>
     </>

@@ -5,6 +5,7 @@ import { Banner } from "@/components/ui/banner"
 import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
 import type { AttachmentOwnerType } from "@/domain/entities/attachment"
+import { joinTexts } from "@/domain/join-texts"
 import type { ProjectTab } from "@/domain/project-tabs"
 import { useOpenProjectTab } from "@/hooks/projects/use-open-project-tab"
 import { useFormatters } from "@/hooks/use-formatters"
@@ -54,8 +55,8 @@ function FaultyAttachmentRow({ attachment }: { attachment: FaultyAttachment }): 
   const recordName = ownerType === "diary" && recordLabel ? formatDate(recordLabel) : recordLabel
   return (
     <ListRow
-      label={`${t(`archive.storage.owners.${ownerType}`)} ${recordName ?? ""}`.trim()}
-      sublabel={`${t(`archive.storage.faults.${fault}`)} · ${projectName}`}
+      label={joinTexts([t(`archive.storage.owners.${ownerType}`), recordName], " ")}
+      sublabel={joinTexts([t(`archive.storage.faults.${fault}`), projectName])}
       onPress={() =>
         openProjectTab(projectId, { tab: OWNER_TABS[ownerType], recordId: ownerId ?? id })
       }

@@ -18,11 +18,8 @@ export interface ProjectStorage {
   sizeBytes: number
 }
 
-/** Returns every project, or only `projectId`, with the largest first. */
-export async function listProjectStorage(
-  executor: Executor,
-  projectId?: string,
-): Promise<ProjectStorage[]> {
+/** Returns every project, the largest first. */
+export async function listProjectStorage(executor: Executor): Promise<ProjectStorage[]> {
   const sizeBytes = sql<number>`total(${attachments.sizeBytes}) + total(${attachments.thumbnailSizeBytes})`
   return executor
     .select({
@@ -33,7 +30,6 @@ export async function listProjectStorage(
     })
     .from(projects)
     .leftJoin(attachments, eq(attachments.projectId, projects.id))
-    .where(projectId === undefined ? undefined : eq(projects.id, projectId))
     .groupBy(projects.id)
     .orderBy(desc(sizeBytes), projects.searchText)
 }

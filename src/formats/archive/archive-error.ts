@@ -18,6 +18,16 @@ export class ArchiveError extends Error {
   }
 }
 
+/** Names the project that makes a backup unreadable. Its `cause` gives the reason. */
+export class BackupProjectError extends Error {
+  readonly directory: string
+
+  constructor(directory: string, cause: unknown) {
+    super(`Cannot read the project in "${directory}"`, { cause })
+    this.directory = directory
+  }
+}
+
 export function hasArchiveFailure(error: unknown, reason: ArchiveFailure): boolean {
   return error instanceof ArchiveError && error.reason === reason
 }

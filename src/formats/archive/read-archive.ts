@@ -1,6 +1,6 @@
 import type { ExportedRecords } from "@/domain/archive/project-records"
 import type { StoredFile } from "@/domain/archive/stored-file"
-import { ArchiveError } from "@/formats/archive/archive-error"
+import { ArchiveError, BackupProjectError } from "@/formats/archive/archive-error"
 import { assertSafePath } from "@/formats/archive/archive-paths"
 import {
   assertManifestSize,
@@ -14,8 +14,7 @@ import {
 } from "@/formats/archive/manifest-schemas"
 import { listZipEntries, type ZipEntry, type ZipSource } from "@/formats/zip/zip-directory"
 import { streamZipEntry } from "@/formats/zip/zip-entry-reader"
-
-const MACOS_METADATA_DIRECTORY = "__MACOSX/"
+import { ZipError } from "@/formats/zip/zip-error"
 
 export interface ArchivedProject {
   /** The directory of project.json within the archive: empty, or ending with a slash. */
@@ -33,14 +32,14 @@ export interface Archive {
   projects: ArchivedProject[]
 }
 
-/** Returns the directory that a zip tool put around all of `paths`, or "" when there is none. */
+/** Returns the directory of the manifest that encloses all others, or "" when there is none. */
 function findEnclosingDirectory(paths: string[]): string {
-  if (paths.includes(PROJECT_MANIFEST_NAME) || paths.includes(BACKUP_MANIFEST_NAME)) return ""
-  const directories = new Set(paths.map((path) => path.slice(0, path.indexOf("/") + 1)))
-  directories.delete("")
-  directories.delete(MACOS_METADATA_DIRECTORY)
-  const [directory = ""] = directories
-  return directories.size === 1 ? directory : ""
+  const directories = paths.flatMap((path) => {
+    const nameIndex = path.lastIndexOf("/") + 1
+    const isManifest = [PROJECT_MANIFEST_NAME, BACKUP_MANIFEST_NAME].includes(path.slice(nameIndex))
+    return isManifest ? path.slice(0, nameIndex) : []
+  })
+  return directories.find((outer) => directories.every((inner) => inner.startsWith(outer))) ?? ""
 }
 
 function mapEntriesByPath(entries: ZipEntry[]): Map<string, ZipEntry> {
@@ -56,7 +55,7 @@ function mapEntriesByPath(entries: ZipEntry[]): Map<string, ZipEntry> {
 
 /**
  * Reads and validates the manifests of a project export or a backup, but no attachment. Rejects
- * with a `ZipError` or an `ArchiveError`. `onChunk` is awaited between chunks.
+ * with a `ZipError`, `ArchiveError` or `BackupProjectError`. `onChunk` is awaited between chunks.
  */
 export async function readArchive(
   source: ZipSource,
@@ -78,6 +77,16 @@ export async function readArchive(
     return bytes
   }
 
+  async function readBackupProject(directory: string): Promise<ExportedRecords> {
+    try {
+      const manifestBytes = await readManifestBytes(directory + PROJECT_MANIFEST_NAME)
+      return parseProjectManifest(manifestBytes).records
+    } catch (error) {
+      const isRefusal = error instanceof ZipError || error instanceof ArchiveError
+      throw isRefusal ? new BackupProjectError(directory, error) : error
+    }
+  }
+
   if (entriesByPath.has(PROJECT_MANIFEST_NAME)) {
     const manifestBytes = await readManifestBytes(PROJECT_MANIFEST_NAME)
     const { exportedAt, records } = parseProjectManifest(manifestBytes)
@@ -92,8 +101,7 @@ export async function readArchive(
   const backup = parseBackupManifest(await readManifestBytes(BACKUP_MANIFEST_NAME))
   const projects: ArchivedProject[] = []
   for (const directory of backup.projectDirectories) {
-    const manifestBytes = await readManifestBytes(directory + PROJECT_MANIFEST_NAME)
-    const { records } = parseProjectManifest(manifestBytes)
+    const records = await readBackupProject(directory)
     if (projects.some((project) => project.records.project.id === records.project.id)) {
       throw new ArchiveError("invalid_rows", `Project id ${records.project.id} is repeated`)
     }

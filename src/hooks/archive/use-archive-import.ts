@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react"
 
 import type { ImportPreview, ImportSelection } from "@/domain/archive/import-preview"
+import { BackupProjectError } from "@/formats/archive/archive-error"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import type { ImportResult, SkippedFiles } from "@/services/archive/import-archive"
 import { classifyImportError, type ImportFailure } from "@/services/archive/import-failure"
@@ -11,7 +12,7 @@ export type ImportStep =
   | { name: "running"; fraction: number | null }
   | { name: "preview"; preview: ImportPreview; onSelect: (selection: ImportSelection) => void }
   | { name: "skipped_files"; skippedFiles: SkippedFiles; onConfirm: () => void }
-  | { name: "failed"; failure: ImportFailure }
+  | { name: "failed"; failure: ImportFailure; projectDirectory: string | null }
 
 export interface ArchiveImport {
   /** Null while no file is being imported. */
@@ -20,6 +21,11 @@ export interface ArchiveImport {
   isCancelling: boolean
   pickArchive: () => void
   cancelImport: () => void
+}
+
+function buildFailedStep(error: unknown): ImportStep {
+  const projectDirectory = error instanceof BackupProjectError ? error.directory : null
+  return { name: "failed", failure: classifyImportError(error), projectDirectory }
 }
 
 export function useArchiveImport(onImported: (result: ImportResult) => void): ArchiveImport {
@@ -69,10 +75,7 @@ export function useArchiveImport(onImported: (result: ImportResult) => void): Ar
       setStep(null)
       onImported(result)
     },
-    onError: (error) => {
-      const isCancelled = error instanceof CancellationError
-      setStep(isCancelled ? null : { name: "failed", failure: classifyImportError(error) })
-    },
+    onError: (error) => setStep(error instanceof CancellationError ? null : buildFailedStep(error)),
   })
 
   function cancelImport(): void {

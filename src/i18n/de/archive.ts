@@ -20,7 +20,7 @@ export const archive: typeof english = {
       "Das hat nicht geklappt. Wählen Sie einen anderen Ort oder geben Sie Speicher frei.",
     skippedTitle_one: "{{count}} Datei wurde ausgelassen",
     skippedTitle_other: "{{count}} Dateien wurden ausgelassen",
-    skippedMessage: "Alle Einträge sind im Archiv. Fehlend, beschädigt oder nicht druckbar:",
+    skippedMessage: "Alle Einträge sind im Archiv. Fehlend oder beschädigt:",
     failed: "Export fehlgeschlagen – Speicher freigeben und erneut versuchen",
     tooLarge: "Ein Projekt hat mehr als 100 MB an Einträgen. Mehr passt nicht in ein Archiv.",
     databaseDamaged:
@@ -32,6 +32,8 @@ export const archive: typeof english = {
     lastCreated: "Zuletzt erstellt: {{time}}",
     neverCreated: "Noch keine Sicherung erstellt",
     prompt: "Ihre Änderungen sind seit zwei Wochen nicht gesichert.",
+    advice:
+      "Wählen Sie „Dateien prüfen“ unter Einstellungen, Speicher, bevor Sie eine ältere Sicherung löschen.",
     promptAction: "Jetzt sichern",
   },
   import: {
@@ -53,12 +55,15 @@ export const archive: typeof english = {
     conflictTitle_one: "Dieses Projekt ist schon auf dem Gerät",
     conflictTitle_other: "{{count}} Projekte sind schon auf dem Gerät",
     conflictMessage:
-      "„Beide behalten“ legt eine Kopie an. „Ersetzen“ löscht den Stand auf diesem Gerät.",
+      "„Beide behalten“ legt eine Kopie an. „Ersetzen“ löscht den Stand auf diesem Gerät samt Entwürfen.",
     conflictMessageNewer:
-      "„Beide behalten“ legt eine Kopie an. „Ersetzen“ löscht den Stand auf diesem Gerät samt den neueren Änderungen.",
+      "„Beide behalten“ legt eine Kopie an. „Ersetzen“ löscht den Stand auf diesem Gerät samt den neueren Änderungen und Entwürfen.",
     confirm: "Importieren",
     keepBoth: "Beide behalten",
     replace: "Ersetzen",
+    replaceNewerTitle: "Neuere Änderungen löschen?",
+    replaceNewerMessage:
+      "Alle Einträge und Fotos, die seit dem Archiv hinzugekommen sind oder geändert wurden, gehen endgültig verloren in: {{names}}",
     skippedTitle_one: "{{count}} Datei fehlt oder ist beschädigt",
     skippedTitle_other: "{{count}} Dateien fehlen oder sind beschädigt",
     skippedMessage: "Alles andere lässt sich importieren. Ein Platzhalter erscheint für:",
@@ -70,6 +75,8 @@ export const archive: typeof english = {
     done_other: "{{count}} Projekte importiert",
     failedTitle: "Es wurde nichts importiert",
     chooseAgain: "Datei wählen",
+    refusedProject:
+      "Betroffen ist der Ordner „{{directory}}“ der Sicherung. Um ein anderes Projekt wiederherzustellen, entpacken Sie die Sicherung am Computer, packen dessen Ordner als ZIP und importieren ihn.",
     failures: {
       not_zip: "Das ist keine ZIP-Datei. Wählen Sie die von Baufolio exportierte Datei.",
       truncated: "Diese Datei ist unvollständig. Kopieren oder laden Sie sie erneut.",

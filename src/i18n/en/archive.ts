@@ -16,7 +16,7 @@ export const archive = {
     deliveryFailed: "That did not work. Choose another place or free up space, and try again.",
     skippedTitle_one: "{{count}} file was left out",
     skippedTitle_other: "{{count}} files were left out",
-    skippedMessage: "All records are in the archive. Missing, damaged or not printable:",
+    skippedMessage: "All records are in the archive. Missing or damaged:",
     failed: "Export failed – free up space and retry",
     tooLarge: "A project has more than 100 MB of records, which is the limit for an archive.",
     databaseDamaged:
@@ -28,6 +28,7 @@ export const archive = {
     lastCreated: "Last created {{time}}",
     neverCreated: "No backup created yet",
     prompt: "Your changes have gone two weeks without a backup.",
+    advice: "Before you delete an older backup, run “Check stored files” under Settings, Storage.",
     promptAction: "Back up now",
   },
   import: {
@@ -48,12 +49,16 @@ export const archive = {
     },
     conflictTitle_one: "This project is already on this phone",
     conflictTitle_other: "{{count}} projects are already on this phone",
-    conflictMessage: "“Keep both” adds a copy. “Replace” deletes the version on this phone.",
+    conflictMessage:
+      "“Keep both” adds a copy. “Replace” deletes the version on this phone, with its drafts.",
     conflictMessageNewer:
-      "“Keep both” adds a copy. “Replace” deletes the version on this phone, with its newer changes.",
+      "“Keep both” adds a copy. “Replace” deletes the version on this phone, with its newer changes and drafts.",
     confirm: "Import",
     keepBoth: "Keep both",
     replace: "Replace",
+    replaceNewerTitle: "Delete the newer changes?",
+    replaceNewerMessage:
+      "Every record and photo added or changed since the archive was created is lost for good in: {{names}}",
     skippedTitle_one: "{{count}} file is missing or damaged",
     skippedTitle_other: "{{count}} files are missing or damaged",
     skippedMessage: "Everything else can be imported. A placeholder will stand in for:",
@@ -65,6 +70,8 @@ export const archive = {
     done_other: "{{count}} projects imported",
     failedTitle: "Nothing was imported",
     chooseAgain: "Choose a file",
+    refusedProject:
+      "The problem is in the backup’s folder “{{directory}}”. To restore another project, unpack the backup on a computer, zip that project’s folder and import it.",
     failures: {
       not_zip: "This is not a zip file. Choose the zip that Baufolio exported.",
       truncated: "This file is incomplete. Copy or download it again.",

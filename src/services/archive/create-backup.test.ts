@@ -1,3 +1,9 @@
+import { deleteCostItem } from "@/database/repositories/cost-item-repository"
+import { commitDraft, saveDraft } from "@/database/repositories/draft-repository"
+import type { Draft } from "@/domain/entities/draft"
+import { resolveStoredUri } from "@/services/files/file-locations"
+import { createDocumentFixture, createPhotoFixture } from "@test/fixtures/attachment-fixture"
+import { createCostItemFixture } from "@test/fixtures/finance-fixtures"
 import { listProjects, markProjectUpdated } from "@/database/repositories/project-repository"
 import { getSettings, updateSettings } from "@/database/repositories/settings-repository"
 import type { Settings } from "@/domain/entities/settings"
@@ -39,23 +45,45 @@ describe("backup", () => {
 
     expect(await listZipPaths(await createBackupBytes(context))).toEqual([
       "backup.json",
-      "001-garage/report.pdf",
       "001-garage/project.json",
-      "002-haus-sued/report.pdf",
       "002-haus-sued/project.json",
     ])
   })
 
-  test("names the reports that cannot be printed, and still restores", async () => {
-    const { context } = await createTwoProjects()
-    const target = await createSecondDevice()
-    context.adapters.pdfRenderer.error = new Error("Print timeout")
+  test("names a missing file with its project's directory", async () => {
+    const { context, projectId } = await createTwoProjects()
+    const { fileStore } = context.adapters
+    const { fileUri } = await createDocumentFixture(context, projectId)
+    await fileStore.deleteFile(resolveStoredUri(fileStore, fileUri))
 
-    const { uri, skippedPaths } = await createBackup(context)
-    await importBytes(target, context.adapters.fileStore.getFileBytes(uri))
+    const { skippedPaths } = await createBackup(context)
 
-    expect(skippedPaths).toEqual(["001-garage/report.pdf", "002-haus-sued/report.pdf"])
-    expect(await listProjectNames(target)).toEqual(["Garage", "Haus Süd"])
+    expect(skippedPaths).toEqual(["001-haus-sued/documents/building-permit-1.pdf"])
+  })
+
+  test("still restores after the form of a deleted record was saved with a photo", async () => {
+    const { context, projectId } = await createTwoProjects()
+    const recordId = await createCostItemFixture(context, projectId)
+    const draft: Draft = {
+      key: "draft",
+      formName: "cost",
+      projectId,
+      recordId,
+      baseValues: {},
+      editedValues: {},
+      removedAttachmentIds: [],
+    }
+    await context.runWrite((transaction) => deleteCostItem(transaction, recordId))
+    await context.runWrite((transaction) => saveDraft(transaction, draft))
+    await createPhotoFixture(context, projectId, { ownerType: "cost", draftKey: draft.key })
+
+    const save = context.runWrite((transaction) => commitDraft(transaction, draft, recordId))
+
+    await expect(save).rejects.toThrow()
+    expect(await importBytes(context, await createBackupBytes(context))).toEqual({
+      projectCount: 2,
+      skippedPaths: [],
+    })
   })
 })
 
@@ -71,11 +99,14 @@ describe("restore", () => {
     expect(await listProjectNames(target)).toEqual(["Haus Süd"])
   })
 
-  test("refuses a backup that lacks one of its projects", async () => {
+  test("refuses a backup that lacks one of its projects, and names that project", async () => {
     const { context } = await createTwoProjects()
     const bytes = await editZip(await createBackupBytes(context), (zip) => zip.remove("001-garage"))
 
-    expect(await importBytes(context, bytes).catch(classifyImportError)).toBe("damaged_json")
+    const error = await importBytes(context, bytes).catch((reason: unknown) => reason)
+
+    expect(classifyImportError(error)).toBe("damaged_json")
+    expect(error).toMatchObject({ directory: "001-garage/" })
   })
 
   test("accepts one project directory that was zipped alone", async () => {

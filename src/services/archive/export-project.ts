@@ -1,13 +1,44 @@
-import { listProjectStorage } from "@/database/repositories/storage-repository"
+import { listStoredFiles, sumSizeBytes } from "@/domain/archive/stored-file"
 import { getCalendarDate } from "@/domain/calendar-date"
 import { sanitizeFileStem } from "@/domain/file-names"
-import { addProjectEntries, addReportEntry } from "@/services/archive/project-entries"
-import { createZipFile, type ExportResult } from "@/services/archive/zip-file"
-import type { TaskOptions } from "@/services/files/progress-tracker"
+import { ArchiveError } from "@/formats/archive/archive-error"
+import { REPORT_NAME } from "@/formats/archive/manifest-schemas"
+import { addProjectEntries, readProjectContent } from "@/services/archive/project-entries"
+import {
+  addUnrecordedFileEntry,
+  createZipFile,
+  type ExportResult,
+  type ZipOutput,
+} from "@/services/archive/zip-file"
+import { assertNotCancelled, type TaskOptions } from "@/services/files/progress-tracker"
+import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
 export interface ProjectExportOptions extends TaskOptions {
   includesReport?: boolean
+}
+
+async function printReport(
+  context: ServiceContext,
+  projectId: string,
+  signal: AbortSignal | undefined,
+): Promise<string> {
+  try {
+    const { createProjectReport } = await import("@/services/reports/create-project-report")
+    return await createProjectReport(context, projectId, { signal })
+  } catch (error) {
+    assertNotCancelled(signal)
+    const message = `Cannot print the report of projectId ${projectId}`
+    throw new ArchiveError("report_failed", message, error)
+  }
+}
+
+async function moveReportIntoZip(output: ZipOutput, pdfUri: string): Promise<void> {
+  try {
+    await addUnrecordedFileEntry(output, REPORT_NAME, pdfUri)
+  } finally {
+    await ignoreFailure(output.fileStore.deleteFile(pdfUri))
+  }
 }
 
 export async function exportProject(
@@ -16,15 +47,22 @@ export async function exportProject(
   { includesReport = true, ...taskOptions }: ProjectExportOptions = {},
 ): Promise<ExportResult> {
   const { database, adapters } = context
-  const [project] = await database.runRead((executor) => listProjectStorage(executor, projectId))
-  if (!project) throw new Error(`No project has projectId ${projectId}`)
+  const time = adapters.clock.getCurrentTime()
+  const exportedAt = time.toISOString()
+  const content = await readProjectContent(database, projectId, exportedAt)
+  const files = content.namedAttachments.flatMap(({ attachment }) => listStoredFiles(attachment))
+  const zipOptions = {
+    ...taskOptions,
+    fileName: `${sanitizeFileStem(content.projectName, "Baufolio")} ${getCalendarDate(time)}.zip`,
+    exportedAt,
+    estimatedBytes: sumSizeBytes(files),
+  }
 
-  const today = getCalendarDate(adapters.clock.getCurrentTime())
-  const fileName = `${sanitizeFileStem(project.name, "Baufolio")} ${today}.zip`
-  const zipOptions = { ...taskOptions, fileName, estimatedBytes: project.sizeBytes }
   return createZipFile(adapters, zipOptions, async (output) => {
-    const location = { projectId, directory: "" }
-    if (includesReport) await addReportEntry(context, output, location)
-    await addProjectEntries(context, output, location)
+    // The report comes first, so that a print failure does not follow a long copy.
+    if (includesReport) {
+      await moveReportIntoZip(output, await printReport(context, projectId, taskOptions.signal))
+    }
+    await addProjectEntries(output, content, "")
   })
 }

@@ -126,11 +126,11 @@ describe("skipped files", () => {
   })
 })
 
-async function zipAgainOnMacOs(bytes: Uint8Array) {
-  const zip = new JSZip().file("Haus Süd/.DS_Store", "")
+async function zipAgainOnMacOs(bytes: Uint8Array, directory = "Haus Süd") {
+  const zip = new JSZip().file(`${directory}/.DS_Store`, "")
   for (const [path, file] of Object.entries((await loadZip(bytes)).files)) {
-    zip.file(`Haus Süd/${path}`, await file.async("uint8array"))
-    zip.file(`__MACOSX/Haus Süd/._${path}`, "metadata")
+    zip.file(`${directory}/${path}`, await file.async("uint8array"))
+    zip.file(`__MACOSX/${directory}/._${path}`, "metadata")
   }
   return zip.generateAsync({ type: "uint8array", compression: "DEFLATE", streamFiles: true })
 }
@@ -150,6 +150,7 @@ function falsifyDerivedAmounts(bytes: Uint8Array) {
 
 test.each<[string, (bytes: Uint8Array) => Promise<Uint8Array>]>([
   ["that was unpacked and zipped again on a computer", zipAgainOnMacOs],
+  ["with two enclosing directories", (bytes) => zipAgainOnMacOs(bytes, "Downloads/Haus")],
   ["with wrong derived amounts", falsifyDerivedAmounts],
   ["without its thumbnails", (bytes) => editZip(bytes, (zip) => zip.remove("thumbnails"))],
 ])("an archive %s restores the original data", async (_, alterArchive) => {

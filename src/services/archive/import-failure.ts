@@ -1,4 +1,8 @@
-import { ArchiveError, type ArchiveFailure } from "@/formats/archive/archive-error"
+import {
+  ArchiveError,
+  BackupProjectError,
+  type ArchiveFailure,
+} from "@/formats/archive/archive-error"
 import { ZipError, type ZipFailure } from "@/formats/zip/zip-error"
 import { AttachmentError } from "@/services/attachments/attachment-error"
 
@@ -8,9 +12,11 @@ export type ImportFailure =
   | "io_error"
 
 export function classifyImportError(error: unknown): ImportFailure {
+  if (error instanceof BackupProjectError) return classifyImportError(error.cause)
   // A damaged attachment is skipped, so a damaged entry that ends an import is a manifest.
-  if (error instanceof ZipError)
+  if (error instanceof ZipError) {
     return error.reason === "damaged_entry" ? "damaged_json" : error.reason
+  }
   if (error instanceof ArchiveError && error.reason !== "report_failed") return error.reason
   // The picked file is empty, or its provider delivered only a part of it.
   if (error instanceof AttachmentError) return "truncated"

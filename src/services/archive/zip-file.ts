@@ -4,7 +4,7 @@ import type { DeviceAdapters } from "@/device/device-adapters"
 import type { FileStore } from "@/device/file-store"
 import { ZipWriter, type StoredEntry } from "@/formats/zip/zip-writer"
 import { assertFreeStorage } from "@/services/archive/free-storage"
-import { CHUNK_SIZE_BYTES } from "@/services/files/file-chunks"
+import { calculateFileChecksum, CHUNK_SIZE_BYTES } from "@/services/files/file-chunks"
 import { createTemporaryUri } from "@/services/files/file-locations"
 import {
   assertNotCancelled,
@@ -21,7 +21,7 @@ export interface ExportResult {
   fileName: string
   sizeBytes: number
   exportedAt: string
-  /** The paths, within the zip, of files that are missing or damaged or could not be printed. */
+  /** The paths, within the zip, of files that are missing or damaged. */
   skippedPaths: string[]
 }
 
@@ -30,30 +30,27 @@ export interface ZipOutput extends Pick<ExportResult, "exportedAt" | "skippedPat
   fileStore: FileStore
   writer: ZipWriter
   advanceProgress: AdvanceProgress
-  signal: AbortSignal | undefined
 }
 
-export interface ZipFileOptions extends TaskOptions {
-  fileName: string
+export interface ZipFileOptions extends TaskOptions, Pick<ExportResult, "fileName" | "exportedAt"> {
   estimatedBytes: number
 }
 
 /** Creates a zip with the entries that `addEntries` adds. A failure or cancellation leaves no file. */
 export async function createZipFile(
   adapters: DeviceAdapters,
-  { fileName, estimatedBytes, signal, onProgress }: ZipFileOptions,
+  { fileName, exportedAt, estimatedBytes, signal, onProgress }: ZipFileOptions,
   addEntries: (output: ZipOutput) => Promise<void>,
 ): Promise<ExportResult> {
   const { fileStore, clock } = adapters
   await assertFreeStorage(fileStore, estimatedBytes)
 
   const uri = createTemporaryUri(adapters, fileName)
-  const exportedAt = clock.getCurrentTime().toISOString()
   const skippedPaths: string[] = []
   const advanceProgress = createProgressTracker(clock, estimatedBytes, { signal, onProgress })
   const sizeBytes = await writeFileStream(fileStore, uri, async (writeBytes) => {
     const writer = new ZipWriter(writeBytes)
-    await addEntries({ fileStore, writer, advanceProgress, signal, exportedAt, skippedPaths })
+    await addEntries({ fileStore, writer, advanceProgress, exportedAt, skippedPaths })
     await writer.writeCentralDirectory()
     assertNotCancelled(signal)
   })
@@ -98,4 +95,16 @@ export async function addFileEntry(
   } finally {
     await ignoreFailure(handle.close())
   }
+}
+
+/** Adds a file whose CRC-32 no row records. An unreadable one is added to `skippedPaths` instead. */
+export async function addUnrecordedFileEntry(
+  output: ZipOutput,
+  path: string,
+  sourceUri: string,
+): Promise<void> {
+  const checksum = await calculateFileChecksum(output.fileStore, sourceUri).catch(() => null)
+  const entry = checksum && { ...checksum, path, modifiedAt: output.exportedAt }
+  const isAdded = entry !== null && (await addFileEntry(output, entry, sourceUri))
+  if (!isAdded) output.skippedPaths.push(path)
 }

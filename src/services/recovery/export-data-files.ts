@@ -1,8 +1,11 @@
 import type { DeviceAdapters } from "@/device/device-adapters"
 import { formatFileTimestamp } from "@/domain/archive/file-timestamp"
 import { sumSizeBytes } from "@/domain/archive/stored-file"
-import { addFileEntry, createZipFile, type ExportResult } from "@/services/archive/zip-file"
-import { calculateFileChecksum } from "@/services/files/file-chunks"
+import {
+  addUnrecordedFileEntry,
+  createZipFile,
+  type ExportResult,
+} from "@/services/archive/zip-file"
 import type { TaskOptions } from "@/services/files/progress-tracker"
 import { listDataFiles } from "@/services/recovery/data-files"
 
@@ -15,18 +18,15 @@ export async function exportDataFiles(
   directories: string[],
   taskOptions: TaskOptions = {},
 ): Promise<ExportResult> {
-  const { fileStore, clock } = adapters
-  const files = await listDataFiles(fileStore, directories)
+  const time = adapters.clock.getCurrentTime()
+  const files = await listDataFiles(adapters.fileStore, directories)
   const zipOptions = {
     ...taskOptions,
-    fileName: `Baufolio-Recovery-${formatFileTimestamp(clock.getCurrentTime())}.zip`,
+    fileName: `Baufolio-Recovery-${formatFileTimestamp(time)}.zip`,
+    exportedAt: time.toISOString(),
     estimatedBytes: sumSizeBytes(files),
   }
   return createZipFile(adapters, zipOptions, async (output) => {
-    for (const { path, uri } of files) {
-      const checksum = await calculateFileChecksum(fileStore, uri).catch(() => null)
-      const entry = checksum && { ...checksum, path, modifiedAt: output.exportedAt }
-      if (!entry || !(await addFileEntry(output, entry, uri))) output.skippedPaths.push(path)
-    }
+    for (const { path, uri } of files) await addUnrecordedFileEntry(output, path, uri)
   })
 }
