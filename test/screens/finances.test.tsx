@@ -57,17 +57,35 @@ describe("the Finances tab", () => {
   })
 })
 
-test("the Overview marks a trade that is over its budget", async () => {
-  const context = await createTestContext()
-  const projectId = await createProjectFixture(context)
-  const tradeId = await createTradeFixture(context, projectId, { budgetCents: 100_000 })
-  await createInvoiceFixture(context, projectId, { tradeId })
-  await renderApp(context.adapters)
+describe("a trade with a budget of 1,000.00 and an invoice of 1,190.00", () => {
+  beforeEach(async () => {
+    const context = await createTestContext()
+    const projectId = await createProjectFixture(context)
+    const tradeId = await createTradeFixture(context, projectId, { budgetCents: 100_000 })
+    await createInvoiceFixture(context, projectId, { tradeId })
+    await renderApp(context.adapters)
+    await pressButton("Haus Lindenweg")
+  })
 
-  await pressButton("Haus Lindenweg")
+  test("is marked as over budget on the Overview", async () => {
+    await expectAmount("Over budget", "€190.00")
+    expect(screen.getByRole("button", { name: "Electrical" })).toHaveTextContent(/€190.00 over/)
+  })
 
-  await expectAmount("Over budget", "€190.00")
-  expect(screen.getByRole("button", { name: "Electrical" })).toHaveTextContent(/€190.00 over/)
+  test("stops filtering the list once it is deleted", async () => {
+    await pressButton("Electrical")
+    await selectTab("Overview")
+    await pressButton("Trades and budgets")
+    await pressButton("Electrical")
+
+    await pressButton("Delete trade")
+    await pressButton("Delete")
+    await screen.findByText("Deleted")
+    await pressButton("Back")
+    await selectTab("Finances")
+
+    await expectAmount("Gross total · 1 entry", "€1,190.00")
+  })
 })
 
 describe("an invoice", () => {
@@ -77,7 +95,7 @@ describe("an invoice", () => {
       { kind: "progress", number: "A-2", netCents: 1_500_000, cumulativeNetCents: 2_500_000 },
     )
     await selectTab("Overview")
-    await pressButton("Open invoice")
+    await pressButton("Show invoice")
 
     await pressButton("Recalculate")
 

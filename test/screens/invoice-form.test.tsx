@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native"
 import { createTestContext } from "@test/create-test-context"
 import { expectAmount, renderFinancesTab, startNewRecord } from "@test/finances/finance-actions"
 import { createCompanyFixture, createTradeFixture } from "@test/fixtures/company-fixtures"
-import { buildPaymentFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
+import { buildPaymentFixture } from "@test/fixtures/finance-fixtures"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
 import {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { useEffect, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { Option } from "@/components/ui/option"
@@ -13,14 +13,29 @@ function buildOption({ id, name }: { id: string; name: string }): Option {
   return { value: id, label: name }
 }
 
+interface RecordFilterCapsuleProps extends Omit<PickerCapsuleProps, "options"> {
+  /** Undefined while the records are loading. */
+  options: Option[] | undefined
+}
+
+/** Removes the filter when its record is deleted. */
+function RecordFilterCapsule({ options, ...props }: RecordFilterCapsuleProps): ReactElement {
+  const { value, onChange } = props
+  const isDeleted = value !== null && options?.every((option) => option.value !== value) === true
+  useEffect(() => {
+    if (isDeleted) onChange(null)
+  }, [isDeleted, onChange])
+  return <PickerCapsule options={options ?? []} {...props} />
+}
+
 export function CompanyFilterCapsule({ projectId, ...props }: FilterCapsuleProps): ReactElement {
   const { t } = useTranslation()
-  const companies = useCompaniesQuery(projectId).data ?? []
+  const companies = useCompaniesQuery(projectId).data
   return (
-    <PickerCapsule
+    <RecordFilterCapsule
       label={t("companies.company")}
       allLabel={t("companies.all")}
-      options={companies.map(buildOption)}
+      options={companies?.map(buildOption)}
       {...props}
     />
   )
@@ -32,12 +47,12 @@ export function TradeFilterCapsule({
   ...props
 }: FilterCapsuleProps & { additionalOptions?: Option[] }): ReactElement {
   const { t } = useTranslation()
-  const trades = useTradesQuery(projectId).data ?? []
+  const trades = useTradesQuery(projectId).data
   return (
-    <PickerCapsule
+    <RecordFilterCapsule
       label={t("trades.trade")}
       allLabel={t("trades.all")}
-      options={[...trades.map(buildOption), ...additionalOptions]}
+      options={trades && [...trades.map(buildOption), ...additionalOptions]}
       {...props}
     />
   )

@@ -122,7 +122,7 @@ export const finances: typeof english = {
   },
   overview: {
     outdated: "Rechnung {{number}} ist neu zu berechnen. Die Summen können daher falsch sein.",
-    openInvoice: "Rechnung öffnen",
+    showInvoice: "Rechnung anzeigen",
     paidShare: "Bezahlter Anteil",
     budget: "Budget",
     invoiced: "Abgerechnet",

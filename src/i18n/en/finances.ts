@@ -119,7 +119,7 @@ export const finances = {
   },
   overview: {
     outdated: "Invoice {{number}} needs recalculating, so these totals may be wrong.",
-    openInvoice: "Open invoice",
+    showInvoice: "Show invoice",
     paidShare: "Share paid",
     budget: "Budget",
     invoiced: "Invoiced",

@@ -23,7 +23,7 @@ export function OutdatedTotalsBanner({
       tone="warning"
       message={t("finances.overview.outdated", { number: invoice.number })}
       action={{
-        label: t("finances.overview.openInvoice"),
+        label: t("finances.overview.showInvoice"),
         onPress: () => navigation.navigate("InvoiceDetail", { projectId, invoiceId: invoice.id }),
       }}
     />
