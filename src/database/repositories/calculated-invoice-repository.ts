@@ -3,7 +3,7 @@ import { eq, inArray, or, sql, type SQL } from "drizzle-orm"
 import type { Executor } from "@/database/database"
 import { invoices, invoiceVatLines, payments } from "@/database/schema/finances"
 import { calculateInvoices, type CalculatedInvoice } from "@/domain/finances/calculated-invoice"
-import type { CreditLinks } from "@/domain/finances/credit-links"
+import type { SaveContext } from "@/domain/finances/save-violations"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 
 /** By invoice date, then in the order of entry. One transaction gives its rows one `createdAt`. */
@@ -77,13 +77,15 @@ async function findCreditableCents(
 }
 
 /** `invoiceId` is null for an invoice that is not saved yet. */
-export async function getCreditLinks(
+export async function getSaveContext(
   executor: Executor,
   invoiceId: string | null,
   fields: CreditLinkFields,
-): Promise<CreditLinks> {
+): Promise<SaveContext> {
+  const savedInvoice = invoiceId === null ? null : await getInvoice(executor, invoiceId)
   return {
-    creditNotes: invoiceId === null ? [] : (await getInvoice(executor, invoiceId)).creditNotes,
+    paidKind: savedInvoice !== null && savedInvoice.payments.length > 0 ? savedInvoice.kind : null,
+    creditNotes: savedInvoice?.creditNotes ?? [],
     creditableCents: await findCreditableCents(executor, invoiceId, fields),
   }
 }
