@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from "@/domain/limits"
+import { truncateText } from "@/domain/truncate-text"
 
 const EXTENSION_PATTERN = /\.[a-z0-9]{1,8}$/i
 const WINDOWS_RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i
@@ -13,13 +14,8 @@ export function getFileExtension(fileName: string): string {
 
 /** Returns the file name without its extension, cut to a valid title. */
 export function buildTitleFromFileName(fileName: string): string | null {
-  const title = fileName
-    .replace(EXTENSION_PATTERN, "")
-    .normalize("NFC")
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/\p{Cs}/gu, "")
-    .trim()
-  return title === "" ? null : title
+  const stem = fileName.replace(EXTENSION_PATTERN, "").normalize("NFC").trim()
+  return truncateText(stem, MAX_NAME_LENGTH) || null
 }
 
 /** Converts user text to a file name without extension that every operating system accepts. */

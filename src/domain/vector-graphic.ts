@@ -1,7 +1,4 @@
-export interface Point {
-  x: number
-  y: number
-}
+import type { Point } from "@/domain/geometry"
 
 /** An SVG path that is drawn without a fill, and with round caps and joins. */
 export interface StrokePath {
@@ -29,10 +26,6 @@ export function formatPoint({ x, y }: Point): string {
 /** Converts fractions of a surface to its coordinates. */
 export function scalePoints(points: Point[], width: number, height: number): Point[] {
   return points.map(({ x, y }) => ({ x: x * width, y: y * height }))
-}
-
-export function calculateDistance(start: Point, end: Point): number {
-  return Math.hypot(end.x - start.x, end.y - start.y)
 }
 
 /**

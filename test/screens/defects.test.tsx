@@ -131,6 +131,17 @@ test("a filter without matches offers to show all defects", async () => {
   expect(await screen.findByRole("button", { name: "#1 Cracked screed" })).toBeOnTheScreen()
 })
 
+test("a defect that is added under the Fixed filter is listed", async () => {
+  await openDefectsTab()
+  await selectOption("Fixed")
+
+  await pressButton("New defect")
+  await fillField("Title", "Loose handrail")
+  await pressButton("Save")
+
+  expect(await screen.findByRole("button", { name: "#2 Loose handrail" })).toBeOnTheScreen()
+})
+
 test("a deleted defect leaves the list", async () => {
   await openDefect()
 

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
+import { PdfRasterizerError } from "@/device/pdf-rasterizer"
 import { createTestContext, type TestContext } from "@test/create-test-context"
+import { createCompanyFixture } from "@test/fixtures/company-fixtures"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createDrawingFixture, createPinFixture } from "@test/fixtures/drawing-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
@@ -32,7 +35,10 @@ async function measureCanvas() {
 }
 
 async function tapDrawing(x: number, y: number) {
-  await act(() => fireGestureHandler(getByGestureTestId("tap"), [{ x: x + 16, y: y + 16 }]))
+  // GestureDetector applies the handlers of the last render asynchronously.
+  await act(() => new Promise(setImmediate))
+  const tapEvent = { state: State.ACTIVE, x: x + 16, y: y + 16 }
+  await act(() => fireGestureHandler(getByGestureTestId("drawing-tap"), [tapEvent]))
 }
 
 async function openDrawingView() {
@@ -110,6 +116,39 @@ test("the pins follow the status filter", async () => {
 
   await waitFor(() => expect(screen.queryByRole("button", { name: "Pin #1" })).toBeNull())
   expect(screen.getByRole("button", { name: "Pin #2" })).toBeOnTheScreen()
+})
+
+test("a defect that is added under a company filter gets that company", async () => {
+  await createCompanyFixture(context, projectId)
+  await createPinnedDefect()
+  await openDrawingView()
+  await measureCanvas()
+  await pressButton("Company")
+  await selectOption("Elektro Huber")
+  await screen.findByText("1 pin hidden by filters")
+
+  await tapDrawing(100, 225)
+  await fillField("Title", "Loose socket")
+  await pressButton("Save")
+
+  expect(await screen.findByRole("button", { name: "Pin #2" })).toBeOnTheScreen()
+})
+
+test("Select all leaves out a blank page", async () => {
+  const { documentPicker, pdfRasterizer } = context.adapters
+  await openDrawingView()
+  documentPicker.queueDocument({ fileName: "Floors.pdf", bytes: new Uint8Array([1]) })
+  pdfRasterizer.pageCount = 3
+  jest.spyOn(pdfRasterizer, "rasterizePage").mockRejectedValueOnce(new PdfRasterizerError("blank"))
+  await pressButton("Add plan")
+  await pressButton("PDF or image file")
+
+  await pressButton("Select all")
+  await pressButton("Add 2 pages")
+
+  expect(await screen.findByRole("button", { name: "Choose plan" })).toHaveTextContent(
+    "(2/3) Floors",
+  )
 })
 
 test("a plan is renamed from its screen", async () => {

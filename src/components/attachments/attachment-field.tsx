@@ -1,6 +1,7 @@
 import { useImperativeHandle, type ReactElement, type Ref } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { twMerge } from "tailwind-merge"
 
 import { PickFailureBanner } from "@/components/attachments/pick-failure-banner"
 import { RemovableAttachmentList } from "@/components/attachments/removable-attachment-list"
@@ -12,7 +13,7 @@ import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
 import { useOwnerAttachmentsQuery } from "@/hooks/attachments/use-owner-attachments-query"
 import type { DraftController } from "@/hooks/drafts/use-draft-form"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
-import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
+import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pickers"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 
 export interface AttachmentFieldHandle {
@@ -73,19 +74,20 @@ export function AttachmentField({
         attachments={[...savedAttachments, ...draft.addedAttachments]}
         isAdding={picker.isPending}
         onRemove={handleRemove}
-      />
+      >
+        <View className={twMerge("grow flex-row gap-2", acceptsFiles ? "basis-60" : "basis-44")}>
+          {sources.map((source) => (
+            <ToolButton
+              key={source}
+              icon={SOURCE_ICONS[source]}
+              label={t(`attachments.sources.${source}`)}
+              disabled={picker.isPending}
+              onPress={() => openPicker(source)}
+            />
+          ))}
+        </View>
+      </RemovableAttachmentList>
       <PickFailureBanner picker={picker} />
-      <View className="flex-row gap-2">
-        {sources.map((source) => (
-          <ToolButton
-            key={source}
-            icon={SOURCE_ICONS[source]}
-            label={t(`attachments.sources.${source}`)}
-            disabled={picker.isPending}
-            onPress={() => openPicker(source)}
-          />
-        ))}
-      </View>
     </View>
   )
 }

@@ -4,18 +4,32 @@ import { FlatList, View } from "react-native"
 
 import { AttachmentTile } from "@/components/attachments/attachment-tile"
 import { formatTileLabel } from "@/components/attachments/tile-label"
+import { isPhoto } from "@/domain/attachments/photo"
 import type { Attachment } from "@/domain/entities/attachment"
+import { clamp, type Size } from "@/domain/geometry"
 import { useOpenAttachment } from "@/hooks/attachments/use-open-attachment"
 
-const TILE_CLASS_NAMES = { small: "size-20", medium: "size-24", large: "size-40" }
+const TILE_HEIGHTS = { small: 80, medium: 96, large: 200 }
+const MIN_ASPECT_RATIO = 9 / 16
+const MAX_ASPECT_RATIO = 16 / 9
 const GUTTER_WIDTH = 16
+
+type TileSize = keyof typeof TILE_HEIGHTS
 
 export interface AttachmentStripProps {
   attachments: Attachment[]
-  size?: keyof typeof TILE_CLASS_NAMES
+  size?: TileSize
   /** Indents the first and last tile, for a strip that scrolls from edge to edge. */
   hasGutter?: boolean
   className?: string
+}
+
+/** A large tile has its photo's proportions, so that no markup is cropped. The others are square. */
+function calculateTileSize(attachment: Attachment, size: TileSize): Size {
+  const height = TILE_HEIGHTS[size]
+  if (size !== "large" || !isPhoto(attachment)) return { width: height, height }
+  const aspectRatio = attachment.widthPixels / attachment.heightPixels
+  return { width: height * clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO), height }
 }
 
 function TileGap(): ReactElement {
@@ -47,7 +61,7 @@ export function AttachmentStrip({
           <AttachmentTile
             attachment={attachment}
             label={formatTileLabel(attachment, index, t)}
-            className={TILE_CLASS_NAMES[size]}
+            size={calculateTileSize(attachment, size)}
             onPress={() => openAttachment(attachment)}
           />
         )}

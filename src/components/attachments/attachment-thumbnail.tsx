@@ -9,9 +9,10 @@ import { StoredImage } from "@/components/attachments/stored-image"
 import { VectorOverlay } from "@/components/attachments/vector-overlay"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { formatFileType } from "@/domain/attachments/file-type"
 import { buildMarkupGraphic } from "@/domain/attachments/markup-graphic"
 import type { Attachment } from "@/domain/entities/attachment"
-import { formatFileType } from "@/domain/attachments/file-type"
+import type { Size } from "@/domain/geometry"
 
 export type ThumbnailSource = Pick<
   Attachment,
@@ -22,12 +23,15 @@ export interface AttachmentThumbnailProps {
   attachment: ThumbnailSource
   /** Sets the size, which is 96 by default. */
   className?: string
+  /** Overrides the size of `className`. */
+  size?: Size
 }
 
 /** A cropped photo with its markup, or a tile that names the type of any other file. */
 export function AttachmentThumbnail({
   attachment,
   className,
+  size,
 }: AttachmentThumbnailProps): ReactElement {
   const { t } = useTranslation()
   return (
@@ -36,6 +40,7 @@ export function AttachmentThumbnail({
         "size-24 items-center justify-center gap-1 overflow-hidden rounded-xl bg-muted",
         className,
       )}
+      style={size}
     >
       {attachment.thumbnailUri === null ? (
         <>

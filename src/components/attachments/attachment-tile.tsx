@@ -5,12 +5,12 @@ import { AttachmentThumbnail } from "@/components/attachments/attachment-thumbna
 import { PressableScale } from "@/components/ui/pressable-scale"
 import { Text } from "@/components/ui/text"
 import type { Attachment } from "@/domain/entities/attachment"
+import type { Size } from "@/domain/geometry"
 
 export interface AttachmentTileProps {
   attachment: Attachment
   label: string
-  /** Sets the thumbnail's size. */
-  className?: string
+  size?: Size
   onPress: () => void
 }
 
@@ -18,12 +18,12 @@ export interface AttachmentTileProps {
 export function AttachmentTile({
   attachment,
   label,
-  className,
+  size,
   onPress,
 }: AttachmentTileProps): ReactElement {
   return (
     <PressableScale aria-label={label} onPress={onPress}>
-      <AttachmentThumbnail attachment={attachment} className={className} />
+      <AttachmentThumbnail attachment={attachment} size={size} />
       {attachment.thumbnailUri === null && (
         <View className="absolute right-2 bottom-1.5 left-2">
           <Text variant="caption" numberOfLines={1} className="text-center">

@@ -4,14 +4,14 @@ import { fitContainer } from "react-native-zoom-toolkit"
 
 import { MissingFileState } from "@/components/attachments/missing-file-state"
 import { StoredImage } from "@/components/attachments/stored-image"
-import type { LayoutSize } from "@/components/attachments/use-layout-size"
 import { VectorOverlay } from "@/components/attachments/vector-overlay"
 import { buildMarkupGraphic } from "@/domain/attachments/markup-graphic"
 import type { Photo } from "@/domain/attachments/photo"
+import type { Size } from "@/domain/geometry"
 
 export interface FittedPhotoProps {
   photo: Photo
-  containerSize: LayoutSize
+  containerSize: Size
   /** Drawn over the markup. */
   children?: ReactNode
 }

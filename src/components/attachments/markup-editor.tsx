@@ -12,19 +12,21 @@ import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
 import { LeaveFormSheet } from "@/components/drafts/leave-form-sheet"
 import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { Button } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { useToast } from "@/components/ui/toast"
+import { setAttachmentMarkup } from "@/database/repositories/attachment-repository"
 import { markupFormSchema, type MarkupFormValues } from "@/domain/attachments/markup-form"
 import { buildMarkupGraphic, createMarkupShape } from "@/domain/attachments/markup-graphic"
 import type { Photo } from "@/domain/attachments/photo"
-import { setAttachmentMarkup } from "@/database/repositories/attachment-repository"
 import type { MarkupColor, MarkupTool } from "@/domain/entities/markup"
-import type { Point, VectorGraphic } from "@/domain/vector-graphic"
+import type { Point } from "@/domain/geometry"
+import type { VectorGraphic } from "@/domain/vector-graphic"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 
 export interface MarkupEditorProps {
   photo: Photo
@@ -33,7 +35,7 @@ export interface MarkupEditorProps {
 
 export function MarkupEditor({ photo, session }: MarkupEditorProps): ReactElement {
   const { t } = useTranslation()
-  const { showToast } = useToast()
+  const closeScreen = useCloseScreen()
   const navigation = useNavigation()
   const [containerSize, handleLayout] = useLayoutSize()
   const [tool, setTool] = useState<MarkupTool>("arrow")
@@ -46,6 +48,7 @@ export function MarkupEditor({ photo, session }: MarkupEditorProps): ReactElemen
       return photo.id
     },
   })
+  const saveForm = useSaveForm(draft)
   const { field } = useController({ control: form.control, name: "markup" })
 
   function buildPreviewGraphic(points: Point[]): VectorGraphic | null {
@@ -56,11 +59,6 @@ export function MarkupEditor({ photo, session }: MarkupEditorProps): ReactElemen
   function handleStrokeEnd(points: Point[]): void {
     const shape = createMarkupShape(tool, color, points)
     if (shape) field.onChange([...form.getValues("markup"), shape])
-  }
-
-  function handleSaved(): void {
-    showToast(t("common.saved"), "success")
-    navigation.goBack()
   }
 
   return (
@@ -98,7 +96,7 @@ export function MarkupEditor({ photo, session }: MarkupEditorProps): ReactElemen
         <Button
           label={t("common.save")}
           isLoading={draft.isSaving}
-          onPress={() => draft.submitForm(handleSaved)}
+          onPress={() => saveForm(closeScreen)}
         />
       </View>
       <LeaveFormSheet draft={draft} />

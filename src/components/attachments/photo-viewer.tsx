@@ -13,8 +13,7 @@ import { ViewerHeader } from "@/components/attachments/viewer-header"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import type { PhotoDetails } from "@/domain/documents/attachment-details"
-import { useFormatters } from "@/hooks/use-formatters"
-import { describeAttachment, describeAttachmentTime } from "@/i18n/describe-document"
+import { describeAttachment } from "@/i18n/describe-document"
 
 /** The current photo and its two neighbours. Each takes about 20 MB once decoded. */
 const MOUNTED_PHOTO_COUNT = 3
@@ -33,7 +32,6 @@ export function PhotoViewer({
   hasRecordActions,
 }: PhotoViewerProps): ReactElement | null {
   const { t } = useTranslation()
-  const formatters = useFormatters()
   const galleryRef = useRef<GalleryRefType>(null)
   const [containerSize, handleLayout] = useLayoutSize()
   const [index, setIndex] = useState(() => photos.findIndex(({ id }) => id === initialAttachmentId))
@@ -46,11 +44,7 @@ export function PhotoViewer({
 
   return (
     <>
-      <ViewerHeader
-        attachment={photo}
-        subtitle={describeAttachmentTime(photo, t, formatters)}
-        canDelete={hasRecordActions}
-      />
+      <ViewerHeader attachment={photo} canDelete={hasRecordActions} />
       <View
         accessible
         role="img"
@@ -66,6 +60,8 @@ export function PhotoViewer({
           windowSize={MOUNTED_PHOTO_COUNT}
           gap={PHOTO_GAP}
           tapOnEdgeToItem={false}
+          // In "bounce" mode, swiping stays disabled when `setIndex` interrupts the bounce.
+          scaleMode="clamp"
           // Gallery renders an item again only for a new `renderItem`, so this must not be memoized.
           renderItem={(item) => <FittedPhoto photo={item} containerSize={containerSize} />}
           onIndexChange={setIndex}

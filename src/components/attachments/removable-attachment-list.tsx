@@ -1,15 +1,13 @@
 import X from "lucide-react-native/icons/x"
-import { use, useState, type ReactElement } from "react"
+import { useState, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { ActivityIndicator, View } from "react-native"
 
-import { AttachmentThumbnail } from "@/components/attachments/attachment-thumbnail"
 import { AttachmentTile } from "@/components/attachments/attachment-tile"
 import { formatTileLabel } from "@/components/attachments/tile-label"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Icon } from "@/components/ui/icon"
 import { PressableScale } from "@/components/ui/pressable-scale"
-import { SheetContext } from "@/components/ui/sheet-context"
 import type { Attachment } from "@/domain/entities/attachment"
 import { useOpenAttachment } from "@/hooks/attachments/use-open-attachment"
 
@@ -19,19 +17,19 @@ export interface RemovableAttachmentListProps {
   isAdding: boolean
   /** Called after the user has confirmed. */
   onRemove: (attachmentId: string) => void
+  /** Follows the last tile in the same wrapping row. */
+  children: ReactNode
 }
 
 export function RemovableAttachmentList({
   attachments,
   isAdding,
   onRemove,
-}: RemovableAttachmentListProps): ReactElement | null {
+  children,
+}: RemovableAttachmentListProps): ReactElement {
   const { t } = useTranslation()
   const openAttachment = useOpenAttachment(attachments)
-  // A sheet is drawn above every screen, so it would cover the viewer.
-  const canOpenViewer = use(SheetContext) === null
   const [removal, setRemoval] = useState<{ attachmentId: string; label: string } | null>(null)
-  if (attachments.length === 0 && !isAdding) return null
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -39,16 +37,11 @@ export function RemovableAttachmentList({
         const label = formatTileLabel(attachment, index, t)
         return (
           <View key={attachment.id}>
-            {canOpenViewer ? (
-              <AttachmentTile
-                attachment={attachment}
-                label={label}
-                className="size-26"
-                onPress={() => openAttachment(attachment)}
-              />
-            ) : (
-              <AttachmentThumbnail attachment={attachment} />
-            )}
+            <AttachmentTile
+              attachment={attachment}
+              label={label}
+              onPress={() => openAttachment(attachment)}
+            />
             <PressableScale
               aria-label={t("attachments.removeNamed", { name: label })}
               className="absolute top-0 right-0 size-12 items-end p-1.5"
@@ -62,13 +55,14 @@ export function RemovableAttachmentList({
         )
       })}
       {isAdding && (
-        <View className="min-h-24 w-26 items-center justify-center rounded-xl bg-muted">
+        <View className="size-24 items-center justify-center rounded-xl bg-muted">
           <ActivityIndicator
             aria-label={t("attachments.adding")}
             colorClassName="accent-foreground"
           />
         </View>
       )}
+      {children}
       {removal && (
         <ConfirmDialog
           isOpen

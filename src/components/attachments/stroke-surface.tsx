@@ -5,7 +5,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { VectorOverlay } from "@/components/attachments/vector-overlay"
 import { StrokeRecorder } from "@/domain/attachments/stroke-recorder"
-import type { Point, VectorGraphic } from "@/domain/vector-graphic"
+import type { Point } from "@/domain/geometry"
+import type { VectorGraphic } from "@/domain/vector-graphic"
 
 export interface StrokeSurfaceProps {
   label: string

@@ -2,20 +2,15 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { z } from "zod"
 
-import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
-import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { DraftFormSheet, DraftFormSheetBody } from "@/components/drafts/draft-form-sheet"
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { TextField } from "@/components/form/text-field"
-import { QueryBoundary } from "@/components/query/query-boundary"
-import { Button } from "@/components/ui/button"
-import { Sheet } from "@/components/ui/sheet"
-import { useToast } from "@/components/ui/toast"
 import type { Transaction } from "@/database/database"
 import type { FieldSchema } from "@/domain/form-fields"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import { useFormSessionQuery, type FormSession } from "@/hooks/drafts/use-form-session-query"
 
 export interface TitleSheetProps<Title> {
-  isOpen: boolean
   onClose: () => void
   projectId: string
   recordId: string
@@ -25,22 +20,16 @@ export interface TitleSheetProps<Title> {
 }
 
 /** Edits the title of an attachment or a plan. */
-export function TitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement | null {
-  return props.isOpen ? <OpenTitleSheet {...props} /> : null
-}
-
-function OpenTitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement {
+export function TitleSheet<Title>(props: TitleSheetProps<Title>): ReactElement {
   const { projectId, recordId, savedTitle, onClose } = props
   const { t } = useTranslation()
   const sessionQuery = useFormSessionQuery({ formName: "title", projectId, recordId }, () => ({
     title: savedTitle ?? "",
   }))
   return (
-    <Sheet isOpen={!sessionQuery.isPending} title={t("documents.editTitle")} onClose={onClose}>
-      <QueryBoundary query={sessionQuery}>
-        {(session) => <TitleForm {...props} session={session} />}
-      </QueryBoundary>
-    </Sheet>
+    <DraftFormSheet title={t("documents.editTitle")} query={sessionQuery} onClose={onClose}>
+      {(session) => <TitleForm {...props} session={session} />}
+    </DraftFormSheet>
   )
 }
 
@@ -52,7 +41,6 @@ function TitleForm<Title>({
   onClose,
 }: TitleSheetProps<Title> & { session: FormSession<{ title: string }> }): ReactElement {
   const { t } = useTranslation()
-  const { showToast } = useToast()
   const { form, draft } = useDraftForm({
     session,
     schema: z.object({ title: titleField }),
@@ -61,26 +49,17 @@ function TitleForm<Title>({
       return recordId
     },
   })
-
-  function handleSave(): void {
-    draft.submitForm(() => {
-      showToast(t("common.saved"), "success")
-      onClose()
-    })
-  }
+  const saveForm = useSaveForm(draft)
 
   return (
-    <>
-      <DraftRestoredBanner draft={draft} />
+    <DraftFormSheetBody draft={draft} onSave={() => saveForm(onClose)}>
       <TextField
         control={form.control}
         name="title"
         label={t("documents.title")}
         returnKeyType="done"
-        onSubmitEditing={handleSave}
+        onSubmitEditing={() => saveForm(onClose)}
       />
-      <SaveErrorBanner draft={draft} />
-      <Button label={t("common.save")} isLoading={draft.isSaving} onPress={handleSave} />
-    </>
+    </DraftFormSheetBody>
   )
 }

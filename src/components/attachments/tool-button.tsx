@@ -20,7 +20,7 @@ export function ToolButton({
     <PressableScale
       aria-label={label}
       className={twMerge(
-        "min-h-14 flex-1 items-center gap-1 rounded-xl px-1 py-3",
+        "min-h-14 flex-1 items-center justify-center gap-1 rounded-xl px-1 py-3",
         appearance.className,
         className,
       )}

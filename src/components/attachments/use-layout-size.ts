@@ -1,14 +1,11 @@
 import { useState } from "react"
 import type { LayoutChangeEvent } from "react-native"
 
-export interface LayoutSize {
-  width: number
-  height: number
-}
+import type { Size } from "@/domain/geometry"
 
 /** Returns a view's size, which is 0 × 0 until it is measured, and its `onLayout` handler. */
-export function useLayoutSize(): [LayoutSize, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<LayoutSize>({ width: 0, height: 0 })
+export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 })
   return [
     size,
     ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),

@@ -47,15 +47,16 @@ export function ViewerActions({ attachment }: ViewerActionsProps): ReactElement 
           {t("documents.signedNotice")}
         </Text>
       )}
-      <TitleSheet
-        isOpen={isTitleSheetOpen}
-        projectId={attachment.projectId}
-        recordId={attachment.id}
-        savedTitle={attachment.title}
-        titleField={optionalNameField}
-        saveTitle={(transaction, title) => setAttachmentTitle(transaction, attachment, title)}
-        onClose={() => setIsTitleSheetOpen(false)}
-      />
+      {isTitleSheetOpen && (
+        <TitleSheet
+          projectId={attachment.projectId}
+          recordId={attachment.id}
+          savedTitle={attachment.title}
+          titleField={optionalNameField}
+          saveTitle={(transaction, title) => setAttachmentTitle(transaction, attachment, title)}
+          onClose={() => setIsTitleSheetOpen(false)}
+        />
+      )}
     </View>
   )
 }

@@ -7,32 +7,36 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { deleteAttachments } from "@/database/repositories/attachment-repository"
 import { canDeleteAttachment, type AttachmentDetails } from "@/domain/documents/attachment-details"
 import { useFormatters } from "@/hooks/use-formatters"
-import { describeAttachment, describeAttachmentOwner } from "@/i18n/describe-document"
+import {
+  describeAttachment,
+  describeAttachmentOwner,
+  describeAttachmentTime,
+} from "@/i18n/describe-document"
 
 export interface ViewerHeaderProps {
   attachment: AttachmentDetails
-  subtitle: string | null
   /** False when the viewer was opened from a record, whose form removes attachments itself. */
   canDelete: boolean
 }
 
-export function ViewerHeader({ attachment, subtitle, canDelete }: ViewerHeaderProps): ReactElement {
+export function ViewerHeader({ attachment, canDelete }: ViewerHeaderProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const formatters = useFormatters()
   const name = describeAttachment(attachment, t)
-  const record = describeAttachmentOwner(attachment, t, useFormatters())
+  const record = describeAttachmentOwner(attachment, t, formatters)
 
   return (
     <ScreenHeader
       title={name}
-      subtitle={subtitle}
+      subtitle={describeAttachmentTime(attachment, t, formatters)}
       right={
         canDelete &&
         canDeleteAttachment(attachment) && (
           <DeleteRecordButton
             projectId={attachment.projectId}
             label={t("documents.delete")}
-            dialogTitle={t("documents.deleteTitle", { name })}
+            dialogTitle={t("common.deleteTitle", { name })}
             dialogMessage={
               record === null
                 ? t("attachments.removeMessage")

@@ -13,13 +13,13 @@ import { Button } from "@/components/ui/button"
 import { ListRow } from "@/components/ui/list-row"
 import { Sheet } from "@/components/ui/sheet"
 import { useToast } from "@/components/ui/toast"
+import { reassignAttachment } from "@/database/repositories/attachment-repository"
 import { linkPhotoToDraft } from "@/database/repositories/draft-repository"
 import type { Attachment } from "@/domain/entities/attachment"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 import { useToday } from "@/hooks/use-today"
 import { assignPhotoToDiary } from "@/services/diary/assign-photo-to-diary"
-import { reassignAttachment } from "@/database/repositories/attachment-repository"
 
 const FORM_ROUTE_NAMES = { defect: "DefectForm", invoice: "InvoiceForm", cost: "CostForm" } as const
 

@@ -2,15 +2,15 @@ import MessageSquarePlus from "lucide-react-native/icons/message-square-plus"
 import PencilLine from "lucide-react-native/icons/pencil-line"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { DefectEventSheet } from "@/components/defects/defect-event-sheet"
+import { ActionBar } from "@/components/ui/action-bar"
 import { Button, type ButtonVariant } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
 import { listAllowedActions, type DefectAction } from "@/domain/defects/defect-status"
 import type { Defect } from "@/domain/entities/defect"
-import { useDefectEventSessionQuery } from "@/hooks/defects/use-defect-form-session-queries"
+import { useDefectEventSessionQuery } from "@/hooks/defects/use-form-session-queries"
 
 const ACTION_VARIANTS: Record<DefectAction, ButtonVariant> = {
   start: "secondary",
@@ -28,7 +28,7 @@ export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement 
   const [sheetAction, setSheetAction] = useState<DefectAction | "comment" | null>(null)
 
   return (
-    <View className="border-t border-border">
+    <>
       {sheetAction === null ? (
         <UnsavedCommentRow defect={defect} onPress={() => setSheetAction("comment")} />
       ) : (
@@ -38,7 +38,7 @@ export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement 
           onClose={() => setSheetAction(null)}
         />
       )}
-      <View className="flex-row flex-wrap gap-2 px-4 py-3">
+      <ActionBar>
         <IconButton
           icon={MessageSquarePlus}
           variant="secondary"
@@ -55,8 +55,8 @@ export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement 
             onPress={() => setSheetAction(action)}
           />
         ))}
-      </View>
-    </View>
+      </ActionBar>
+    </>
   )
 }
 
@@ -72,7 +72,7 @@ function UnsavedCommentRow({
     <ListRow
       icon={PencilLine}
       label={t("defects.unsavedComment")}
-      className="-mb-3"
+      className="border-t border-border"
       onPress={onPress}
     />
   )

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { DefectStatusBadge } from "@/components/defects/defect-status-badge"
+import { STATUS_APPEARANCES } from "@/components/defects/status-appearances"
 import { Badge } from "@/components/ui/badge"
 import { isDefectOverdue } from "@/domain/defects/defect-status"
 import type { Defect } from "@/domain/entities/defect"
@@ -16,7 +16,10 @@ export function DefectBadges({ defect }: DefectBadgesProps): ReactElement {
   const today = useToday()
   return (
     <>
-      <DefectStatusBadge status={defect.status} />
+      <Badge
+        label={t(`defects.status.${defect.status}`)}
+        tone={STATUS_APPEARANCES[defect.status].tone}
+      />
       {isDefectOverdue(defect, today) && <Badge label={t("common.overdue")} tone="destructive" />}
     </>
   )

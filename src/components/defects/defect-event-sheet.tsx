@@ -2,19 +2,15 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { AttachmentField } from "@/components/attachments/attachment-field"
-import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
-import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { DraftFormSheet, DraftFormSheetBody } from "@/components/drafts/draft-form-sheet"
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { TextField } from "@/components/form/text-field"
-import { QueryBoundary } from "@/components/query/query-boundary"
-import { Button } from "@/components/ui/button"
-import { Sheet } from "@/components/ui/sheet"
-import { useToast } from "@/components/ui/toast"
 import { saveDefectEventForm } from "@/database/repositories/defect-form-repository"
 import { defectEventFormSchema, type DefectEventFormValues } from "@/domain/defects/defect-form"
 import type { DefectAction } from "@/domain/defects/defect-status"
 import { buildDraftKey } from "@/domain/drafts"
 import type { Defect } from "@/domain/entities/defect"
-import { useDefectEventSessionQuery } from "@/hooks/defects/use-defect-form-session-queries"
+import { useDefectEventSessionQuery } from "@/hooks/defects/use-form-session-queries"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 
@@ -31,11 +27,9 @@ export function DefectEventSheet(props: DefectEventSheetProps): ReactElement {
   const sessionQuery = useDefectEventSessionQuery(defect)
   const title = action === "comment" ? t("defects.addComment") : t(`defects.actions.${action}`)
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
-      <QueryBoundary query={sessionQuery}>
-        {(session) => <DefectEventForm {...props} session={session} />}
-      </QueryBoundary>
-    </Sheet>
+    <DraftFormSheet title={title} query={sessionQuery} onClose={onClose}>
+      {(session) => <DefectEventForm {...props} session={session} />}
+    </DraftFormSheet>
   )
 }
 
@@ -45,7 +39,6 @@ interface DefectEventFormProps extends DefectEventSheetProps {
 
 function DefectEventForm({ defect, action, session, onClose }: DefectEventFormProps): ReactElement {
   const { t } = useTranslation()
-  const { showToast } = useToast()
   const { form, draft } = useDraftForm({
     session,
     schema: defectEventFormSchema,
@@ -55,22 +48,23 @@ function DefectEventForm({ defect, action, session, onClose }: DefectEventFormPr
       return defect.id
     },
   })
+  const saveForm = useSaveForm(draft)
 
-  function handleSubmit(): void {
+  function handleSave(): void {
     const isEmpty = form.getValues("comment").trim() === "" && draft.addedAttachments.length === 0
     if (action === "comment" && isEmpty) {
       form.setError("comment", { message: "defects.errors.commentRequired" })
-      return
+    } else {
+      saveForm(onClose)
     }
-    draft.submitForm(() => {
-      showToast(t("common.saved"), "success")
-      onClose()
-    })
   }
 
   return (
-    <>
-      <DraftRestoredBanner draft={draft} />
+    <DraftFormSheetBody
+      draft={draft}
+      saveLabel={action === "comment" ? undefined : t(`defects.actions.${action}`)}
+      onSave={handleSave}
+    >
       <TextField
         control={form.control}
         name="comment"
@@ -86,12 +80,6 @@ function DefectEventForm({ defect, action, session, onClose }: DefectEventFormPr
         kind="photo"
         showsSavedAttachments={false}
       />
-      <SaveErrorBanner draft={draft} />
-      <Button
-        label={action === "comment" ? t("common.save") : t(`defects.actions.${action}`)}
-        isLoading={draft.isSaving}
-        onPress={handleSubmit}
-      />
-    </>
+    </DraftFormSheetBody>
   )
 }

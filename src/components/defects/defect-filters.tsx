@@ -1,17 +1,13 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down"
-import { useState, type ReactElement, type ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Capsule } from "@/components/ui/capsule"
+import { CompanyFilterCapsule, TradeFilterCapsule } from "@/components/companies/filter-capsules"
 import { FilterCapsules } from "@/components/ui/filter-capsules"
-import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
 import {
   DEFECT_STATUS_FILTERS,
   type DefectFilter,
   type DefectStatusFilter,
 } from "@/domain/defects/defect-filter"
-import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
-import { useTradesQuery } from "@/hooks/companies/use-trades-query"
 
 export interface DefectFilterProps {
   filter: DefectFilter
@@ -47,61 +43,17 @@ export function AssignmentFilterCapsules({
   filter,
   onChange,
 }: DefectFilterProps & { projectId: string }): ReactElement {
-  const { t } = useTranslation()
-  const companies = useCompaniesQuery(projectId).data ?? []
-  const trades = useTradesQuery(projectId).data ?? []
   return (
     <>
-      <RecordFilterCapsule
-        label={t("defects.fields.company")}
-        allLabel={t("defects.filters.allCompanies")}
-        records={companies}
-        recordId={filter.companyId}
+      <CompanyFilterCapsule
+        projectId={projectId}
+        value={filter.companyId}
         onChange={(companyId) => onChange({ ...filter, companyId })}
       />
-      <RecordFilterCapsule
-        label={t("defects.fields.trade")}
-        allLabel={t("defects.filters.allTrades")}
-        records={trades}
-        recordId={filter.tradeId}
+      <TradeFilterCapsule
+        projectId={projectId}
+        value={filter.tradeId}
         onChange={(tradeId) => onChange({ ...filter, tradeId })}
-      />
-    </>
-  )
-}
-
-interface RecordFilterCapsuleProps {
-  label: string
-  allLabel: string
-  records: { id: string; name: string }[]
-  recordId: string | null
-  onChange: (recordId: string | null) => void
-}
-
-function RecordFilterCapsule({
-  label,
-  allLabel,
-  records,
-  recordId,
-  onChange,
-}: RecordFilterCapsuleProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const recordOptions = records.map(({ id, name }) => ({ value: id, label: name }))
-  return (
-    <>
-      <Capsule
-        label={records.find(({ id }) => id === recordId)?.name ?? label}
-        isSelected={recordId !== null}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <OptionPickerSheet
-        isOpen={isSheetOpen}
-        title={label}
-        options={[{ value: "", label: allLabel }, ...recordOptions]}
-        value={recordId ?? ""}
-        onSelect={(value) => onChange(value || null)}
-        onClose={() => setIsSheetOpen(false)}
       />
     </>
   )

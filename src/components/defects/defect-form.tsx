@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import Camera from "lucide-react-native/icons/camera"
 import { useEffect, useRef, useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,11 +7,8 @@ import {
   AttachmentField,
   type AttachmentFieldHandle,
 } from "@/components/attachments/attachment-field"
-import { DefectPinField } from "@/components/defects/defect-pin-field"
-import { DefectRepairSection } from "@/components/defects/defect-repair-section"
+import { DefectFields } from "@/components/defects/defect-fields"
 import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
-import { FormSection } from "@/components/form/form-section"
-import { TextField } from "@/components/form/text-field"
 import { Button } from "@/components/ui/button"
 import { useToast } from "@/components/ui/toast"
 import { saveDefectForm } from "@/database/repositories/defect-form-repository"
@@ -21,11 +17,13 @@ import {
   defectFormSchema,
   type DefectFormValues,
 } from "@/domain/defects/defect-form"
+import { formatDefectNumber } from "@/domain/entities/defect"
 import type { PinPlacement } from "@/domain/entities/drawing"
-import { useDefectSuggestionsQuery } from "@/hooks/defects/use-defect-queries"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 import { useProjectQuery } from "@/hooks/projects/use-project-queries"
+import { useCloseScreen } from "@/hooks/use-close-screen"
+import { assignFirstRecordTrade } from "@/database/repositories/company-repository"
 
 export interface DefectFormProps {
   projectId: string
@@ -37,19 +35,21 @@ export interface DefectFormProps {
 export function DefectForm({ projectId, session, chosenPin }: DefectFormProps): ReactElement {
   const { t } = useTranslation()
   const { showToast } = useToast()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const defectId = session.identity.recordId
   const isNew = defectId === null
   const project = useProjectQuery(projectId).data
-  const suggestions = useDefectSuggestionsQuery(projectId).data
+  const nextNumber = project && project.lastDefectNumber + 1
   const draftForm = useDraftForm({
     session,
     schema: defectFormSchema,
-    saveRecord: (transaction, input) =>
-      saveDefectForm(transaction, defectId, { ...input, projectId }),
+    saveRecord: async (transaction, input) => {
+      await assignFirstRecordTrade(transaction, input)
+      return saveDefectForm(transaction, defectId, { ...input, projectId })
+    },
   })
   const { form, draft, startNextRecord } = draftForm
-  const { control, setValue } = form
+  const { setValue } = form
   const photoFieldRef = useRef<AttachmentFieldHandle>(null)
   const isCameraRequestedRef = useRef(false)
   const [savedDefectCount, setSavedDefectCount] = useState(0)
@@ -65,13 +65,14 @@ export function DefectForm({ projectId, session, chosenPin }: DefectFormProps): 
     photoFieldRef.current?.openPicker("camera")
   }, [savedDefectCount, draft.isSaving])
 
-  function closeForm(): void {
-    showToast(t("common.saved"), "success")
-    navigation.goBack()
+  function saveNewDefect(onSaved: () => void): void {
+    draft.submitForm(() => {
+      showToast(t("defects.saved", { number: nextNumber }), "success")
+      onSaved()
+    })
   }
 
   function startNextDefect(): void {
-    showToast(t("common.saved"), "success")
     startNextRecord(buildNextDefectFormValues(form.getValues()))
     setSavedDefectCount((count) => count + 1)
     isCameraRequestedRef.current = true
@@ -84,14 +85,14 @@ export function DefectForm({ projectId, session, chosenPin }: DefectFormProps): 
         label={t("common.save")}
         disabled={draft.isSaving}
         className="px-4"
-        onPress={() => draft.submitForm(closeForm)}
+        onPress={() => saveNewDefect(closeScreen)}
       />
       <Button
         icon={Camera}
         label={t("defects.saveAndNext")}
         isLoading={draft.isSaving}
         className="flex-1 px-3"
-        onPress={() => draft.submitForm(startNextDefect)}
+        onPress={() => saveNewDefect(startNextDefect)}
       />
     </View>
   )
@@ -102,7 +103,7 @@ export function DefectForm({ projectId, session, chosenPin }: DefectFormProps): 
       key={savedDefectCount}
       draftForm={draftForm}
       title={isNew ? t("defects.newTitle") : t("defects.editTitle")}
-      subtitle={isNew && project ? `#${project.lastDefectNumber + 1}` : undefined}
+      subtitle={isNew && nextNumber ? formatDefectNumber(nextNumber) : undefined}
       footer={isNew ? newDefectFooter : undefined}
     >
       <AttachmentField
@@ -112,30 +113,7 @@ export function DefectForm({ projectId, session, chosenPin }: DefectFormProps): 
         ownerType="defect"
         kind="photo"
       />
-      <FormSection>
-        <TextField
-          control={control}
-          name="title"
-          label={t("defects.fields.title")}
-          placeholder={t("defects.fields.titlePlaceholder")}
-          suggestions={suggestions?.titles}
-        />
-        <TextField
-          control={control}
-          name="location"
-          label={t("defects.fields.location")}
-          placeholder={t("defects.fields.locationPlaceholder")}
-          suggestions={suggestions?.locations}
-        />
-        {isNew && <DefectPinField projectId={projectId} control={control} />}
-        <TextField
-          control={control}
-          name="description"
-          label={t("defects.fields.description")}
-          multiline
-        />
-      </FormSection>
-      <DefectRepairSection projectId={projectId} form={form} />
+      <DefectFields projectId={projectId} form={form} hasPinField={isNew} />
     </DraftFormScreen>
   )
 }

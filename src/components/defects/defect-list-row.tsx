@@ -9,6 +9,8 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import type { DefectListItem } from "@/database/repositories/defect-list-repository"
 import { isDefectOverdue } from "@/domain/defects/defect-status"
+import { formatDefectNumber } from "@/domain/entities/defect"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 
@@ -21,7 +23,8 @@ export function DefectListRow({ defect, onPress }: DefectListRowProps): ReactEle
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const isOverdue = isDefectOverdue(defect, useToday())
-  const locationAndCompany = [defect.location, defect.companyName].filter(Boolean).join(" · ")
+  const numberText = formatDefectNumber(defect.number)
+  const locationAndCompany = joinTexts([defect.location, defect.companyName])
   const deadlineText = defect.deadline && t("defects.dueOn", { date: formatDate(defect.deadline) })
   const spokenDetails = [
     t(`defects.status.${defect.status}`),
@@ -33,8 +36,8 @@ export function DefectListRow({ defect, onPress }: DefectListRowProps): ReactEle
   return (
     <Pressable
       role="button"
-      aria-label={`#${defect.number} ${defect.title}`}
-      aria-valuetext={spokenDetails.filter(Boolean).join(", ")}
+      aria-label={`${numberText} ${defect.title}`}
+      aria-valuetext={joinTexts(spokenDetails, ", ")}
       className="flex-row gap-3 px-4 py-3 active:bg-muted"
       onPress={onPress}
     >
@@ -48,7 +51,7 @@ export function DefectListRow({ defect, onPress }: DefectListRowProps): ReactEle
       <View className="flex-1 justify-center gap-0.5">
         <Text variant="strong" numberOfLines={2}>
           <Text variant="strong" tone="muted">
-            #{defect.number}
+            {numberText}
           </Text>{" "}
           {defect.title}
         </Text>

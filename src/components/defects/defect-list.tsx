@@ -4,15 +4,13 @@ import FileText from "lucide-react-native/icons/file-text"
 import ListFilter from "lucide-react-native/icons/list-filter"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { DefectListRow } from "@/components/defects/defect-list-row"
 import { PagedList } from "@/components/query/paged-list"
-import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
+import { ListToolbar } from "@/components/ui/list-toolbar"
 import { Separator } from "@/components/ui/separator"
-import { Text } from "@/components/ui/text"
 import { isDefectFilterEmpty, type DefectFilter } from "@/domain/defects/defect-filter"
 import { useDefectRows } from "@/hooks/defects/use-defect-queries"
 import { useListExtentQuery } from "@/hooks/use-paged-rows"
@@ -24,6 +22,7 @@ export interface DefectListProps {
   filter: DefectFilter
   targetDefectId: string | undefined
   onClearFilter: () => void
+  onAddDefect: () => void
   onCreateNotice: () => void
 }
 
@@ -32,6 +31,7 @@ export function DefectList({
   filter,
   targetDefectId,
   onClearFilter,
+  onAddDefect,
   onCreateNotice,
 }: DefectListProps): ReactElement {
   const { t } = useTranslation()
@@ -39,31 +39,18 @@ export function DefectList({
   const rows = useDefectRows(projectId, filter)
   const defectCount = useListExtentQuery(rows, targetDefectId).data?.rowCount ?? 0
 
-  function openForm(): void {
-    navigation.navigate("DefectForm", { projectId })
-  }
-
-  const header = (
-    <View className="flex-row items-center justify-between gap-2 pl-4">
-      <Text variant="secondary" tone="muted">
-        {t("defects.defectCount", { count: defectCount })}
-      </Text>
-      <Button
-        variant="ghost"
-        size="compact"
-        icon={FileText}
-        label={t("reports.notice.title")}
-        className="shrink"
-        onPress={onCreateNotice}
-      />
-    </View>
+  const toolbar = (
+    <ListToolbar
+      summary={t("defects.defectCount", { count: defectCount })}
+      action={{ icon: FileText, label: t("reports.notice.title"), onPress: onCreateNotice }}
+    />
   )
   const emptyState = isDefectFilterEmpty(filter) ? (
     <EmptyState
       icon={Construction}
       title={t("defects.emptyTitle")}
       message={t("defects.emptyMessage")}
-      action={{ label: t("defects.add"), onPress: openForm }}
+      action={{ label: t("defects.add"), onPress: onAddDefect }}
     />
   ) : (
     <EmptyState
@@ -80,7 +67,7 @@ export function DefectList({
         rows={rows}
         estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
         targetRecordId={targetDefectId}
-        header={defectCount > 0 ? header : undefined}
+        header={defectCount > 0 ? toolbar : undefined}
         emptyState={emptyState}
         renderRow={({ row: defect }) => (
           <>
@@ -94,7 +81,7 @@ export function DefectList({
           </>
         )}
       />
-      <FloatingButton label={t("defects.newTitle")} onPress={openForm} />
+      <FloatingButton label={t("defects.newTitle")} onPress={onAddDefect} />
     </>
   )
 }

@@ -25,12 +25,12 @@ export function OverdueDefectsSection({
   const openProjectTab = useOpenProjectTab()
   const overviewQuery = useDefectOverviewQuery(projectId)
 
-  function openDefectsTab(filter: DefectStatusFilter): void {
-    openProjectTab(projectId, { tab: "defects", filter })
+  function openDefectsTab(status: DefectStatusFilter): void {
+    openProjectTab(projectId, { tab: "defects", defectFilter: { status } })
   }
 
   return (
-    <QueryBoundary query={overviewQuery}>
+    <QueryBoundary query={overviewQuery} hasSpinner={false}>
       {({ unresolvedCount, overdueCount, overdueDefects }) => (
         <ListSection title={t("projects.tabs.defects")}>
           {overdueCount > 0 ? (

@@ -1,17 +1,13 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { DraftRestoredBanner } from "@/components/drafts/draft-restored-banner"
-import { SaveErrorBanner } from "@/components/drafts/save-error-banner"
+import { DraftFormSheet, DraftFormSheetBody } from "@/components/drafts/draft-form-sheet"
+import { useSaveForm } from "@/components/drafts/use-save-form"
 import { TextField } from "@/components/form/text-field"
-import { QueryBoundary } from "@/components/query/query-boundary"
-import { Button } from "@/components/ui/button"
-import { Sheet } from "@/components/ui/sheet"
-import { useToast } from "@/components/ui/toast"
 import { insertDiaryAddition } from "@/database/repositories/diary-repository"
 import { additionFormSchema, type AdditionFormValues } from "@/domain/diary/addition-form"
 import type { DiaryEntry } from "@/domain/entities/diary-entry"
-import { useAdditionFormSessionQuery } from "@/hooks/diary/use-diary-session-queries"
+import { useAdditionFormSessionQuery } from "@/hooks/diary/use-form-session-queries"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 
@@ -24,11 +20,9 @@ export function AdditionSheet({ entry, onClose }: AdditionSheetProps): ReactElem
   const { t } = useTranslation()
   const sessionQuery = useAdditionFormSessionQuery(entry)
   return (
-    <Sheet isOpen={!sessionQuery.isPending} title={t("diary.addition.add")} onClose={onClose}>
-      <QueryBoundary query={sessionQuery}>
-        {(session) => <AdditionForm entry={entry} session={session} onClose={onClose} />}
-      </QueryBoundary>
-    </Sheet>
+    <DraftFormSheet title={t("diary.addition.add")} query={sessionQuery} onClose={onClose}>
+      {(session) => <AdditionForm entry={entry} session={session} onClose={onClose} />}
+    </DraftFormSheet>
   )
 }
 
@@ -38,7 +32,6 @@ function AdditionForm({
   onClose,
 }: AdditionSheetProps & { session: FormSession<AdditionFormValues> }): ReactElement {
   const { t } = useTranslation()
-  const { showToast } = useToast()
   const { form, draft } = useDraftForm({
     session,
     schema: additionFormSchema,
@@ -47,15 +40,10 @@ function AdditionForm({
       return entry.id
     },
   })
-
-  function handleSaved(): void {
-    showToast(t("common.saved"), "success")
-    onClose()
-  }
+  const saveForm = useSaveForm(draft)
 
   return (
-    <>
-      <DraftRestoredBanner draft={draft} />
+    <DraftFormSheetBody draft={draft} onSave={() => saveForm(onClose)}>
       <TextField
         control={form.control}
         name="text"
@@ -70,12 +58,6 @@ function AdditionForm({
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <SaveErrorBanner draft={draft} />
-      <Button
-        label={t("common.save")}
-        isLoading={draft.isSaving}
-        onPress={() => draft.submitForm(handleSaved)}
-      />
-    </>
+    </DraftFormSheetBody>
   )
 }

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
-import MessageSquarePlus from "lucide-react-native/icons/message-square-plus"
+import FileText from "lucide-react-native/icons/file-text"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { AdditionSheet } from "@/components/diary/addition-sheet"
+import { DiaryPdfSheet } from "@/components/reports/diary-pdf-sheet"
+import { ActionBar } from "@/components/ui/action-bar"
 import { Button } from "@/components/ui/button"
+import { IconButton } from "@/components/ui/icon-button"
 import type { DiaryEntry } from "@/domain/entities/diary-entry"
 
 export interface DiaryEntryActionsProps {
@@ -13,38 +15,42 @@ export interface DiaryEntryActionsProps {
 }
 
 export function DiaryEntryActions({ entry }: DiaryEntryActionsProps): ReactElement {
+  const { id: diaryEntryId, projectId } = entry
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [isAdditionSheetOpen, setIsAdditionSheetOpen] = useState(false)
-  const routeParams = { projectId: entry.projectId, diaryEntryId: entry.id }
+  const [openSheet, setOpenSheet] = useState<"pdf" | "addition" | null>(null)
 
   return (
-    <View className="flex-row flex-wrap gap-2 border-t border-border px-4 py-3">
+    <ActionBar>
+      <IconButton
+        icon={FileText}
+        variant="secondary"
+        label={t("reports.diary.create")}
+        className="size-14 rounded-xl"
+        onPress={() => setOpenSheet("pdf")}
+      />
       {entry.signedAt === null ? (
-        <>
-          <Button
-            variant="secondary"
-            label={t("common.edit")}
-            className="min-w-28 grow px-3"
-            onPress={() => navigation.navigate("DiaryForm", routeParams)}
-          />
-          <Button
-            label={t("diary.signature.sign")}
-            className="min-w-28 grow px-3"
-            onPress={() => navigation.navigate("DiarySignature", routeParams)}
-          />
-        </>
+        <Button
+          label={t("diary.signature.sign")}
+          className="grow"
+          onPress={() => navigation.navigate("DiarySignature", { projectId, diaryEntryId })}
+        />
       ) : (
         <Button
-          icon={MessageSquarePlus}
           label={t("diary.addition.add")}
-          className="flex-1"
-          onPress={() => setIsAdditionSheetOpen(true)}
+          className="grow"
+          onPress={() => setOpenSheet("addition")}
         />
       )}
-      {isAdditionSheetOpen && (
-        <AdditionSheet entry={entry} onClose={() => setIsAdditionSheetOpen(false)} />
+      <DiaryPdfSheet
+        isOpen={openSheet === "pdf"}
+        projectId={projectId}
+        date={entry.date}
+        onClose={() => setOpenSheet(null)}
+      />
+      {openSheet === "addition" && (
+        <AdditionSheet entry={entry} onClose={() => setOpenSheet(null)} />
       )}
-    </View>
+    </ActionBar>
   )
 }

@@ -13,6 +13,7 @@ import { ListSection } from "@/components/ui/list-section"
 import { SectionHeading } from "@/components/ui/section-heading"
 import { Text } from "@/components/ui/text"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface DiaryEntryContentProps {
@@ -47,18 +48,6 @@ export function DiaryEntryContent({ entry }: DiaryEntryContentProps): ReactEleme
       {entry.incidents !== null && (
         <TextSection title={t("diary.incidents")} text={entry.incidents} />
       )}
-      {additions.length > 0 && (
-        <ListSection title={t("diary.addition.title")}>
-          {additions.map(({ id, author, text, createdAt }) => (
-            <View key={id} className="gap-1 px-4 py-3">
-              <Text variant="secondary" tone="muted">
-                {[formatInstant(createdAt), author].filter(Boolean).join(" · ")}
-              </Text>
-              <Text selectable>{text}</Text>
-            </View>
-          ))}
-        </ListSection>
-      )}
       <AttachmentStrip attachments={entry.attachments} size="large" hasGutter className="-mx-4" />
       {facts.length > 0 && (
         <ListSection>
@@ -87,6 +76,18 @@ export function DiaryEntryContent({ entry }: DiaryEntryContentProps): ReactEleme
             label={entry.signerName ?? t("diary.signed")}
             sublabel={t("diary.signature.signedAt", { time: formatInstant(signedAt) })}
           />
+        </ListSection>
+      )}
+      {additions.length > 0 && (
+        <ListSection title={t("diary.addition.title")}>
+          {additions.map(({ id, author, text, createdAt }) => (
+            <View key={id} className="gap-1 px-4 py-3">
+              <Text variant="secondary" tone="muted">
+                {joinTexts([formatInstant(createdAt), author])}
+              </Text>
+              <Text selectable>{text}</Text>
+            </View>
+          ))}
         </ListSection>
       )}
     </View>

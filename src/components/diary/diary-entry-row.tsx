@@ -9,6 +9,7 @@ import { AttachmentStrip } from "@/components/attachments/attachment-strip"
 import { Badge, type BadgeProps } from "@/components/ui/badge"
 import { Text } from "@/components/ui/text"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
+import { joinTexts } from "@/domain/join-texts"
 import { useFormatters } from "@/hooks/use-formatters"
 
 /** More than fits into three lines on a tablet. */
@@ -25,11 +26,11 @@ export function DiaryEntryRow({ entry }: DiaryEntryRowProps): ReactElement {
   const navigation = useNavigation()
   const { id, projectId, weather, temperatureC, workers, additions } = entry
   const excerpt = entry.workDone.slice(0, EXCERPT_LENGTH)
-  const conditions = [
+  const conditions = joinTexts([
     weather,
     temperatureC !== null && t("diary.temperatureValue", { value: formatNumber(temperatureC) }),
     workers !== null && t("diary.workerCount", { count: workers }),
-  ].filter(Boolean)
+  ])
 
   const badges: BadgeProps[] = []
   if (entry.signedAt !== null)
@@ -44,13 +45,13 @@ export function DiaryEntryRow({ entry }: DiaryEntryRowProps): ReactElement {
       <Pressable
         role="button"
         aria-label={excerpt}
-        aria-valuetext={[...conditions, ...badges.map(({ label }) => label)].join(", ")}
+        aria-valuetext={joinTexts([conditions, ...badges.map(({ label }) => label)], ", ")}
         className="min-h-14 justify-center gap-1 px-4 py-3 active:bg-muted"
         onPress={() => navigation.navigate("DiaryDetail", { projectId, diaryEntryId: id })}
       >
-        {conditions.length > 0 && (
+        {conditions !== "" && (
           <Text variant="secondary" tone="muted">
-            {conditions.join(" · ")}
+            {conditions}
           </Text>
         )}
         <Text numberOfLines={3}>{excerpt}</Text>

@@ -38,6 +38,7 @@ export function DiaryForm({ projectId, session }: DiaryFormProps): ReactElement 
       draftForm={draftForm}
       title={diaryEntryId === null ? t("diary.newTitle") : t("diary.editTitle")}
     >
+      <AttachmentField draft={draft} projectId={projectId} ownerType="diary" kind="photo" />
       <FormSection>
         {diaryEntryId === null && <CopyLastEntryButton form={form} projectId={projectId} />}
         <DateField control={control} name="date" label={t("diary.date")} />
@@ -65,9 +66,6 @@ export function DiaryForm({ projectId, session }: DiaryFormProps): ReactElement 
           placeholder={t("diary.incidentsPlaceholder")}
           multiline
         />
-      </FormSection>
-      <FormSection title={t("diary.photos")}>
-        <AttachmentField draft={draft} projectId={projectId} ownerType="diary" kind="photo" />
       </FormSection>
     </DraftFormScreen>
   )

@@ -1,7 +1,6 @@
 import Eraser from "lucide-react-native/icons/eraser"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactElement } from "react"
-import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -24,6 +23,7 @@ import { buildSignatureGraphic } from "@/domain/diary/signature-graphic"
 import type { DiaryEntry, Signature, SignatureInput } from "@/domain/entities/diary-entry"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface SignatureFormProps {
@@ -35,7 +35,7 @@ export function SignatureForm({ entry, session }: SignatureFormProps): ReactElem
   const { t } = useTranslation()
   const { showToast } = useToast()
   const { formatDate } = useFormatters()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const strokeColor = useThemeColor("foreground")
   const draftForm = useDraftForm({
     session,
@@ -51,7 +51,7 @@ export function SignatureForm({ entry, session }: SignatureFormProps): ReactElem
 
   function handleSigned(): void {
     showToast(t("diary.signature.done"), "success")
-    navigation.goBack()
+    closeScreen()
   }
 
   return (

@@ -10,9 +10,10 @@ import { FormSection } from "@/components/form/form-section"
 import { NumberField } from "@/components/form/number-field"
 import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
 import { saveCompany } from "@/database/repositories/company-repository"
-import { sumWorkerCounts } from "@/domain/diary/diary-form"
+import { sumWorkerCounts, type AttendanceFormValues } from "@/domain/diary/diary-form"
 import { MAX_NAME_LENGTH } from "@/domain/limits"
-import { useCompaniesQuery } from "@/hooks/companies/use-companies-query"
+import { isSameName } from "@/domain/search-text"
+import { useCompaniesQuery } from "@/hooks/companies/use-company-queries"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 
 export interface WorkersSectionProps {
@@ -58,7 +59,7 @@ export function WorkersSection({ form, projectId }: WorkersSectionProps): ReactE
       {isPickerOpen && (
         <CompanySheet
           projectId={projectId}
-          excludedCompanyIds={attendances.map(({ companyId }) => companyId)}
+          attendances={attendances}
           onSelect={addAttendance}
           onClose={() => setIsPickerOpen(false)}
         />
@@ -69,14 +70,15 @@ export function WorkersSection({ form, projectId }: WorkersSectionProps): ReactE
 
 interface CompanySheetProps {
   projectId: string
-  excludedCompanyIds: string[]
+  /** Their companies are not offered. */
+  attendances: AttendanceFormValues[]
   onSelect: (companyId: string, companyName: string) => void
   onClose: () => void
 }
 
 function CompanySheet({
   projectId,
-  excludedCompanyIds,
+  attendances,
   onSelect,
   onClose,
 }: CompanySheetProps): ReactElement {
@@ -94,20 +96,22 @@ function CompanySheet({
     if (company) onSelect(company.id, company.name)
   }
 
+  function validateName(name: string): string | undefined {
+    if (name.length > MAX_NAME_LENGTH) return t("common.errors.nameTooLong")
+    const isAdded = attendances.some(({ companyName }) => isSameName(companyName, name))
+    return isAdded ? t("diary.attendance.alreadyAdded") : undefined
+  }
+
   return (
     <OptionPickerSheet
       isOpen={!isPending}
       title={t("companies.company")}
       options={companies
-        .filter(({ id }) => !excludedCompanyIds.includes(id))
+        .filter(({ id }) => !attendances.some(({ companyId }) => companyId === id))
         .map(({ id, name }) => ({ value: id, label: name }))}
       value={null}
       emptyMessage={t("diary.attendance.pickerEmpty")}
-      creation={{
-        validateName: (name) =>
-          name.length > MAX_NAME_LENGTH ? t("common.errors.nameTooLong") : undefined,
-        onCreate: creation.mutate,
-      }}
+      creation={{ validateName, onCreate: creation.mutate }}
       onSelect={handleSelect}
       onClose={onClose}
     />

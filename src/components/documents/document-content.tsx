@@ -12,6 +12,7 @@ import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { EmptyState } from "@/components/ui/empty-state"
 import type { AttachmentDetails } from "@/domain/documents/attachment-details"
 import { getFileExtension } from "@/domain/file-names"
+import { joinTexts } from "@/domain/join-texts"
 import type { StoredDocument } from "@/hooks/documents/use-document-queries"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useAdapters } from "@/hooks/use-service-context"
@@ -65,9 +66,7 @@ function ExternalFileView({ attachment }: FileViewProps): ReactElement {
       <EmptyState
         icon={FileText}
         title={describeAttachment(attachment, t)}
-        message={[attachment.originalFileName, formatFileSize(attachment.sizeBytes)]
-          .filter(Boolean)
-          .join(" · ")}
+        message={joinTexts([attachment.originalFileName, formatFileSize(attachment.sizeBytes)])}
         action={{
           label: t("documents.openExternally"),
           icon: ExternalLink,

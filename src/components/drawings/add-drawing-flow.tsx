@@ -8,7 +8,7 @@ import { useToast } from "@/components/ui/toast"
 import { useDrawingImport } from "@/hooks/drawings/use-drawing-import"
 import { useDrawingsQuery } from "@/hooks/drawings/use-drawing-queries"
 import { useAdapters } from "@/hooks/use-service-context"
-import type { AttachmentSource } from "@/services/attachments/pick-attachments"
+import type { AttachmentSource } from "@/services/attachments/pickers"
 
 const SOURCES: AttachmentSource[] = ["files", "gallery", "camera"]
 

@@ -42,17 +42,11 @@ export function DraggablePin({
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const start = dragStart.get()
+      const xOffset = (absoluteX - start.absoluteX) / (width * scale.get())
+      const yOffset = (absoluteY - start.absoluteY) / (height * scale.get())
       position.set({
-        xFraction: clamp(
-          start.xFraction + (absoluteX - start.absoluteX) / scale.get() / width,
-          0,
-          1,
-        ),
-        yFraction: clamp(
-          start.yFraction + (absoluteY - start.absoluteY) / scale.get() / height,
-          0,
-          1,
-        ),
+        xFraction: clamp(start.xFraction + xOffset, 0, 1),
+        yFraction: clamp(start.yFraction + yOffset, 0, 1),
       })
     })
     .onEnd(() => scheduleOnRN(onDrop, position.get()))
@@ -68,7 +62,7 @@ export function DraggablePin({
   return (
     <GestureDetector gesture={dragGesture}>
       <Animated.View style={[MARKER_BOX_STYLE, transformStyle]}>
-        <View accessible role="img" aria-label={t("drawings.pin.unsavedLabel")}>
+        <View accessible role="img" aria-label={t("drawings.pin.title")}>
           <PinShape defect={defect} isHighlighted />
         </View>
       </Animated.View>

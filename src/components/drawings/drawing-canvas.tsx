@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit"
 
 import { useLayoutSize } from "@/components/attachments/use-layout-size"
@@ -12,17 +13,18 @@ import {
 import { ZoomControls } from "@/components/drawings/zoom-controls"
 import { getDrawingSize, type DrawingWithImage } from "@/domain/drawings/drawing-image"
 import {
+  convertContainerPoint,
   convertPositionToPoint,
   MAX_DRAWING_SCALE,
-  type Point,
-  type Size,
 } from "@/domain/drawings/drawing-viewport"
 import type { PinPosition } from "@/domain/entities/drawing"
+import type { Point, Size } from "@/domain/geometry"
 
 const FOCUS_SCALE = 3
 
-/** A gloved tap often outlasts ResumableZoom's limit of 250 ms, so a long press counts as a tap. */
-const LONG_PRESS_DURATION_MS = 400
+/** Delays ResumableZoom's long press, which cannot be disabled and would cancel a slow tap or drag. */
+const MAX_PRESS_DURATION_MS = 10_000
+const DOUBLE_TAP_TIMEOUT_MS = 250
 
 export interface DrawingCanvasProps {
   drawing: DrawingWithImage
@@ -76,33 +78,46 @@ function ZoomableDrawing({
     if (isMeasured) zoomToFocusPosition()
   }, [isMeasured, focusPosition?.xFraction, focusPosition?.yFraction])
 
-  /** `x` and `y` are unscaled coordinates of the gesture area, which has the container's size. */
-  function handlePress({ x, y }: Point): void {
-    const point = {
-      x: x - (containerSize.width - drawingSize.width) / 2,
-      y: y - (containerSize.height - drawingSize.height) / 2,
-    }
-    onPress(point, zoom)
+  function locateTap(containerPoint: Point): Point {
+    return convertContainerPoint(containerPoint, zoom.getExactViewport())
   }
+
+  // ResumableZoom's own tap fails after 250 ms, which a gloved tap often outlasts.
+  const tapGestures = Gesture.Exclusive(
+    Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDuration(DOUBLE_TAP_TIMEOUT_MS)
+      .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
+      .onStart((event) => zoom.zoomIn(locateTap(event))),
+    Gesture.Tap()
+      .withTestId("drawing-tap")
+      .runOnJS(true)
+      .maxDuration(MAX_PRESS_DURATION_MS)
+      .onStart((event) => onPress(locateTap(event), zoom)),
+  )
 
   return (
     <>
-      <ResumableZoom
-        ref={zoomRef}
-        extendGestures
-        maxScale={MAX_DRAWING_SCALE}
-        // In "bounce" mode, taps and pans stay disabled when a zoom button interrupts the bounce.
-        scaleMode="clamp"
-        longPressDuration={LONG_PRESS_DURATION_MS}
-        onUpdate={onUpdate}
-        onTap={handlePress}
-        onLongPress={handlePress}
-      >
-        <View testID="drawing-page" style={{ ...drawingSize, margin: DRAWING_MARGIN }}>
-          <DrawingImage drawing={drawing} />
-          {children(zoom)}
+      <GestureDetector gesture={tapGestures}>
+        <View collapsable={false} className="flex-1">
+          <ResumableZoom
+            ref={zoomRef}
+            extendGestures
+            maxScale={MAX_DRAWING_SCALE}
+            // In "bounce" mode, panning stays disabled when a zoom button interrupts the bounce.
+            scaleMode="clamp"
+            tapsEnabled={false}
+            longPressDuration={MAX_PRESS_DURATION_MS}
+            onUpdate={onUpdate}
+          >
+            <View testID="drawing-page" style={{ ...drawingSize, margin: DRAWING_MARGIN }}>
+              <DrawingImage drawing={drawing} />
+              {children(zoom)}
+            </View>
+          </ResumableZoom>
         </View>
-      </ResumableZoom>
+      </GestureDetector>
       <ZoomControls zoom={zoom} hint={hint} />
     </>
   )

@@ -38,7 +38,7 @@ export function DrawingHeader({
             <DeleteRecordButton
               projectId={projectId}
               label={t("drawings.delete")}
-              dialogTitle={t("drawings.deleteTitle", { title })}
+              dialogTitle={t("common.deleteTitle", { name: title })}
               dialogMessage={t("drawings.deleteMessage")}
               deleteRecord={(transaction) => deleteDrawing(transaction, id)}
             />
@@ -46,15 +46,16 @@ export function DrawingHeader({
         }
         onBack={() => navigation.goBack()}
       />
-      <TitleSheet
-        isOpen={isTitleSheetOpen}
-        projectId={projectId}
-        recordId={id}
-        savedTitle={title}
-        titleField={titleField}
-        saveTitle={(transaction, newTitle) => renameDrawing(transaction, id, newTitle)}
-        onClose={() => setIsTitleSheetOpen(false)}
-      />
+      {isTitleSheetOpen && (
+        <TitleSheet
+          projectId={projectId}
+          recordId={id}
+          savedTitle={title}
+          titleField={titleField}
+          saveTitle={(transaction, newTitle) => renameDrawing(transaction, id, newTitle)}
+          onClose={() => setIsTitleSheetOpen(false)}
+        />
+      )}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { PageSelection } from "@/components/drawings/page-selection"
+import { PageSelectionSheet } from "@/components/drawings/page-selection-sheet"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { ProgressBar } from "@/components/ui/progress-bar"
@@ -11,13 +11,6 @@ import type { DrawingImportStep } from "@/hooks/drawings/use-drawing-import"
 import { useAdapters } from "@/hooks/use-service-context"
 import type { DrawingImportFailure } from "@/services/drawings/drawing-import-error"
 
-const TITLE_KEYS = {
-  reading: "drawings.import.progressTitle",
-  selecting: "drawings.import.selectPagesTitle",
-  rasterizing: "drawings.import.progressTitle",
-  failed: "drawings.import.failedTitle",
-} as const
-
 export interface DrawingImportSheetProps {
   step: DrawingImportStep
   onCancel: () => void
@@ -25,14 +18,23 @@ export interface DrawingImportSheetProps {
 
 export function DrawingImportSheet({ step, onCancel }: DrawingImportSheetProps): ReactElement {
   const { t } = useTranslation()
-  const isWorking = step.name === "reading" || step.name === "rasterizing"
+  if (step.name === "selecting") return <PageSelectionSheet step={step} onCancel={onCancel} />
+  if (step.name === "failed") {
+    return (
+      <Sheet isOpen title={t("drawings.import.failedTitle")} onClose={onCancel}>
+        <ImportFailureBanner {...step.failure} />
+      </Sheet>
+    )
+  }
   return (
-    <Sheet isOpen title={t(TITLE_KEYS[step.name])} isDismissible={!isWorking} onClose={onCancel}>
+    <Sheet
+      isOpen
+      title={t("drawings.import.progressTitle")}
+      isDismissible={false}
+      onClose={onCancel}
+    >
       {step.name === "reading" && (
         <ImportProgress label={t("drawings.import.reading")} fraction={0} />
-      )}
-      {step.name === "selecting" && (
-        <PageSelection pageCount={step.pageCount} onConfirm={step.confirmPages} />
       )}
       {step.name === "rasterizing" && (
         <ImportProgress
@@ -44,8 +46,7 @@ export function DrawingImportSheet({ step, onCancel }: DrawingImportSheetProps):
           fraction={(step.completedPageCount + 1) / (step.selectedPageCount + 1)}
         />
       )}
-      {step.name === "failed" && <ImportFailureBanner {...step.failure} />}
-      {isWorking && <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />}
+      <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
     </Sheet>
   )
 }

@@ -6,13 +6,13 @@ import { ScrollView, View } from "react-native"
 import { twMerge } from "tailwind-merge"
 
 import { AddDrawingFlow } from "@/components/drawings/add-drawing-flow"
-import { QueryBoundary } from "@/components/query/query-boundary"
 import { FLOATING_CONTROL_CLASS_NAME } from "@/components/drawings/zoom-controls"
+import { QueryBoundary } from "@/components/query/query-boundary"
+import { EmptyState } from "@/components/ui/empty-state"
 import { Icon } from "@/components/ui/icon"
+import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
 import { PressableScale } from "@/components/ui/pressable-scale"
 import { Text } from "@/components/ui/text"
-import { EmptyState } from "@/components/ui/empty-state"
-import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
 import type { DrawingSummary } from "@/database/repositories/defect-pin-repository"
 import type { DefectFilter } from "@/domain/defects/defect-filter"
 import { useDrawingSummariesQuery } from "@/hooks/drawings/use-drawing-queries"
@@ -73,9 +73,9 @@ function SelectedDrawing({
   const lastPinnedDrawing = drawings.reduce((latest, drawing) =>
     drawing.lastDefectNumber > latest.lastDefectNumber ? drawing : latest,
   )
-  const [drawingId, setDrawingId] = useState(initialDrawingId ?? lastPinnedDrawing.id)
+  const [drawingId, setDrawingId] = useState(initialDrawingId)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const selectedDrawing = drawings.find(({ id }) => id === drawingId) ?? drawings[0]
+  const selectedDrawing = drawings.find(({ id }) => id === drawingId) ?? lastPinnedDrawing
 
   return (
     <View className="flex-1">

@@ -97,7 +97,7 @@ function DrawingCard({ drawing, isTarget, onPress }: DrawingCardProps): ReactEle
         </View>
       )}
       <View className="border-t border-border px-3 py-2">
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="label" numberOfLines={2}>
           {drawing.title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>

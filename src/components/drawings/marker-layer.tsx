@@ -7,8 +7,8 @@ import { PIN_HEIGHT, PIN_WIDTH, PinShape } from "@/components/drawings/pin-shape
 import type { DrawingZoom } from "@/components/drawings/use-drawing-zoom"
 import { Text } from "@/components/ui/text"
 import type { PinListItem } from "@/database/repositories/defect-pin-repository"
-import type { Point } from "@/domain/drawings/drawing-viewport"
 import { listVisibleMarkers } from "@/domain/drawings/pin-markers"
+import type { Point } from "@/domain/geometry"
 
 /** A box around the origin of its parent. A pin fills its upper half, so the tip is at the centre. */
 export const MARKER_BOX_STYLE: ViewStyle = {
@@ -24,14 +24,14 @@ const ACCESSIBILITY_ACTIONS = [{ name: "activate" }]
 export interface MarkerLayerProps {
   pins: PinListItem[]
   zoom: DrawingZoom
-  highlightedDefectId: string | undefined
+  highlightedDefectId?: string
   /** Called for a screen reader only. The canvas handles touches, so that no marker blocks a pan. */
-  onActivatePin: (pin: PinListItem) => void
+  onActivatePin?: (pin: PinListItem) => void
 }
 
 export function MarkerLayer({
   pins,
-  zoom: { viewport, scale },
+  zoom: { viewport, scale, zoomIn },
   highlightedDefectId,
   onActivatePin,
 }: MarkerLayerProps): ReactNode {
@@ -46,6 +46,7 @@ export function MarkerLayer({
         {...marker.point}
         scale={scale}
         pinCount={marker.pinCount}
+        onActivate={() => zoomIn(marker.point)}
       />
     ) : (
       <PinMarkerView
@@ -81,7 +82,7 @@ function MarkerBox({
 interface PinMarkerViewProps extends MarkerBoxProps {
   pin: PinListItem
   isHighlighted: boolean
-  onActivate: (pin: PinListItem) => void
+  onActivate?: (pin: PinListItem) => void
 }
 
 const PinMarkerView = memo(function PinMarkerView({
@@ -99,7 +100,7 @@ const PinMarkerView = memo(function PinMarkerView({
         aria-label={t("drawings.pin.label", { number: pin.number })}
         aria-valuetext={`${pin.title}, ${t(`defects.status.${pin.status}`)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onActivate(pin)}
+        onAccessibilityAction={() => onActivate?.(pin)}
       >
         <PinShape defect={pin} isHighlighted={isHighlighted} />
       </View>
@@ -107,10 +108,16 @@ const PinMarkerView = memo(function PinMarkerView({
   )
 })
 
-const ClusterMarkerView = memo(function ClusterMarkerView({
+interface ClusterMarkerViewProps extends MarkerBoxProps {
+  pinCount: number
+  onActivate: () => void
+}
+
+function ClusterMarkerView({
   pinCount,
+  onActivate,
   ...boxProps
-}: MarkerBoxProps & { pinCount: number }) {
+}: ClusterMarkerViewProps): ReactElement {
   const { t } = useTranslation()
   return (
     <MarkerBox {...boxProps}>
@@ -119,6 +126,8 @@ const ClusterMarkerView = memo(function ClusterMarkerView({
         role="button"
         aria-label={t("drawings.pinCount", { count: pinCount })}
         className="flex-1 items-center justify-center"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onActivate}
       >
         <View className="h-9 min-w-9 items-center justify-center rounded-full border-2 border-primary-foreground bg-primary px-1">
           <Text
@@ -133,4 +142,4 @@ const ClusterMarkerView = memo(function ClusterMarkerView({
       </View>
     </MarkerBox>
   )
-})
+}

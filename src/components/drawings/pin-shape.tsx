@@ -3,6 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { twMerge } from "tailwind-merge"
+import { ScopedTheme } from "uniwind"
 
 import { STATUS_APPEARANCES, type DefectAppearance } from "@/components/defects/status-appearances"
 import type { BadgeTone } from "@/components/ui/badge"
@@ -38,33 +39,35 @@ export interface PinShapeProps {
 }
 
 /**
- * A pin in a box of `PIN_WIDTH` by `PIN_HEIGHT`, with its tip at the bottom centre. Its outlines are
- * black and white in both themes, because the drawing under it does not follow the theme.
+ * A pin in a box of `PIN_WIDTH` by `PIN_HEIGHT`, with its tip at the bottom centre. It always has the
+ * dark theme's bright status colours, which are the easiest to tell apart on white paper.
  */
 export function PinShape({ defect, isHighlighted = false }: PinShapeProps): ReactElement {
   const { icon, tone } = getPinAppearance(defect, useToday())
   return (
-    <View className="items-center justify-end" style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}>
-      <View
-        className={twMerge(
-          "h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-white px-1.5",
-          COLOR_CLASS_NAMES[tone].head,
-          isHighlighted && "h-9 min-w-9 border-[3px] border-black px-2",
-        )}
-      >
-        <Icon icon={icon} size={12} tone="inverted" />
-        {defect !== null && (
-          <Text variant="caption" tone="inverted" allowFontScaling={false} className="font-bold">
-            {defect.number}
-          </Text>
-        )}
+    <ScopedTheme theme="dark">
+      <View className="items-center justify-end" style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}>
+        <View
+          className={twMerge(
+            "h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-black px-1.5",
+            COLOR_CLASS_NAMES[tone].head,
+            isHighlighted && "h-9 min-w-9 border-[3px] px-2",
+          )}
+        >
+          <Icon icon={icon} size={12} tone="inverted" />
+          {defect !== null && (
+            <Text variant="caption" tone="inverted" allowFontScaling={false} className="font-bold">
+              {defect.number}
+            </Text>
+          )}
+        </View>
+        <View
+          className={twMerge(
+            "-mt-px border-t-[10px] border-r-[6px] border-l-[6px] border-r-transparent border-l-transparent",
+            COLOR_CLASS_NAMES[tone].tip,
+          )}
+        />
       </View>
-      <View
-        className={twMerge(
-          "-mt-px border-t-[10px] border-r-[6px] border-l-[6px] border-r-transparent border-l-transparent",
-          COLOR_CLASS_NAMES[tone].tip,
-        )}
-      />
-    </View>
+    </ScopedTheme>
   )
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import Move from "lucide-react-native/icons/move"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,8 +9,8 @@ import { QueryBoundary } from "@/components/query/query-boundary"
 import { Button } from "@/components/ui/button"
 import { Capsule } from "@/components/ui/capsule"
 import { Sheet } from "@/components/ui/sheet"
-import { useNavigation } from "@react-navigation/native"
 import type { PinListItem } from "@/database/repositories/defect-pin-repository"
+import { formatDefectNumber } from "@/domain/entities/defect"
 import { useDefectDetailsQuery } from "@/hooks/defects/use-defect-queries"
 
 export interface PinSheetProps {
@@ -37,12 +38,7 @@ export function PinSheet({ projectId, pins, onClose }: PinSheetProps): ReactElem
   }
 
   return (
-    <Sheet
-      isOpen
-      title={t("defects.numberTitle", { number: selectedPin.number })}
-      className="gap-2 px-0"
-      onClose={onClose}
-    >
+    <Sheet isOpen title={t("drawings.pin.title")} className="gap-2 px-0" onClose={onClose}>
       {pins.length > 1 && (
         <View role="radiogroup" className="flex-row flex-wrap gap-x-2 px-4">
           {pins.map((pin) => (
@@ -50,7 +46,7 @@ export function PinSheet({ projectId, pins, onClose }: PinSheetProps): ReactElem
               key={pin.defectId}
               role="radio"
               aria-checked={pin === selectedPin}
-              label={`#${pin.number}`}
+              label={formatDefectNumber(pin.number)}
               isSelected={pin === selectedPin}
               onPress={() => setSelectedPin(pin)}
             />

@@ -9,10 +9,11 @@ import type { DrawingZoom } from "@/components/drawings/use-drawing-zoom"
 import { ErrorState } from "@/components/ui/error-state"
 import { playSelectionHaptic } from "@/components/ui/haptics"
 import type { PinListItem } from "@/database/repositories/defect-pin-repository"
-import type { DefectFilter } from "@/domain/defects/defect-filter"
+import { EMPTY_DEFECT_FILTER, type DefectFilter } from "@/domain/defects/defect-filter"
 import type { DrawingWithImage } from "@/domain/drawings/drawing-image"
-import { convertPointToPosition, ZOOM_FACTOR, type Point } from "@/domain/drawings/drawing-viewport"
+import { convertPointToPosition } from "@/domain/drawings/drawing-viewport"
 import { listTouchedMarkers, listVisibleMarkers } from "@/domain/drawings/pin-markers"
+import type { Point } from "@/domain/geometry"
 import { useDrawingPinsQuery } from "@/hooks/drawings/use-drawing-queries"
 
 export interface PinnedDrawingProps {
@@ -33,23 +34,25 @@ export function PinnedDrawing({
   const navigation = useNavigation()
   const pinsQuery = useDrawingPinsQuery(drawing, filter)
   const pins = pinsQuery.data ?? []
+  const unfilteredPins = useDrawingPinsQuery(drawing, EMPTY_DEFECT_FILTER).data ?? pins
+  const hiddenPinCount = unfilteredPins.length - pins.length
   const [[touchedPin, ...overlappingPins], setTouchedPins] = useState<PinListItem[]>([])
   const handleActivatePin = useCallback((pin: PinListItem) => setTouchedPins([pin]), [])
 
-  function handlePress(point: Point, { viewport, scale, zoomTo }: DrawingZoom): void {
+  function handlePress(point: Point, { viewport, scale, zoomIn }: DrawingZoom): void {
     const visibleMarkers = listVisibleMarkers(pins, viewport, focusedDefectId)
     const markers = listTouchedMarkers(visibleMarkers, point, scale.get())
     const [nearestMarker] = markers
     const position = convertPointToPosition(point, viewport.drawingSize)
 
     if (nearestMarker?.kind === "cluster") {
-      zoomTo(scale.get() * ZOOM_FACTOR, nearestMarker.point)
+      zoomIn(nearestMarker.point)
     } else if (nearestMarker) {
       playSelectionHaptic()
       setTouchedPins(markers.flatMap((marker) => (marker.kind === "pin" ? marker.pin : [])))
     } else if (position) {
       playSelectionHaptic()
-      navigation.navigate("DefectForm", { projectId, pin: { drawingId, ...position } })
+      navigation.navigate("DefectForm", { projectId, filter, pin: { drawingId, ...position } })
     }
   }
 
@@ -59,7 +62,11 @@ export function PinnedDrawing({
       <DrawingCanvas
         drawing={drawing}
         focusPosition={pins.find((pin) => pin.defectId === focusedDefectId)}
-        hint={t("drawings.tapHint")}
+        hint={
+          hiddenPinCount > 0
+            ? t("drawings.hiddenPinCount", { count: hiddenPinCount })
+            : t("drawings.tapHint")
+        }
         onPress={handlePress}
       >
         {(zoom) => (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type RefObject } from "react"
+import { useMemo, useRef, useState, type RefObject } from "react"
 import { useAnimatedReaction, type SharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import {
@@ -7,7 +7,10 @@ import {
   type ResumableZoomRefType,
 } from "react-native-zoom-toolkit"
 
-import type { DrawingViewport, Point, Size } from "@/domain/drawings/drawing-viewport"
+import type { DrawingViewport } from "@/domain/drawings/drawing-viewport"
+import type { Point, Size } from "@/domain/geometry"
+
+const ZOOM_FACTOR = 2
 
 /** The distance on screen that the drawing moves between two updates of the viewport. */
 const VIEWPORT_STEP_LENGTH = 120
@@ -20,8 +23,11 @@ export interface DrawingZoom {
   viewport: DrawingViewport
   /** The exact scale, which changes on the UI thread. */
   scale: SharedValue<number>
+  getExactViewport: () => DrawingViewport
   /** Without `center`, the centre of the screen stays in place. */
   zoomTo: (scale: number, center?: Point) => void
+  zoomIn: (center?: Point) => void
+  zoomOut: () => void
 }
 
 export interface DrawingZoomBinding {
@@ -73,10 +79,27 @@ export function useDrawingZoom(containerSize: Size, drawingSize: Size): DrawingZ
     }
     return { containerSize, drawingSize, scale: step.scale, center }
   }, [containerSize, drawingSize, step])
-  const zoomTo = useCallback((toScale: number, center?: Point) => {
+
+  function getExactViewport(): DrawingViewport {
+    const center = {
+      x: drawingSize.width / 2 - translateX.get() / scale.get(),
+      y: drawingSize.height / 2 - translateY.get() / scale.get(),
+    }
+    return { containerSize, drawingSize, scale: scale.get(), center }
+  }
+
+  function zoomTo(toScale: number, center?: Point): void {
     const childPoint = center && { x: center.x + DRAWING_MARGIN, y: center.y + DRAWING_MARGIN }
     zoomRef.current?.zoom(toScale, childPoint)
-  }, [])
+  }
 
-  return { zoom: { viewport, scale, zoomTo }, zoomRef, onUpdate, isMeasured }
+  const zoom: DrawingZoom = {
+    viewport,
+    scale,
+    getExactViewport,
+    zoomTo,
+    zoomIn: (center) => zoomTo(scale.get() * ZOOM_FACTOR, center),
+    zoomOut: () => zoomTo(scale.get() / ZOOM_FACTOR),
+  }
+  return { zoom, zoomRef, onUpdate, isMeasured }
 }

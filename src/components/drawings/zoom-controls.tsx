@@ -8,7 +8,6 @@ import { View } from "react-native"
 import type { DrawingZoom } from "@/components/drawings/use-drawing-zoom"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
-import { ZOOM_FACTOR } from "@/domain/drawings/drawing-viewport"
 
 /** Sets a control apart from the drawing under it. */
 export const FLOATING_CONTROL_CLASS_NAME = "border border-border bg-card shadow-sm"
@@ -18,7 +17,7 @@ export interface ZoomControlsProps {
   hint: string
 }
 
-export function ZoomControls({ zoom: { scale, zoomTo }, hint }: ZoomControlsProps): ReactElement {
+export function ZoomControls({ zoom, hint }: ZoomControlsProps): ReactElement {
   const { t } = useTranslation()
   return (
     <>
@@ -34,19 +33,19 @@ export function ZoomControls({ zoom: { scale, zoomTo }, hint }: ZoomControlsProp
           icon={Plus}
           label={t("drawings.zoomIn")}
           className={FLOATING_CONTROL_CLASS_NAME}
-          onPress={() => zoomTo(scale.get() * ZOOM_FACTOR)}
+          onPress={() => zoom.zoomIn()}
         />
         <IconButton
           icon={Minus}
           label={t("drawings.zoomOut")}
           className={FLOATING_CONTROL_CLASS_NAME}
-          onPress={() => zoomTo(scale.get() / ZOOM_FACTOR)}
+          onPress={zoom.zoomOut}
         />
         <IconButton
           icon={Scan}
           label={t("drawings.zoomToFit")}
           className={FLOATING_CONTROL_CLASS_NAME}
-          onPress={() => zoomTo(1)}
+          onPress={() => zoom.zoomTo(1)}
         />
       </View>
     </>

@@ -2,6 +2,7 @@ import { eq, getTableColumns, type SQL } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
 import { listOwnerAttachments } from "@/database/repositories/attachment-repository"
+import { listCompanyContacts } from "@/database/repositories/contact-repository"
 import {
   buildDefectCondition,
   type DefectSelection,
@@ -34,7 +35,7 @@ async function listPins(executor: Executor, defectIds: string[]): Promise<PinWit
   )
 }
 
-/** Runs five queries, however many defects match `condition`. */
+/** Runs six queries, however many defects match `condition`. */
 async function selectDefectDetails(
   executor: Executor,
   condition: SQL | undefined,
@@ -57,12 +58,21 @@ async function selectDefectDetails(
   const events = await listEvents(executor, defectIds)
   const photos = await listOwnerAttachments(executor, defectIds)
   const pins = await listPins(executor, defectIds)
+  const companyContacts = await listCompanyContacts(
+    executor,
+    rows.flatMap((row) => row.companyId ?? []),
+  )
 
   const eventsByDefectId = groupByKey(events, (event) => event.defectId)
   const photosByParentId = groupByKey(photos, (photo) => photo.defectEventId ?? photo.ownerId)
+  const contactsByCompanyId = groupByKey(
+    companyContacts,
+    (contact): string | null => contact.companyId,
+  )
   const pinsByDefectId = new Map(pins.map((pin) => [pin.defectId, pin]))
   return rows.map((row) => ({
     ...row,
+    companyContacts: contactsByCompanyId.get(row.companyId) ?? [],
     photos: photosByParentId.get(row.id) ?? [],
     history: (eventsByDefectId.get(row.id) ?? []).map((event) => ({
       ...event,

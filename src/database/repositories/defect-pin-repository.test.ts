@@ -4,7 +4,7 @@ import {
   listDrawingSummaries,
 } from "@/database/repositories/defect-pin-repository"
 import { deleteDrawing } from "@/database/repositories/drawing-repository"
-import { parseDefectFilter } from "@/domain/defects/defect-filter"
+import { EMPTY_DEFECT_FILTER, type DefectStatusFilter } from "@/domain/defects/defect-filter"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import {
   buildDefectInput,
@@ -27,8 +27,8 @@ beforeEach(async () => {
   await createPinFixture(context, { defectId, drawingId })
 })
 
-function buildSelection(filterName: string) {
-  return { projectId, filter: parseDefectFilter(filterName), today: "2027-03-15" }
+function buildSelection(status: DefectStatusFilter) {
+  return { projectId, filter: { ...EMPTY_DEFECT_FILTER, status }, today: "2027-03-15" }
 }
 
 test("a drawing's pins follow the filter", async () => {
@@ -40,6 +40,14 @@ test("a drawing's pins follow the filter", async () => {
   )
 
   expect(pins).toMatchObject([{ number: 2, status: "fixed", xFraction: 0.123456 }])
+})
+
+test("a drawing's pin count follows the filter, and its last defect number does not", async () => {
+  const summaries = await context.database.runRead((executor) =>
+    listDrawingSummaries(executor, buildSelection("fixed")),
+  )
+
+  expect(summaries).toMatchObject([{ pinCount: 0, lastDefectNumber: 1 }])
 })
 
 test("pinning a defect on another drawing moves its pin", async () => {

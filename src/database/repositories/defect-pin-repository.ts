@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, max, type SQL } from "drizzle-orm"
+import { and, eq, getTableColumns, max, sql, type SQL } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
 import {
@@ -16,7 +16,7 @@ export type PinListItem = DefectPin & Pick<Defect, "number" | "title" | "status"
 
 export interface DrawingSummary extends DrawingWithImage {
   pinCount: number
-  /** The highest number of a pinned defect, or 0 without pins. */
+  /** The highest number of a pinned defect, whatever the filter, or 0 without pins. */
   lastDefectNumber: number
 }
 
@@ -33,12 +33,8 @@ export async function deleteDefectPin({ executor }: Transaction, defectId: strin
 }
 
 /** For a cross join, which makes SQLite start at the pins instead of scanning all defects. */
-function buildPinCondition(drawingIds: string[], selection: DefectSelection): SQL | undefined {
-  return and(
-    isInList(defectPins.drawingId, drawingIds),
-    eq(defects.id, defectPins.defectId),
-    buildDefectCondition(selection),
-  )
+function buildPinCondition(drawingIds: string[]): SQL | undefined {
+  return and(isInList(defectPins.drawingId, drawingIds), eq(defects.id, defectPins.defectId))
 }
 
 /** Returns the drawing's pins of the selected defects, by defect number. */
@@ -52,7 +48,7 @@ export async function listDrawingPins(
     .select({ ...getTableColumns(defectPins), number, title, status, deadline })
     .from(defectPins)
     .crossJoin(defects)
-    .where(buildPinCondition([drawingId], selection))
+    .where(and(buildPinCondition([drawingId]), buildDefectCondition(selection)))
     .orderBy(defects.number)
 }
 
@@ -66,12 +62,12 @@ export async function listDrawingSummaries(
   const countRows = await executor
     .select({
       drawingId: defectPins.drawingId,
-      pinCount: count(),
+      pinCount: sql<number>`count(*) filter (where ${buildDefectCondition(selection)})`,
       lastDefectNumber: max(defects.number),
     })
     .from(defectPins)
     .crossJoin(defects)
-    .where(buildPinCondition(drawingIds, selection))
+    .where(buildPinCondition(drawingIds))
     .groupBy(defectPins.drawingId)
   return drawings.map((drawing) => {
     const countRow = countRows.find((row) => row.drawingId === drawing.id)

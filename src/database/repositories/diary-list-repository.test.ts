@@ -1,10 +1,12 @@
 import {
   createDiaryRowSource,
   findLastDiaryEntry,
+  listCurrentAttendances,
   listDiaryEntries,
 } from "@/database/repositories/diary-list-repository"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createPhotoFixture } from "@test/fixtures/attachment-fixture"
+import { createCompanyFixture } from "@test/fixtures/company-fixtures"
 import { createDiaryEntryFixture } from "@test/fixtures/diary-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 
@@ -63,4 +65,20 @@ test("the last entry is not later than the given date", async () => {
   )
 
   expect(entry?.date).toBe("2027-03-12")
+})
+
+test("attendances are copied under their current names, without deleted companies", async () => {
+  const companyId = await createCompanyFixture(context, projectId)
+  const entryId = await createDiaryEntryFixture(context, projectId, {
+    attendances: [
+      { companyId, companyName: "Elektro Hubr", workerCount: 3 },
+      { companyId: null, companyName: "Dach Meier", workerCount: 2 },
+    ],
+  })
+
+  const attendances = await context.database.runRead((executor) =>
+    listCurrentAttendances(executor, entryId),
+  )
+
+  expect(attendances).toEqual([{ companyId, companyName: "Elektro Huber", workerCount: 3 }])
 })

@@ -95,7 +95,7 @@ export async function insertDiaryAddition(
   })
 }
 
-/** Deletes the entry with its attendances and photos. Rejects for a signed entry. */
+/** Deletes the entry, signed or not, with its attendances, additions and photos. */
 export async function deleteDiaryEntry(
   { executor }: Transaction,
   diaryEntryId: string,

@@ -3,8 +3,8 @@ import {
   findAttachmentDetails,
   listSelectedPhotos,
 } from "@/database/repositories/document-repository"
-import type { DocumentFilter } from "@/domain/attachments/photo"
 import { saveDraft } from "@/database/repositories/draft-repository"
+import type { DocumentFilter } from "@/domain/attachments/photo"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createDocumentFixture, createPhotoFixture } from "@test/fixtures/attachment-fixture"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"

@@ -1,12 +1,11 @@
 import type { Attachment } from "@/domain/entities/attachment"
 import type { MarkupColor, MarkupShape, MarkupTool } from "@/domain/entities/markup"
+import { calculateDistance, type Point } from "@/domain/geometry"
 import {
   buildCurvePathData,
-  calculateDistance,
   formatPoint,
   roundCoordinate,
   scalePoints,
-  type Point,
   type VectorGraphic,
 } from "@/domain/vector-graphic"
 

@@ -1,9 +1,9 @@
-import { calculateDistance, type Point } from "@/domain/vector-graphic"
+import { calculateDistance, clamp, type Point } from "@/domain/geometry"
 
 const MIN_POINT_DISTANCE_FRACTION = 0.003
 
 function normalizeFraction(value: number): number {
-  return Math.round(Math.min(Math.max(value, 0), 1) * 10_000) / 10_000
+  return Math.round(clamp(value, 0, 1) * 10_000) / 10_000
 }
 
 /** Collects the points of one stroke at a time, as fractions of the drawing surface. */

@@ -18,6 +18,7 @@ export interface DefectDetails extends Defect {
   tradeName: string | null
   companyName: string | null
   contact: Contact | null
+  companyContacts: Contact[]
   /** Excludes the repair photos, which belong to `history`. */
   photos: Attachment[]
   /** Oldest first. */

@@ -14,12 +14,10 @@ export interface DefectFilter {
 
 export const EMPTY_DEFECT_FILTER: DefectFilter = { status: "all", companyId: null, tradeId: null }
 
-/** Returns the empty filter unless `filterName` is a status filter. */
-export function parseDefectFilter(filterName: string | undefined): DefectFilter {
-  const status = DEFECT_STATUS_FILTERS.find((statusFilter) => statusFilter === filterName)
-  return { ...EMPTY_DEFECT_FILTER, status: status ?? "all" }
-}
-
 export function isDefectFilterEmpty({ status, companyId, tradeId }: DefectFilter): boolean {
   return status === "all" && companyId === null && tradeId === null
+}
+
+export function matchesNewDefect(status: DefectStatusFilter): boolean {
+  return status === "all" || status === "unresolved" || status === "open"
 }

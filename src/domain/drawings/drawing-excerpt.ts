@@ -1,5 +1,6 @@
 import type { PixelSize } from "@/domain/drawings/drawing-image"
 import type { PinPosition } from "@/domain/entities/drawing"
+import { clamp } from "@/domain/geometry"
 
 export const EXCERPT_ASPECT_RATIO = 4 / 3
 
@@ -14,8 +15,7 @@ export interface DrawingExcerpt {
 }
 
 function calculateOffset(centerPixels: number, lengthPixels: number, totalPixels: number): number {
-  const centeredOffset = Math.round(centerPixels - lengthPixels / 2)
-  return Math.min(Math.max(centeredOffset, 0), totalPixels - lengthPixels)
+  return clamp(Math.round(centerPixels - lengthPixels / 2), 0, totalPixels - lengthPixels)
 }
 
 /** Returns the region around `pin`. `aspectRatio` is the region's width divided by its height. */

@@ -5,5 +5,5 @@ test("the only page of a file has the file's title", () => {
 })
 
 test("a long title is cut so that the page number fits in 120 characters", () => {
-  expect(buildPageTitle("x".repeat(120), 2, 12)).toBe(`${"x".repeat(113)} (2/12)`)
+  expect(buildPageTitle("x".repeat(120), 2, 12)).toBe(`(2/12) ${"x".repeat(113)}`)
 })

@@ -1,19 +1,9 @@
 import type { PinPosition } from "@/domain/entities/drawing"
+import type { Point, Size } from "@/domain/geometry"
 
 // Sizes and points are in screen points of the unzoomed drawing, with the origin at its top left.
 
 export const MAX_DRAWING_SCALE = 12
-export const ZOOM_FACTOR = 2
-
-export interface Size {
-  width: number
-  height: number
-}
-
-export interface Point {
-  x: number
-  y: number
-}
 
 /** The part of a drawing that is on screen. */
 export interface DrawingViewport {
@@ -22,6 +12,17 @@ export interface DrawingViewport {
   scale: number
   /** The point at the centre of the container. */
   center: Point
+}
+
+/** Returns the drawing's point under `{ x, y }`, which is relative to the container's top left. */
+export function convertContainerPoint(
+  { x, y }: Point,
+  { containerSize, scale, center }: DrawingViewport,
+): Point {
+  return {
+    x: center.x + (x - containerSize.width / 2) / scale,
+    y: center.y + (y - containerSize.height / 2) / scale,
+  }
 }
 
 export function convertPositionToPoint(

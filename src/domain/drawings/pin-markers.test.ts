@@ -18,8 +18,20 @@ const GRID_PINS = Array.from({ length: 500 }, (_, index) =>
 )
 
 describe("listVisibleMarkers", () => {
-  test("60 pins are never merged", () => {
-    expect(listVisibleMarkers(GRID_PINS.slice(0, 60), VIEWPORT)).toHaveLength(60)
+  const closePins = [
+    createPin("first", 0.5, 0.5),
+    createPin("second", 0.52, 0.5),
+    createPin("third", 0.54, 0.5),
+  ]
+
+  test("two close pins stay separate", () => {
+    expect(listVisibleMarkers(closePins.slice(0, 2), VIEWPORT)).toHaveLength(2)
+  })
+
+  test("three close pins are merged", () => {
+    expect(listVisibleMarkers(closePins, VIEWPORT)).toMatchObject([
+      { kind: "cluster", pinCount: 3 },
+    ])
   })
 
   test("the clusters of a whole drawing count every pin", () => {

@@ -1,12 +1,10 @@
-import {
-  convertPositionToPoint,
-  type DrawingViewport,
-  type Point,
-} from "@/domain/drawings/drawing-viewport"
+import { convertPositionToPoint, type DrawingViewport } from "@/domain/drawings/drawing-viewport"
 import type { DefectPin } from "@/domain/entities/drawing"
+import type { Point } from "@/domain/geometry"
 import { groupByKey } from "@/domain/group-by-key"
 
-const MAX_PIN_COUNT_WITHOUT_CLUSTERS = 60
+/** Up to this count, two pins of one grid cell stay separate, because both remain legible. */
+const MAX_PIN_COUNT_WITH_PAIRS = 60
 const MIN_SCALE_WITHOUT_CLUSTERS = 8
 
 // These lengths are on screen, so they do not change with the scale.
@@ -39,13 +37,15 @@ function calculateCentroid(points: Point[]): Point {
 }
 
 function clusterMarkers<Pin>(markers: PinMarker<Pin>[], scale: number): Marker<Pin>[] {
+  if (scale >= MIN_SCALE_WITHOUT_CLUSTERS) return markers
+  const minClusterSize = markers.length > MAX_PIN_COUNT_WITH_PAIRS ? 2 : 3
   const cellLength = CLUSTER_CELL_LENGTH / scale
   const markersByCell = groupByKey(
     markers,
     ({ point }) => `${Math.floor(point.x / cellLength)}:${Math.floor(point.y / cellLength)}`,
   )
   return [...markersByCell].flatMap(([cellKey, cellMarkers]): Marker<Pin>[] => {
-    if (cellMarkers.length === 1) return cellMarkers
+    if (cellMarkers.length < minClusterSize) return cellMarkers
     const point = calculateCentroid(cellMarkers.map((marker) => marker.point))
     return [{ kind: "cluster", point, cellKey, pinCount: cellMarkers.length }]
   })
@@ -60,7 +60,7 @@ function isNearViewport(point: Point, { containerSize, center, scale }: DrawingV
 
 /**
  * Returns the markers to render. Their count depends on the screen's area, not on the pin count:
- * pins far outside the viewport are omitted, and a crowded drawing merges the pins of each grid cell.
+ * pins far outside the viewport are omitted, and the pins of a crowded grid cell are merged.
  * The pin of `focusedDefectId` is never merged, and comes last so that it is drawn on top.
  */
 export function listVisibleMarkers<Pin extends DefectPin>(
@@ -73,14 +73,9 @@ export function listVisibleMarkers<Pin extends DefectPin>(
     point: convertPositionToPoint(pin, viewport.drawingSize),
     pin,
   }))
-  const isCrowded =
-    pins.length > MAX_PIN_COUNT_WITHOUT_CLUSTERS && viewport.scale < MIN_SCALE_WITHOUT_CLUSTERS
   const focusedMarkers = pinMarkers.filter(({ pin }) => pin.defectId === focusedDefectId)
   const otherMarkers = pinMarkers.filter(({ pin }) => pin.defectId !== focusedDefectId)
-  const markers = [
-    ...(isCrowded ? clusterMarkers(otherMarkers, viewport.scale) : otherMarkers),
-    ...focusedMarkers,
-  ]
+  const markers = [...clusterMarkers(otherMarkers, viewport.scale), ...focusedMarkers]
   return markers.filter((marker) => isNearViewport(marker.point, viewport))
 }
 
@@ -90,7 +85,7 @@ export function listTouchedMarkers<Pin>(
   touchPoint: Point,
   scale: number,
 ): Marker<Pin>[] {
-  function calculateDistance({ kind, point }: Marker<Pin>): number {
+  function calculateTouchDistance({ kind, point }: Marker<Pin>): number {
     const headOffset = kind === "pin" ? PIN_HEAD_OFFSET : 0
     return Math.hypot(
       (point.x - touchPoint.x) * scale,
@@ -99,6 +94,6 @@ export function listTouchedMarkers<Pin>(
   }
 
   return markers
-    .filter((marker) => calculateDistance(marker) <= TOUCH_RADIUS)
-    .sort((first, second) => calculateDistance(first) - calculateDistance(second))
+    .filter((marker) => calculateTouchDistance(marker) <= TOUCH_RADIUS)
+    .sort((first, second) => calculateTouchDistance(first) - calculateTouchDistance(second))
 }

@@ -31,6 +31,10 @@ export const defectSchema = z.object({
 export type Defect = z.infer<typeof defectSchema>
 export type DefectInput = Omit<Defect, "id" | "number" | "status" | "createdAt">
 
+export function formatDefectNumber(number: number): string {
+  return `#${number}`
+}
+
 export const DEFECT_EVENT_KINDS = [
   "status",
   "deadline",

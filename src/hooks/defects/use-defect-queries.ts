@@ -10,8 +10,8 @@ import {
   type DefectSuggestions,
 } from "@/database/repositories/defect-list-repository"
 import type { DefectDetails } from "@/domain/defects/defect-details"
-import { useDatabaseQuery } from "@/hooks/use-database-query"
 import type { DefectFilter } from "@/domain/defects/defect-filter"
+import { useDatabaseQuery } from "@/hooks/use-database-query"
 import type { PagedRows } from "@/hooks/use-paged-rows"
 import { useToday } from "@/hooks/use-today"
 

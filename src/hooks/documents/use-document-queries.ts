@@ -17,11 +17,8 @@ export interface StoredDocument {
 }
 
 export function useSelectedPhotosQuery(selection: PhotoSelection): UseQueryResult<PhotoDetails[]> {
-  // The gallery keeps its initial index, which would name another photo in an outdated list.
-  return useDatabaseQuery(
-    ["selectedPhotos", selection],
-    (executor) => listSelectedPhotos(executor, selection),
-    { gcTime: 0 },
+  return useDatabaseQuery(["selectedPhotos", selection], (executor) =>
+    listSelectedPhotos(executor, selection),
   )
 }
 

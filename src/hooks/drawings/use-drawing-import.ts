@@ -1,16 +1,24 @@
 import { useEffect, useRef, useState } from "react"
 
 import { useServiceMutation } from "@/hooks/use-service-mutation"
-import type { AttachmentSource } from "@/services/attachments/pick-attachments"
+import type { AttachmentSource } from "@/services/attachments/pickers"
 import {
   classifyImportError,
   type DrawingImportFailure,
 } from "@/services/drawings/drawing-import-error"
 import { pickDrawings } from "@/services/drawings/pick-drawings"
 
+export interface PageSelectionStep {
+  name: "selecting"
+  pageCount: number
+  /** Those of the first pages. Null stands for a page that is blank or unreadable. */
+  previewUris: (string | null)[]
+  confirmPages: (pageNumbers: number[]) => void
+}
+
 export type DrawingImportStep =
   | { name: "reading" }
-  | { name: "selecting"; pageCount: number; confirmPages: (pageNumbers: number[]) => void }
+  | PageSelectionStep
   | { name: "rasterizing"; completedPageCount: number; selectedPageCount: number }
   | { name: "failed"; failure: DrawingImportFailure }
 
@@ -45,11 +53,27 @@ export function useDrawingImport({
   const controllerRef = useRef<AbortController>(null)
   useEffect(() => () => controllerRef.current?.abort(), [])
 
+  function showProgress(completedPageCount: number, selectedPageCount: number): void {
+    setStep({ name: "rasterizing", completedPageCount, selectedPageCount })
+  }
+
   function selectPages(pageCount: number, signal: AbortSignal): Promise<number[]> {
     return new Promise((resolve) => {
+      function confirmPages(pageNumbers: number[]): void {
+        showProgress(0, pageNumbers.length)
+        resolve(pageNumbers)
+      }
       signal.addEventListener("abort", () => resolve([]))
-      setStep({ name: "selecting", pageCount, confirmPages: resolve })
+      setStep({ name: "selecting", pageCount, previewUris: [], confirmPages })
     })
+  }
+
+  function addPagePreview(previewUri: string | null): void {
+    setStep((currentStep) =>
+      currentStep?.name === "selecting"
+        ? { ...currentStep, previewUris: [...currentStep.previewUris, previewUri] }
+        : currentStep,
+    )
   }
 
   const { mutate, isPending } = useServiceMutation(
@@ -62,8 +86,8 @@ export function useDrawingImport({
         signal: controller.signal,
         selectPages: (pageCount) => selectPages(pageCount, controller.signal),
         onPicked: () => setStep({ name: "reading" }),
-        onProgress: (completedPageCount, selectedPageCount) =>
-          setStep({ name: "rasterizing", completedPageCount, selectedPageCount }),
+        onPagePreview: addPagePreview,
+        onProgress: showProgress,
       })
     },
     {

@@ -15,16 +15,16 @@ export const defects: typeof english = {
   defectCount_other: "{{count}} Mängel",
   unresolvedCount_one: "{{count}} Mangel zu beheben",
   unresolvedCount_other: "{{count}} Mängel zu beheben",
-  noDeadline: "Keine Frist",
+  noDeadline: "Keine",
   overdueCount_one: "{{count}} überfälliger Mangel",
   overdueCount_other: "{{count}} überfällige Mängel",
   noOverdue: "Keine überfälligen Mängel",
+  saved: "Mangel #{{number}} gespeichert",
   saveAndNext: "Speichern und weiter",
   delete: "Mangel löschen",
   deleteTitle: "Mangel #{{number}} löschen?",
   deleteMessage:
     "Seine Fotos, sein Verlauf und seine Markierung werden mit gelöscht. Das lässt sich nicht rückgängig machen.",
-  missingTitle: "Dieser Mangel wurde gelöscht",
   status: { open: "Offen", in_progress: "In Arbeit", fixed: "Behoben", accepted: "Abgenommen" },
   actions: {
     start: "Beginnen",
@@ -35,8 +35,6 @@ export const defects: typeof english = {
   views: { list: "Liste", drawings: "Plan" },
   filters: {
     unresolved: "Zu beheben",
-    allCompanies: "Alle Firmen",
-    allTrades: "Alle Gewerke",
   },
   fields: {
     title: "Titel",
@@ -45,9 +43,6 @@ export const defects: typeof english = {
     locationPlaceholder: "Geschoss und Raum",
     description: "Beschreibung",
     deadline: "Frist",
-    company: "Firma",
-    trade: "Gewerk",
-    repair: "Behebung",
     comment: "Kommentar",
     commentOptional: "Optional",
   },

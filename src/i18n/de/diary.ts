@@ -39,11 +39,13 @@ export const diary: typeof english = {
   incident: "Vorkommnis",
   incidents: "Vorkommnisse",
   incidentsPlaceholder: "Behinderungen, Unfälle, Anordnungen",
-  photos: "Fotos",
   signed: "Unterschrieben",
   unsigned: "Ohne Unterschrift",
   delete: "Eintrag löschen",
   deleteTitle: "Eintrag vom {{date}} löschen?",
+  deleteSignedTitle: "Eintrag vom {{date}} samt Unterschrift löschen?",
+  deleteSignedMessage:
+    "Für eine Korrektur genügt eine Ergänzung. Beim Löschen gehen die Unterschrift und alle Ergänzungen verloren.",
   deleteMessage_zero: "Das lässt sich nicht rückgängig machen.",
   deleteMessage_one: "Das Foto wird mitgelöscht. Das lässt sich nicht rückgängig machen.",
   deleteMessage_other:
@@ -52,6 +54,7 @@ export const diary: typeof english = {
     title: "Arbeitskräfte je Firma",
     add: "Firma hinzufügen",
     pickerEmpty: "Geben Sie einen Namen ein, um eine Firma anzulegen.",
+    alreadyAdded: "Diese Firma steht bereits im Eintrag.",
     workerCount: "Arbeitskräfte von {{name}}",
     increase: "Eine Arbeitskraft mehr von {{name}}",
     decrease: "Eine Arbeitskraft weniger von {{name}}",
@@ -65,14 +68,19 @@ export const diary: typeof english = {
     hint: "Mit dem Finger unterschreiben",
     clear: "Unterschrift löschen",
     notice:
-      "Nach der Unterschrift lassen sich Eintrag und Fotos nicht mehr ändern oder löschen. Korrekturen werden mit Datum ergänzt.",
+      "Nach der Unterschrift lassen sich Eintrag und Fotos nicht mehr ändern. Korrekturen werden mit Datum ergänzt.",
     confirm: "Eintrag abschließen",
     done: "Eintrag unterschrieben",
     signedAt: "Unterschrieben am {{time}}",
     closed: "Dieser Eintrag ist abgeschlossen. Korrekturen werden mit Datum ergänzt.",
-    draftTitle: "Dieser Eintrag hat ungespeicherte Änderungen",
-    draftMessage: "Speichern oder verwerfen Sie diese, bevor Sie unterschreiben.",
-    openDraft: "Entwurf öffnen",
+    draft: {
+      title: "Dieser Eintrag hat ungespeicherte Änderungen",
+      message: "Speichern oder verwerfen Sie diese, bevor Sie unterschreiben.",
+    },
+    futureDate: {
+      title: "Das Datum liegt in der Zukunft",
+      message: "Korrigieren Sie das Datum oder unterschreiben Sie erst an diesem Tag.",
+    },
   },
   addition: {
     title: "Nach der Unterschrift ergänzt",

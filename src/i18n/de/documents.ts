@@ -8,7 +8,6 @@ export const documents: typeof english = {
   title: "Titel",
   editTitle: "Titel ändern",
   delete: "Datei löschen",
-  deleteTitle: "„{{name}}“ löschen?",
   deleteOwnedMessage: "Die Datei wird gelöscht und verschwindet auch aus „{{record}}“.",
   openExternally: "In anderer App öffnen",
   shareFailed:

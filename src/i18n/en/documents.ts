@@ -6,7 +6,6 @@ export const documents = {
   title: "Title",
   editTitle: "Edit title",
   delete: "Delete file",
-  deleteTitle: "Delete “{{name}}”?",
   deleteOwnedMessage: "The file is deleted and also disappears from “{{record}}”.",
   openExternally: "Open in another app",
   shareFailed: "The file could not be handed over. Free up space and try again.",

@@ -1,23 +1,21 @@
 import type { ReactElement } from "react"
 
+import { DarkThemeScope } from "@/components/attachments/dark-theme-scope"
 import { MarkupEditor } from "@/components/attachments/markup-editor"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
 import { isPhoto, type Photo } from "@/domain/attachments/photo"
-import { useStoredDocumentQuery } from "@/hooks/documents/use-document-queries"
 import { useMarkupFormSessionQuery } from "@/hooks/attachments/use-markup-form-session-query"
+import { useStoredDocumentQuery } from "@/hooks/documents/use-document-queries"
 import type { StackScreenProps } from "@/navigation/routes"
-import { DarkThemeScope } from "@/components/attachments/dark-theme-scope"
 
 export function PhotoMarkupScreen({ route }: StackScreenProps<"PhotoMarkup">): ReactElement {
   const documentQuery = useStoredDocumentQuery(route.params.attachmentId)
   return (
     <DarkThemeScope>
-      <ScreenQueryBoundary query={documentQuery}>
-        {(storedDocument) =>
-          storedDocument &&
-          isPhoto(storedDocument.attachment) && <MarkupSession photo={storedDocument.attachment} />
-        }
-      </ScreenQueryBoundary>
+      <RecordQueryBoundary query={documentQuery}>
+        {({ attachment }) => isPhoto(attachment) && <MarkupSession photo={attachment} />}
+      </RecordQueryBoundary>
     </DarkThemeScope>
   )
 }

@@ -1,25 +1,16 @@
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 
 import { DefectDetailView } from "@/components/defects/defect-detail-view"
-import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
-import { DeletedRecordScreen } from "@/components/records/deleted-record-screen"
+import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
 import { useDefectDetailsQuery } from "@/hooks/defects/use-defect-queries"
 import type { StackScreenProps } from "@/navigation/routes"
 
 export function DefectDetailScreen({ route }: StackScreenProps<"DefectDetail">): ReactElement {
-  const { t } = useTranslation()
   const defectQuery = useDefectDetailsQuery(route.params.defectId)
+  // The key resets the view when a tapped reminder changes this screen's `defectId`.
   return (
-    <ScreenQueryBoundary query={defectQuery}>
-      {(defect) =>
-        defect ? (
-          // A tapped reminder can change this screen's `defectId`.
-          <DefectDetailView key={defect.id} defect={defect} />
-        ) : (
-          <DeletedRecordScreen title={t("defects.missingTitle")} />
-        )
-      }
-    </ScreenQueryBoundary>
+    <RecordQueryBoundary query={defectQuery}>
+      {(defect) => <DefectDetailView key={defect.id} defect={defect} />}
+    </RecordQueryBoundary>
   )
 }

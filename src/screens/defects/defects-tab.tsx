@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -9,7 +10,7 @@ import { DefectNoticeSheet } from "@/components/reports/defect-notice-sheet"
 import { CapsuleTabs } from "@/components/ui/capsule-tabs"
 import {
   EMPTY_DEFECT_FILTER,
-  parseDefectFilter,
+  matchesNewDefect,
   type DefectFilter,
 } from "@/domain/defects/defect-filter"
 import type { ProjectTabProps } from "@/domain/project-tabs"
@@ -18,14 +19,20 @@ const VIEW_MODES = ["list", "drawings"] as const
 
 export function DefectsTab({ project: { id: projectId }, request }: ProjectTabProps): ReactElement {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>("list")
-  const [filter, setFilter] = useState(() => parseDefectFilter(request?.filter))
+  const [filter, setFilter] = useState({ ...EMPTY_DEFECT_FILTER, ...request?.defectFilter })
   const [targetDefectId, setTargetDefectId] = useState(request?.recordId)
   const [isNoticeSheetOpen, setIsNoticeSheetOpen] = useState(false)
 
   function handleFilterChange(nextFilter: DefectFilter): void {
     setFilter(nextFilter)
     setTargetDefectId(undefined)
+  }
+
+  function openNewDefectForm(): void {
+    if (!matchesNewDefect(filter.status)) handleFilterChange({ ...filter, status: "all" })
+    navigation.navigate("DefectForm", { projectId, filter })
   }
 
   return (
@@ -55,6 +62,7 @@ export function DefectsTab({ project: { id: projectId }, request }: ProjectTabPr
           filter={filter}
           targetDefectId={targetDefectId}
           onClearFilter={() => handleFilterChange(EMPTY_DEFECT_FILTER)}
+          onAddDefect={openNewDefectForm}
           onCreateNotice={() => setIsNoticeSheetOpen(true)}
         />
       ) : (

@@ -1,62 +1,45 @@
-import Pencil from "lucide-react-native/icons/pencil"
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 
 import { SignatureForm } from "@/components/diary/signature-form"
+import { SigningRefusal } from "@/components/diary/signing-refusal"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
-import { EmptyState } from "@/components/ui/empty-state"
-import { Screen } from "@/components/ui/screen"
-import { ScreenHeader } from "@/components/ui/screen-header"
+import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
 import type { DiaryEntry } from "@/domain/entities/diary-entry"
 import { useDiaryEntryQuery } from "@/hooks/diary/use-diary-queries"
 import {
   useDiaryFormSessionQuery,
   useSignatureFormSessionQuery,
-} from "@/hooks/diary/use-diary-session-queries"
+} from "@/hooks/diary/use-form-session-queries"
+import { useToday } from "@/hooks/use-today"
 import type { StackScreenProps } from "@/navigation/routes"
 
-export function DiarySignatureScreen({
-  route,
-  navigation,
-}: StackScreenProps<"DiarySignature">): ReactElement {
-  const { projectId, diaryEntryId } = route.params
-  const { t } = useTranslation()
-  const editSessionQuery = useDiaryFormSessionQuery(projectId, diaryEntryId)
-  const entryQuery = useDiaryEntryQuery(diaryEntryId)
-
-  // A signed entry has no form, so the text and photos of its draft would become unreachable.
-  if (editSessionQuery.data?.restoredDraft) {
-    return (
-      <Screen>
-        <ScreenHeader title={t("diary.signature.title")} onBack={() => navigation.goBack()} />
-        <EmptyState
-          icon={Pencil}
-          title={t("diary.signature.draftTitle")}
-          message={t("diary.signature.draftMessage")}
-          action={{
-            label: t("diary.signature.openDraft"),
-            onPress: () => navigation.replace("DiaryForm", route.params),
-          }}
-        />
-      </Screen>
-    )
-  }
+export function DiarySignatureScreen({ route }: StackScreenProps<"DiarySignature">): ReactElement {
+  const entryQuery = useDiaryEntryQuery(route.params.diaryEntryId)
   return (
-    <ScreenQueryBoundary query={editSessionQuery}>
-      {() => (
-        <ScreenQueryBoundary query={entryQuery}>
-          {(entry) => entry && <SignatureSession entry={entry} />}
-        </ScreenQueryBoundary>
-      )}
-    </ScreenQueryBoundary>
+    <RecordQueryBoundary query={entryQuery}>
+      {(entry) => <SignatureSession entry={entry} />}
+    </RecordQueryBoundary>
   )
 }
 
 function SignatureSession({ entry }: { entry: DiaryEntry }): ReactElement {
-  const sessionQuery = useSignatureFormSessionQuery(entry)
+  const editSessionQuery = useDiaryFormSessionQuery(entry.projectId, entry.id)
+  const signatureSessionQuery = useSignatureFormSessionQuery(entry)
+  const today = useToday()
+
+  if (entry.date > today) return <SigningRefusal entry={entry} reason="futureDate" />
   return (
-    <ScreenQueryBoundary query={sessionQuery}>
-      {(session) => <SignatureForm entry={entry} session={session} />}
+    <ScreenQueryBoundary query={editSessionQuery}>
+      {({ restoredDraft }) =>
+        // A signed entry has no form, so the text and photos of its draft would become unreachable.
+        restoredDraft ? (
+          <SigningRefusal entry={entry} reason="draft" />
+        ) : (
+          <ScreenQueryBoundary query={signatureSessionQuery}>
+            {(session) => <SignatureForm entry={entry} session={session} />}
+          </ScreenQueryBoundary>
+        )
+      }
     </ScreenQueryBoundary>
   )
 }

@@ -1,25 +1,30 @@
 import { useNavigation } from "@react-navigation/native"
+import FileText from "lucide-react-native/icons/file-text"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
-import type { ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { DayHeading } from "@/components/diary/day-heading"
 import { DiaryEntryRow } from "@/components/diary/diary-entry-row"
-import { DiaryListHeader } from "@/components/diary/diary-list-header"
 import { PagedList } from "@/components/query/paged-list"
+import { DiaryPdfSheet } from "@/components/reports/diary-pdf-sheet"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
+import { ListToolbar } from "@/components/ui/list-toolbar"
 import { Separator } from "@/components/ui/separator"
 import { createDiaryRowSource } from "@/database/repositories/diary-list-repository"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
 import type { ProjectTabProps } from "@/domain/project-tabs"
+import { useFormatters } from "@/hooks/use-formatters"
 import { useListExtentQuery, type PagedRows } from "@/hooks/use-paged-rows"
 
 const ESTIMATED_ROW_HEIGHT = 160
 
 export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProps): ReactElement {
   const { t } = useTranslation()
+  const { formatNumber } = useFormatters()
   const navigation = useNavigation()
+  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false)
   const rows: PagedRows<DiaryEntryDetails> = {
     queryKey: ["diaryRows", projectId],
     source: createDiaryRowSource(projectId),
@@ -30,13 +35,27 @@ export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProp
     navigation.navigate("DiaryForm", { projectId })
   }
 
+  const toolbar = (
+    <ListToolbar
+      summary={t("diary.entryCount", {
+        count: entryCount,
+        formattedCount: formatNumber(entryCount),
+      })}
+      action={{
+        icon: FileText,
+        label: t("reports.diary.create"),
+        onPress: () => setIsPdfSheetOpen(true),
+      }}
+    />
+  )
+
   return (
     <>
-      {entryCount > 0 && <DiaryListHeader projectId={projectId} entryCount={entryCount} />}
       <PagedList
         rows={rows}
         estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
         targetRecordId={request?.recordId}
+        header={entryCount > 0 ? toolbar : undefined}
         emptyState={
           <EmptyState
             icon={NotebookPen}
@@ -56,6 +75,11 @@ export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProp
         )}
       />
       <FloatingButton label={t("diary.newTitle")} onPress={openForm} />
+      <DiaryPdfSheet
+        isOpen={isPdfSheetOpen}
+        projectId={projectId}
+        onClose={() => setIsPdfSheetOpen(false)}
+      />
     </>
   )
 }

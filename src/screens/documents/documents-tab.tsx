@@ -21,7 +21,7 @@ import type { ProjectTabProps } from "@/domain/project-tabs"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { useAttachmentPicker } from "@/hooks/attachments/use-attachment-picker"
 import { useDrawingSummariesQuery } from "@/hooks/drawings/use-drawing-queries"
-import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pick-attachments"
+import { ATTACHMENT_SOURCES, type AttachmentSource } from "@/services/attachments/pickers"
 
 const KIND_FILTERS = ["all", ...ATTACHMENT_KINDS] as const
 

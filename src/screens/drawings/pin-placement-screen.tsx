@@ -1,21 +1,19 @@
-import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
-import { DraggablePin } from "@/components/drawings/draggable-pin"
-import { DrawingCanvas } from "@/components/drawings/drawing-canvas"
 import { DrawingSwitcher } from "@/components/drawings/drawing-switcher"
+import { PinPlacementCanvas } from "@/components/drawings/pin-placement-canvas"
+import { DeleteRecordButton } from "@/components/records/delete-record-button"
+import { ActionBar } from "@/components/ui/action-bar"
 import { Button } from "@/components/ui/button"
-import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useToast } from "@/components/ui/toast"
 import { deleteDefectPin, saveDefectPin } from "@/database/repositories/defect-pin-repository"
 import { EMPTY_DEFECT_FILTER } from "@/domain/defects/defect-filter"
-import { convertPointToPosition } from "@/domain/drawings/drawing-viewport"
 import type { DefectPin, PinPlacement } from "@/domain/entities/drawing"
 import { useDefectDetailsQuery } from "@/hooks/defects/use-defect-queries"
+import { useCloseScreen } from "@/hooks/use-close-screen"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 import type { StackScreenProps } from "@/navigation/routes"
 
@@ -29,16 +27,12 @@ export function PinPlacementScreen({
   const { showToast } = useToast()
   const defect = useDefectDetailsQuery(defectId).data ?? null
   const [pin, setPin] = useState<PinPlacement | undefined>(initialPin)
-
-  function closeScreen(message: string): void {
-    showToast(message, "success")
-    navigation.goBack()
-  }
+  const closeScreen = useCloseScreen()
   const saveMutation = useProjectMutation<DefectPin>(projectId, saveDefectPin, {
-    onSuccess: () => closeScreen(t("common.saved")),
-  })
-  const removeMutation = useProjectMutation<string>(projectId, deleteDefectPin, {
-    onSuccess: () => closeScreen(t("drawings.pin.removed")),
+    onSuccess: () => {
+      showToast(t("common.saved"), "success")
+      closeScreen()
+    },
   })
 
   function handleSave(): void {
@@ -57,10 +51,12 @@ export function PinPlacementScreen({
         right={
           defectId !== null &&
           initialPin && (
-            <IconButton
-              icon={MapPinOff}
+            <DeleteRecordButton
+              projectId={projectId}
               label={t("drawings.pin.remove")}
-              onPress={() => removeMutation.mutate(defectId)}
+              dialogTitle={t("drawings.pin.removeTitle")}
+              dialogMessage={t("drawings.pin.removeMessage")}
+              deleteRecord={(transaction) => deleteDefectPin(transaction, defectId)}
             />
           )
         }
@@ -73,34 +69,22 @@ export function PinPlacementScreen({
       >
         {(drawing) => (
           <>
-            <DrawingCanvas
+            <PinPlacementCanvas
               drawing={drawing}
-              focusPosition={initialPin?.drawingId === drawing.id ? initialPin : undefined}
-              hint={t("drawings.pin.placeHint")}
-              onPress={(point, { viewport }) => {
-                const position = convertPointToPosition(point, viewport.drawingSize)
-                if (position) setPin({ ...position, drawingId: drawing.id })
-              }}
-            >
-              {(zoom) =>
-                pin?.drawingId === drawing.id && (
-                  <DraggablePin
-                    position={pin}
-                    defect={defect}
-                    zoom={zoom}
-                    onDrop={(position) => setPin({ ...position, drawingId: drawing.id })}
-                  />
-                )
-              }
-            </DrawingCanvas>
-            <View className="px-4 py-3">
+              defect={defect}
+              initialPin={initialPin}
+              pin={pin}
+              onChange={setPin}
+            />
+            <ActionBar>
               <Button
                 label={t("drawings.pin.save")}
                 disabled={pin?.drawingId !== drawing.id}
                 isLoading={saveMutation.isPending}
+                className="grow"
                 onPress={handleSave}
               />
-            </View>
+            </ActionBar>
           </>
         )}
       </DrawingSwitcher>

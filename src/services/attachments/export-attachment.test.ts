@@ -19,8 +19,13 @@ beforeEach(async () => {
   })
 })
 
-function exportPermit(destination: ExportDestination) {
-  return exportAttachment(adapters, { attachment, fileStem: "Genehmigung Süd", destination })
+function exportPermit(destination: ExportDestination, waitUntilUnlocked = async () => {}) {
+  return exportAttachment(adapters, {
+    attachment,
+    fileStem: "Genehmigung Süd",
+    destination,
+    waitUntilUnlocked,
+  })
 }
 
 test("the share sheet receives the bytes under the given name", async () => {
@@ -44,6 +49,16 @@ test("the share sheet opens when no viewer is installed", async () => {
   await exportPermit("external_viewer")
 
   expect(adapters.shareSheet.sharedFiles).toHaveLength(1)
+})
+
+test("the share sheet opens only after the app is unlocked", async () => {
+  let sharedCountWhileLocked: number | undefined
+
+  await exportPermit("share_sheet", async () => {
+    sharedCountWhileLocked = adapters.shareSheet.sharedFiles.length
+  })
+
+  expect(sharedCountWhileLocked).toBe(0)
 })
 
 test("a missing file is reported", async () => {

@@ -9,6 +9,8 @@ export interface AttachmentExport {
   attachment: Attachment
   fileStem: string
   destination: ExportDestination
+  /** Awaited after the copy, during which the app can lock. */
+  waitUntilUnlocked: () => Promise<void>
 }
 
 /**
@@ -17,7 +19,7 @@ export interface AttachmentExport {
  */
 export async function exportAttachment(
   adapters: DeviceAdapters,
-  { attachment: { fileUri, mimeType }, fileStem, destination }: AttachmentExport,
+  { attachment: { fileUri, mimeType }, fileStem, destination, waitUntilUnlocked }: AttachmentExport,
 ): Promise<"exported" | "missing_file"> {
   const { fileStore, fileViewer, shareSheet } = adapters
   const storedUri = resolveStoredUri(fileStore, fileUri)
@@ -25,6 +27,7 @@ export async function exportAttachment(
 
   const copyUri = createTemporaryUri(adapters, fileStem + getFileExtension(fileUri))
   await fileStore.copyFile(storedUri, copyUri)
+  await waitUntilUnlocked()
   const isOpened =
     destination === "external_viewer" &&
     fileViewer.presentation === "external" &&

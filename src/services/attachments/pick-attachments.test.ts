@@ -6,6 +6,7 @@ import { resolveStoredUri } from "@/services/files/file-locations"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import type { FakeDocument } from "@test/fakes/fake-document-picker"
 import { createJpegBytes, describeJpeg } from "@test/fakes/jpeg-bytes"
+import { readImageFixture } from "@test/fixtures/images/read-image-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 
 const FILE_BYTES = Uint8Array.of(0x50, 0x4b, 3, 4, 0, 255)
@@ -76,7 +77,7 @@ describe("photos", () => {
     const result = await pickAttachments(context, target, "gallery")
 
     expect(result.attachments).toHaveLength(2)
-    expect(result.failures).toEqual(["unreadable_image"])
+    expect(result.failures).toMatchObject([{ reason: "unreadable_image" }])
   })
 
   test("full storage is not reported as an unreadable photo", async () => {
@@ -85,7 +86,7 @@ describe("photos", () => {
 
     const { failures } = await pickAttachments(context, target, "camera")
 
-    expect(failures).toEqual(["write_failed"])
+    expect(failures).toMatchObject([{ reason: "write_failed" }])
   })
 
   test("a photo whose write failed stays in the cache directory", async () => {
@@ -93,9 +94,9 @@ describe("photos", () => {
     photoPicker.queuePhoto()
     sqlDriver.failNextStatement(/insert into "attachments"/)
 
-    const { unsavedPhotos } = await pickAttachments(context, target, "camera")
+    const { failures } = await pickAttachments(context, target, "camera")
 
-    expect(unsavedPhotos.map(({ uri }) => fileStore.hasFile(uri))).toEqual([true])
+    expect(fileStore.hasFile(failures[0]?.unsavedPhoto?.photo.uri ?? "")).toBe(true)
   })
 })
 
@@ -108,7 +109,7 @@ describe("the picker", () => {
 
     const { failures } = await pickAttachments(context, target, source)
 
-    expect(failures).toEqual([expectedFailure])
+    expect(failures).toMatchObject([{ reason: expectedFailure }])
   })
 
   test("reports a camera that does not open", async () => {
@@ -116,7 +117,7 @@ describe("the picker", () => {
 
     const { failures } = await pickAttachments(context, target, "camera")
 
-    expect(failures).toEqual(["picker_failed"])
+    expect(failures).toMatchObject([{ reason: "picker_failed" }])
   })
 
   test.each(["camera", "files"] as const)(
@@ -125,7 +126,6 @@ describe("the picker", () => {
       expect(await pickAttachments(context, target, source)).toEqual({
         attachments: [],
         failures: [],
-        unsavedPhotos: [],
       })
     },
   )
@@ -165,6 +165,37 @@ describe("files", () => {
     expect(attachments).toMatchObject([{ title: "Delivery note", widthPixels: 800 }])
   })
 
+  test.each(["IMG_0042.jpg", "IMG_0042"])(
+    "the photo %s keeps its capture time",
+    async (fileName) => {
+      const { attachments } = await pickFile({ fileName, bytes: readImageFixture("geotagged.jpg") })
+
+      expect(attachments).toMatchObject([{ takenAt: "2026-11-02T08:15:00.000Z" }])
+    },
+  )
+
+  test.each(["geotagged.png", "geotagged.webp"])("%s is re-encoded as a JPEG", async (fileName) => {
+    const { imageProcessor, fileStore } = context.adapters
+    // The fake image processor decodes JPEG only.
+    const uri = `${fileStore.cacheDirectoryUri}converted.jpg`
+    fileStore.setFileBytes(uri, createJpegBytes())
+    jest
+      .spyOn(imageProcessor, "createJpeg")
+      .mockResolvedValueOnce({ uri, widthPixels: 800, heightPixels: 600 })
+
+    const { attachments } = await pickFile({ fileName, bytes: readImageFixture(fileName) })
+
+    expect(readStoredBytes(attachments[0]?.fileUri)).toEqual(createJpegBytes())
+  })
+
+  test("a PNG graphic is stored byte for byte", async () => {
+    const bytes = readImageFixture("transparent.png")
+
+    const { attachments } = await pickFile({ fileName: "Detail.png", bytes })
+
+    expect(readStoredBytes(attachments[0]?.fileUri)).toEqual(bytes)
+  })
+
   test.each([
     ["too_large", { bytes: FILE_BYTES, sizeBytes: 200 * 1024 * 1024 + 1 }],
     ["incomplete_copy", { bytes: FILE_BYTES, sizeBytes: 7 }],
@@ -174,7 +205,7 @@ describe("files", () => {
 
     const { failures } = await pickFile({ fileName: "Plan.pdf", ...content })
 
-    expect(failures).toEqual([expectedFailure])
+    expect(failures).toMatchObject([{ reason: expectedFailure }])
     expect(fileStore.listFilePaths(fileStore.dataDirectoryUri)).toEqual([])
   })
 })

@@ -1,7 +1,8 @@
 import { findDraft } from "@/database/repositories/draft-repository"
-import { getSettings, updateSettings } from "@/database/repositories/settings-repository"
+import { getSettings } from "@/database/repositories/settings-repository"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import { addPhoto } from "@/services/attachments/add-attachment"
+import { setPendingPhotoTarget } from "@/services/attachments/pickers"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
@@ -17,9 +18,7 @@ export async function recoverPendingPhotos(context: ServiceContext): Promise<Dra
   for (const photo of await adapters.photoPicker.getPendingPhotos()) {
     await ignoreFailure(addPhoto(context, pendingPhotoTarget, photo))
   }
-  await database.runTransaction((transaction) =>
-    updateSettings(transaction, { pendingPhotoTarget: null }),
-  )
+  await setPendingPhotoTarget(context, null)
 
   const { draftKey } = pendingPhotoTarget
   return draftKey === null ? null : database.runRead((executor) => findDraft(executor, draftKey))

@@ -1,6 +1,7 @@
 import type { AttachmentContent } from "@/database/repositories/attachment-repository"
 import type { DeviceAdapters } from "@/device/device-adapters"
 import type { JpegFile, JpegOptions } from "@/device/image-processor"
+import type { PickedPhoto } from "@/device/photo-picker"
 import { JPEG_MIME_TYPE, PDF_MIME_TYPE } from "@/domain/entities/attachment"
 import { buildTitleFromFileName, getFileExtension } from "@/domain/file-names"
 import { BYTES_PER_MEGABYTE } from "@/domain/limits"
@@ -10,6 +11,7 @@ import { calculateFileChecksum, type FileChecksum } from "@/services/files/file-
 import { createFileUri, resolveStagedUri } from "@/services/files/file-locations"
 import { ignoreFailure } from "@/services/ignore-failure"
 
+const PHOTO_OPTIONS: JpegOptions = { maxEdgePixels: 2560, quality: 0.8 }
 const THUMBNAIL_OPTIONS: JpegOptions = { maxEdgePixels: 640, quality: 0.7 }
 
 /** More than any JPEG that the app encodes. */
@@ -80,6 +82,14 @@ export async function stageImage(
     await ignoreFailure(fileStore.deleteFile(resolveStagedUri(fileStore, thumbnail.fileUri)))
     throw error
   }
+}
+
+/** Stages a photo as an upright JPEG without location data. */
+export async function stagePhoto(
+  adapters: DeviceAdapters,
+  { uri, takenAt }: PickedPhoto,
+): Promise<AttachmentContent> {
+  return stageImage(adapters, await convertToJpeg(adapters, uri, PHOTO_OPTIONS), takenAt)
 }
 
 /** Stages a document byte for byte. */

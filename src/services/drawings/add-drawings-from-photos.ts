@@ -6,15 +6,13 @@ import { buildPageTitle } from "@/domain/drawings/drawing-import"
 import { convertToJpeg } from "@/services/attachments/stage-attachment"
 import {
   storeDrawings,
-  type DrawingBatch,
+  type DrawingBatchOptions,
   type DrawingPage,
 } from "@/services/drawings/store-drawings"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
 const DRAWING_OPTIONS: JpegOptions = { maxEdgePixels: DRAWING_LONG_EDGE_PIXELS, quality: 0.85 }
-
-type PhotoDrawingOptions = Pick<DrawingBatch, "projectId" | "signal"> & { title: string }
 
 export function buildImagePage(
   adapters: DeviceAdapters,
@@ -31,7 +29,7 @@ export function buildImagePage(
 /** Stores camera or gallery images as drawings and deletes the picker's copies. Returns the ids. */
 export async function addDrawingsFromPhotos(
   context: ServiceContext,
-  { title, ...batchOptions }: PhotoDrawingOptions,
+  { title, ...batchOptions }: DrawingBatchOptions & { title: string },
   photos: PickedPhoto[],
 ): Promise<string[]> {
   const { adapters } = context

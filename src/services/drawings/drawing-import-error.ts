@@ -1,8 +1,11 @@
 import { PdfRasterizerError, type PdfRasterizerFailure } from "@/device/pdf-rasterizer"
-import { getPickFailure, type PickFailure } from "@/services/attachments/pick-attachments"
+import {
+  classifyAttachmentError,
+  type AttachmentFailure,
+} from "@/services/attachments/attachment-error"
 
 export interface DrawingImportFailure {
-  reason: PickFailure | PdfRasterizerFailure | "too_many_pages"
+  reason: AttachmentFailure | PdfRasterizerFailure | "too_many_pages"
   /** Set when one page of a PDF failed. */
   pageNumber?: number
 }
@@ -18,5 +21,7 @@ export class DrawingImportError extends Error {
 
 export function classifyImportError(error: unknown): DrawingImportFailure {
   if (error instanceof DrawingImportError) return error.failure
-  return { reason: error instanceof PdfRasterizerError ? error.reason : getPickFailure(error) }
+  return {
+    reason: error instanceof PdfRasterizerError ? error.reason : classifyAttachmentError(error),
+  }
 }

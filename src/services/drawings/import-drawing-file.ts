@@ -12,21 +12,17 @@ import { buildTitleFromFileName, getFileExtension } from "@/domain/file-names"
 import { runWithLocalCopy } from "@/services/attachments/picked-document"
 import { buildImagePage } from "@/services/drawings/add-drawings-from-photos"
 import { classifyImportError, DrawingImportError } from "@/services/drawings/drawing-import-error"
+import { selectPdfPages, type PageSelector } from "@/services/drawings/select-pdf-pages"
 import {
   storeDrawings,
-  type DrawingBatch,
+  type DrawingBatchOptions,
   type DrawingPage,
 } from "@/services/drawings/store-drawings"
 import type { ServiceContext } from "@/services/service-context"
 
-export interface DrawingImportOptions extends Pick<
-  DrawingBatch,
-  "projectId" | "onProgress" | "signal"
-> {
+export interface DrawingImportOptions extends DrawingBatchOptions, PageSelector {
   /** Used when the file name yields no title. */
   defaultTitle: string
-  /** Called for a PDF with several pages. Resolves with page numbers, or with none to cancel. */
-  selectPages: (pageCount: number) => Promise<number[]>
 }
 
 function isPdf({ fileName, mimeType }: PickedDocument): boolean {
@@ -44,17 +40,17 @@ async function rasterizePage(
   }
 }
 
-async function selectPdfPages(
+async function buildPdfPages(
   adapters: DeviceAdapters,
   fileUri: string,
   fileTitle: string,
-  { selectPages, signal }: DrawingImportOptions,
+  options: DrawingImportOptions,
 ): Promise<DrawingPage[]> {
   const { pageCount } = await adapters.pdfRasterizer.openDocument(fileUri)
   if (pageCount > MAX_DRAWING_PAGE_COUNT) throw new DrawingImportError({ reason: "too_many_pages" })
-  if (signal?.aborted) return []
+  if (options.signal?.aborted) return []
 
-  const pageNumbers = pageCount > 1 ? await selectPages(pageCount) : [1]
+  const pageNumbers = pageCount > 1 ? await selectPdfPages(adapters, pageCount, options) : [1]
   return pageNumbers.map((pageNumber) => ({
     title: buildPageTitle(fileTitle, pageNumber, pageCount),
     pageNumber,
@@ -79,7 +75,7 @@ export function importDrawingFile(
     MAX_DRAWING_FILE_BYTES,
     async (sourceDocument) => {
       const pages = isPdf(sourceDocument)
-        ? await selectPdfPages(adapters, sourceDocument.uri, title, options)
+        ? await buildPdfPages(adapters, sourceDocument.uri, title, options)
         : [buildImagePage(adapters, sourceDocument.uri, title)]
       return storeDrawings(context, { ...options, pages, sourceDocument })
     },

@@ -1,15 +1,16 @@
+import type { Transaction } from "@/database/database"
 import {
   insertAttachment,
   type AttachmentContent,
 } from "@/database/repositories/attachment-repository"
 import { insertDrawing } from "@/database/repositories/drawing-repository"
-import type { Transaction } from "@/database/database"
 import type { JpegFile } from "@/device/image-processor"
 import { listAttachmentFileUris } from "@/domain/attachment-files"
 import type { Drawing } from "@/domain/entities/drawing"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import type { LocalDocument } from "@/services/attachments/picked-document"
-import { stageDocument, stageImage } from "@/services/attachments/stage-attachment"
+import { stageImage } from "@/services/attachments/stage-attachment"
+import { stagePickedFile } from "@/services/attachments/stage-picked-file"
 import { finalizeStagedFiles } from "@/services/files/staged-files"
 import { runWriteTransaction } from "@/services/files/write-transaction"
 import type { ServiceContext } from "@/services/service-context"
@@ -20,14 +21,17 @@ export interface DrawingPage extends PageFields {
   createJpeg: () => Promise<JpegFile>
 }
 
-export interface DrawingBatch {
+export interface DrawingBatchOptions {
   projectId: string
-  pages: DrawingPage[]
-  /** The file that the pages come from. It is kept as a standalone document. */
-  sourceDocument?: LocalDocument
   onProgress?: (completedPageCount: number, totalPageCount: number) => void
   /** Aborting takes effect after the current page. */
   signal?: AbortSignal
+}
+
+interface DrawingBatch extends DrawingBatchOptions {
+  pages: DrawingPage[]
+  /** The file that the pages come from. It is kept as a standalone document. */
+  sourceDocument?: LocalDocument
 }
 
 interface StagedPage extends PageFields {
@@ -70,8 +74,11 @@ export async function storeDrawings(
     }
     if (signal?.aborted || pages.length === 0) return []
 
-    const source = sourceDocument && (await stageDocument(context.adapters, sourceDocument))
-    const options = { changedProjectId: projectId, stagedFileUris: source && [source.fileUri] }
+    const source = sourceDocument && (await stagePickedFile(context.adapters, sourceDocument))
+    const options = {
+      changedProjectId: projectId,
+      stagedFileUris: source && listAttachmentFileUris(source),
+    }
     return await runWriteTransaction(context, options, (transaction) =>
       insertPages(transaction, projectId, stagedPages, source),
     )

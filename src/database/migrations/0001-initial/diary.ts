@@ -20,8 +20,7 @@ CREATE INDEX diary_entries_by_project ON diary_entries (project_id, date, create
 
 CREATE TABLE diary_attendances (
   id TEXT PRIMARY KEY,
-  diary_entry_id TEXT NOT NULL
-    REFERENCES diary_entries (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
+  diary_entry_id TEXT NOT NULL REFERENCES diary_entries (id) ON DELETE CASCADE,
   sort_index INTEGER NOT NULL,
   company_id TEXT REFERENCES companies (id) ON DELETE SET NULL,
   company_name TEXT NOT NULL,
@@ -33,8 +32,7 @@ CREATE INDEX diary_attendances_by_company ON diary_attendances (company_id);
 
 CREATE TABLE diary_additions (
   id TEXT PRIMARY KEY,
-  diary_entry_id TEXT NOT NULL
-    REFERENCES diary_entries (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
+  diary_entry_id TEXT NOT NULL REFERENCES diary_entries (id) ON DELETE CASCADE,
   sort_index INTEGER NOT NULL,
   author TEXT,
   text TEXT NOT NULL,

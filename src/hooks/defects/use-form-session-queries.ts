@@ -1,6 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
+import { findCompany } from "@/database/repositories/company-repository"
 import { getDefect } from "@/database/repositories/defect-repository"
+import { EMPTY_DEFECT_FILTER } from "@/domain/defects/defect-filter"
 import {
   buildDefectFormValues,
   buildNewDefectFormValues,
@@ -11,17 +13,25 @@ import type { Defect } from "@/domain/entities/defect"
 import type { PinPlacement } from "@/domain/entities/drawing"
 import { useFormSessionQuery, type FormSession } from "@/hooks/drafts/use-form-session-query"
 
+/** A new defect takes the company and trade of `filter`, which would otherwise hide it. */
 export function useDefectFormSessionQuery(
   projectId: string,
   defectId: string | null,
   pin: PinPlacement | null,
+  filter = EMPTY_DEFECT_FILTER,
 ): UseQueryResult<FormSession<DefectFormValues>> {
   return useFormSessionQuery(
     { formName: "defect", projectId, recordId: defectId },
-    async (executor) =>
-      defectId === null
-        ? buildNewDefectFormValues(pin)
-        : buildDefectFormValues(await getDefect(executor, defectId)),
+    async (executor) => {
+      if (defectId !== null) return buildDefectFormValues(await getDefect(executor, defectId))
+      const company =
+        filter.companyId === null ? null : await findCompany(executor, filter.companyId)
+      return {
+        ...buildNewDefectFormValues(pin),
+        companyId: company?.id ?? "",
+        tradeId: filter.tradeId ?? company?.tradeId ?? "",
+      }
+    },
   )
 }
 

@@ -5,23 +5,29 @@ import { useTranslation } from "react-i18next"
 import { CompanyPickerField } from "@/components/companies/company-picker-field"
 import { ContactPickerField } from "@/components/companies/contact-picker-field"
 import { TradePickerField } from "@/components/companies/trade-picker-field"
+import { DefectPinField } from "@/components/defects/defect-pin-field"
 import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
+import { TextField } from "@/components/form/text-field"
 import type { ContactWithCompany } from "@/database/repositories/contact-repository"
 import type { DefectFormInput, DefectFormValues } from "@/domain/defects/defect-form"
 import type { Company } from "@/domain/entities/company"
+import { useDefectSuggestionsQuery } from "@/hooks/defects/use-defect-queries"
 
-export interface DefectRepairSectionProps {
+export interface DefectFieldsProps {
   projectId: string
   form: UseFormReturn<DefectFormValues, unknown, DefectFormInput>
+  hasPinField: boolean
 }
 
-/** The form's company, trade, contact and deadline. */
-export function DefectRepairSection({
+/** The company and deadline come early, so that "Save and next" never carries them over unseen. */
+export function DefectFields({
   projectId,
   form: { control, setValue },
-}: DefectRepairSectionProps): ReactElement {
+  hasPinField,
+}: DefectFieldsProps): ReactElement {
   const { t } = useTranslation()
+  const suggestions = useDefectSuggestionsQuery(projectId).data
   const companyId = useWatch({ control, name: "companyId" })
 
   function handleCompanyChange(company: Company | null): void {
@@ -35,13 +41,41 @@ export function DefectRepairSection({
   }
 
   return (
-    <FormSection title={t("defects.fields.repair")}>
+    <FormSection>
+      <TextField
+        control={control}
+        name="title"
+        label={t("defects.fields.title")}
+        placeholder={t("defects.fields.titlePlaceholder")}
+        suggestions={suggestions?.titles}
+      />
+      <TextField
+        control={control}
+        name="location"
+        label={t("defects.fields.location")}
+        placeholder={t("defects.fields.locationPlaceholder")}
+        suggestions={suggestions?.locations}
+      />
       <CompanyPickerField
         control={control}
         name="companyId"
         tradeName="tradeId"
         projectId={projectId}
         onCompanyChange={handleCompanyChange}
+      />
+      <DateField
+        control={control}
+        name="deadline"
+        label={t("defects.fields.deadline")}
+        shortcutBaseDate=""
+        isClearable
+      />
+      {hasPinField && <DefectPinField projectId={projectId} control={control} />}
+      <TextField
+        control={control}
+        name="description"
+        label={t("defects.fields.description")}
+        multiline
       />
       <TradePickerField control={control} name="tradeId" projectId={projectId} />
       <ContactPickerField
@@ -50,13 +84,6 @@ export function DefectRepairSection({
         projectId={projectId}
         companyId={companyId}
         onContactChange={handleContactChange}
-      />
-      <DateField
-        control={control}
-        name="deadline"
-        label={t("defects.fields.deadline")}
-        shortcutBaseDate=""
-        isClearable
       />
     </FormSection>
   )
