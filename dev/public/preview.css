@@ -22,6 +22,15 @@ body,
   outline: none;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. The web stack gives it `display: none`, so its lists
+ * measure every row as zero high and render all of them.
+ */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* The device controls, the simulated system dialogs and the startup message. */
 .device-ui {
   box-sizing: border-box;

@@ -4,7 +4,7 @@ import type { RowSource } from "@/database/row-source"
 import type { ListKey } from "@/hooks/query-keys"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 
-const PAGE_ROW_COUNT = 40
+export const PAGE_ROW_COUNT = 40
 /** A page that is scrolled out of view stays cached, so scrolling back shows no placeholders. */
 const PAGE_CACHE_DURATION_MS = 60_000
 

@@ -11,6 +11,14 @@ test("an amount has the German form", () => {
   expect(german.formatMoney(119000, "EUR")).toBe("1.190,00\u00a0€")
 })
 
+test("English in Germany shows an amount with the separators that its fields read", () => {
+  expect(createFormatters("en-DE").formatMoney(984084, "EUR")).toContain("9.840,84")
+})
+
+test("a day and its month stay on one line", () => {
+  expect(german.formatDate("2027-01-26", "dayMonth")).toBe("26.\u00a0Jan.")
+})
+
 test("a total of many maximum amounts keeps its last cent", () => {
   expect(english.formatMoney(999_999_999_999_999, "EUR")).toBe("€9,999,999,999,999.99")
 })

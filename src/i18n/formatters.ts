@@ -1,3 +1,4 @@
+import { getDecimalSeparator } from "@/domain/amount-input"
 import { parseCalendarDate } from "@/domain/calendar-date"
 
 const DATE_STYLES = {
@@ -53,6 +54,7 @@ function memoizeFormat<Options, Format>(
 }
 
 export function createFormatters(locale: string): Formatters {
+  const decimalSeparator = getDecimalSeparator(locale)
   const getNumberFormat = memoizeFormat(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   )
@@ -82,7 +84,11 @@ export function createFormatters(locale: string): Formatters {
   function formatMoney(cents: number, currency: string): string {
     // Negating a zero amount yields -0, which Intl prints with a minus sign.
     const amount = cents === 0 ? 0 : cents / 100
-    return getNumberFormat({ style: "currency", currency }).format(amount)
+    const text = getNumberFormat({ style: "currency", currency }).format(amount)
+    if (text.match(/\d(\D)\d\d\D*$/)?.[1] === decimalSeparator) return text
+    // Locales such as en-DE write "€9,840.00" but "9.840,00", and amount fields read the latter.
+    const numberText = getNumberFormat({ minimumFractionDigits: 2 }).format(Math.abs(amount))
+    return text.replace(/\d.*\d/, numberText)
   }
 
   function formatFileSize(sizeBytes: number): string {

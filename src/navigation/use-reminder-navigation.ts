@@ -23,7 +23,6 @@ export function useReminderNavigation(): void {
     const projectId = await database.runRead((executor) =>
       findDeadlineProjectId(executor, deadline),
     )
-    setTappedDeadline(null)
     if (projectId === null) navigation.navigate("Home", { screen: "Deadlines" }, { pop: true })
     else navigation.dispatch(CommonActions.reset(buildReminderState(projectId, deadline)))
   })
@@ -37,6 +36,7 @@ export function useReminderNavigation(): void {
   )
 
   useEffect(() => {
-    if (tappedDeadline !== null && !isLocked) void ignoreFailure(openTappedDeadline(tappedDeadline))
+    if (tappedDeadline === null || isLocked) return
+    void ignoreFailure(openTappedDeadline(tappedDeadline)).then(() => setTappedDeadline(null))
   }, [tappedDeadline, isLocked])
 }

@@ -3,6 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { createTestContext } from "@test/create-test-context"
 import type { FakeAdapters } from "@test/fakes/create-fake-adapters"
 import type { FakePhoto } from "@test/fakes/fake-photo-picker"
+import { createPhotoFixture } from "@test/fixtures/attachment-fixture"
+import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp, restartApp } from "@test/render-app"
 import { fillField, openProjectTab, pressButton } from "@test/user-actions"
@@ -92,6 +94,26 @@ describe("typed values", () => {
 
     expect(await screen.findByLabelText("Client")).toHaveDisplayValue("")
   })
+})
+
+test("a discarded removal of a photo does not return with the next edit", async () => {
+  const context = await createTestContext()
+  const projectId = await createProjectFixture(context)
+  const ownerId = await createDefectFixture(context, projectId)
+  await createPhotoFixture(context, projectId, { ownerType: "defect", ownerId })
+  await renderApp(context.adapters)
+  await openProjectTab("Defects")
+  await pressButton("#1 Cracked screed")
+  await pressButton("Edit defect")
+  await pressButton("Remove Photo 1")
+  await pressButton("Remove")
+
+  await pressButton("Back")
+  await pressButton("Discard draft")
+  await pressButton("Edit defect")
+
+  expect(await screen.findByRole("button", { name: "Remove Photo 1" })).toBeOnTheScreen()
+  expect(context.adapters.sqlDriver.selectRows("SELECT key FROM drafts")).toEqual([])
 })
 
 describe("while a photo is being stored", () => {

@@ -58,6 +58,14 @@ describe("project form", () => {
     expect(await screen.findByText("Enter a VAT rate between 0 and 100%.")).toBeOnTheScreen()
   })
 
+  test("a text past its limit gets a message at once", async () => {
+    await startNewProject("Kita Nord")
+
+    await fillField("Site address", "x".repeat(20_001))
+
+    expect(await screen.findByText("Shorten this to 20,000 characters or fewer.")).toBeOnTheScreen()
+  })
+
   test("a double tap on Save writes one project", async () => {
     const adapters = await startNewProject("Kita Nord")
     const saveButton = screen.getByRole("button", { name: "Save" })
@@ -120,6 +128,16 @@ describe("project list", () => {
 
     expect(await screen.findByText("1 invoice overdue")).toBeOnTheScreen()
   })
+})
+
+test("Overview shows the planned end date", async () => {
+  const context = await createTestContext()
+  await createProjectFixture(context, { plannedEndDate: "2027-11-30" })
+  await renderApp(context.adapters)
+
+  await pressButton("Haus Lindenweg")
+
+  expect(await screen.findByText("Nov 30, 2027")).toBeOnTheScreen()
 })
 
 test("a tab keeps its filter while another tab is selected", async () => {

@@ -5,7 +5,7 @@ import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
 import { renderApp } from "@test/render-app"
-import { fillField, pressButton, toggleSwitch } from "@test/user-actions"
+import { fillField, openProjectTab, pressButton, toggleSwitch } from "@test/user-actions"
 
 let context: TestContext
 let defectId: string
@@ -72,6 +72,19 @@ test("a tapped reminder asks before it closes a changed form", async () => {
   await pressButton("Keep as draft")
 
   expect(await screen.findByRole("heading", { name: "Defect #1" })).toBeOnTheScreen()
+})
+
+test("the comment in a sheet that a tapped reminder closes is kept as a draft", async () => {
+  await renderApp(context.adapters)
+  await openProjectTab("Defects")
+  await pressButton("#1 Cracked screed")
+  await pressButton("Start")
+  await fillField("Comment", "Epoxy ordered")
+
+  context.adapters.notificationScheduler.pressNotification(`defect:${defectId}`)
+  await pressButton("Mark fixed")
+
+  expect(await screen.findByLabelText("Comment")).toHaveDisplayValue("Epoxy ordered")
 })
 
 test("a reminder of a deleted record opens Deadlines", async () => {

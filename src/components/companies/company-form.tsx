@@ -29,11 +29,7 @@ export function CompanyForm({ projectId, session }: CompanyFormProps): ReactElem
   const { control } = draftForm.form
 
   // A new company opens, because its contacts are added there.
-  function handleSaved(savedCompanyId: string): void {
-    if (companyId !== null) {
-      navigation.goBack()
-      return
-    }
+  function openNewCompany(savedCompanyId: string): void {
     navigation.dispatch(
       StackActions.replace("CompanyDetail", { projectId, companyId: savedCompanyId }),
     )
@@ -43,7 +39,7 @@ export function CompanyForm({ projectId, session }: CompanyFormProps): ReactElem
     <DraftFormScreen
       draftForm={draftForm}
       title={companyId === null ? t("companies.newTitle") : t("companies.editTitle")}
-      onSaved={handleSaved}
+      onSaved={companyId === null ? openNewCompany : undefined}
     >
       <FormSection>
         <TextField

@@ -1,11 +1,11 @@
-import { type ReactElement, useMemo } from "react"
-import type { FieldValues } from "react-hook-form"
+import type { ReactElement } from "react"
+import { type FieldValues, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { RecordPickerField } from "@/components/companies/record-picker-field"
 import type { FieldProps } from "@/components/form/field-props"
 import { type ContactWithCompany, saveContact } from "@/database/repositories/contact-repository"
-import { useContactsQuery } from "@/hooks/companies/use-company-queries"
+import { useContactOptions } from "@/hooks/companies/use-company-queries"
 
 export interface ContactPickerFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   FieldProps<TValues, TOutput>,
@@ -27,19 +27,18 @@ export function ContactPickerField<TValues extends FieldValues, TOutput>({
   ...props
 }: ContactPickerFieldProps<TValues, TOutput>): ReactElement {
   const { t } = useTranslation()
-  const { data: contacts, isSuccess, isFetching } = useContactsQuery(projectId)
+  const selectedContactId = useWatch({ control: props.control, name: props.name })
+  const {
+    rows: contacts,
+    isCurrent,
+    paging,
+  } = useContactOptions(projectId, companyId || null, selectedContactId || null)
   const hasCompany = companyId !== ""
-  const options = useMemo(
-    () =>
-      (contacts ?? [])
-        .filter((contact) => !hasCompany || contact.companyId === companyId)
-        .map((contact) => ({
-          value: contact.id,
-          label: contact.name,
-          sublabel: hasCompany ? contact.role : contact.companyName,
-        })),
-    [contacts, companyId, hasCompany],
-  )
+  const options = contacts.map((contact) => ({
+    value: contact.id,
+    label: contact.name,
+    sublabel: hasCompany ? contact.role : contact.companyName,
+  }))
 
   return (
     <RecordPickerField
@@ -47,7 +46,8 @@ export function ContactPickerField<TValues extends FieldValues, TOutput>({
       projectId={projectId}
       label={label ?? t("companies.contact.contact")}
       options={options}
-      areOptionsCurrent={isSuccess && !isFetching}
+      paging={paging}
+      areOptionsCurrent={isCurrent}
       emptyMessage={
         hasCompany ? t("companies.contact.pickerEmpty") : t("companies.contact.pickerNeedsCompany")
       }
@@ -56,7 +56,7 @@ export function ContactPickerField<TValues extends FieldValues, TOutput>({
         saveContact(transaction, null, { companyId, name, role: null, phone: null, email: null })
       }
       onValueChange={(contactId) =>
-        onContactChange?.(contacts?.find(({ id }) => id === contactId) ?? null)
+        onContactChange?.(contacts.find(({ id }) => id === contactId) ?? null)
       }
     />
   )

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import type { Option } from "@/components/ui/option"
 import { PickerCapsule, type PickerCapsuleProps } from "@/components/ui/picker-capsule"
-import { useCompaniesQuery, useTradesQuery } from "@/hooks/companies/use-company-queries"
+import { useCompanyOptions, useTradesQuery } from "@/hooks/companies/use-company-queries"
 
 export interface FilterCapsuleProps extends Pick<PickerCapsuleProps, "value" | "onChange"> {
   projectId: string
@@ -13,29 +13,35 @@ function buildOption({ id, name }: { id: string; name: string }): Option {
   return { value: id, label: name }
 }
 
-interface RecordFilterCapsuleProps extends Omit<PickerCapsuleProps, "options"> {
-  /** Undefined while the records are loading. */
-  options: Option[] | undefined
+interface RecordFilterCapsuleProps extends PickerCapsuleProps {
+  /** False while the records are loading. */
+  areOptionsCurrent: boolean
 }
 
 /** Removes the filter when its record is deleted. */
-function RecordFilterCapsule({ options, ...props }: RecordFilterCapsuleProps): ReactElement {
-  const { value, onChange } = props
-  const isDeleted = value !== null && options?.every((option) => option.value !== value) === true
+function RecordFilterCapsule({
+  areOptionsCurrent,
+  ...props
+}: RecordFilterCapsuleProps): ReactElement {
+  const { options, value, onChange } = props
+  const isDeleted =
+    areOptionsCurrent && value !== null && options.every((option) => option.value !== value)
   useEffect(() => {
     if (isDeleted) onChange(null)
   }, [isDeleted, onChange])
-  return <PickerCapsule options={options ?? []} {...props} />
+  return <PickerCapsule {...props} />
 }
 
 export function CompanyFilterCapsule({ projectId, ...props }: FilterCapsuleProps): ReactElement {
   const { t } = useTranslation()
-  const companies = useCompaniesQuery(projectId).data
+  const { rows: companies, isCurrent, paging } = useCompanyOptions(projectId, props.value)
   return (
     <RecordFilterCapsule
       label={t("companies.company")}
       allLabel={t("companies.all")}
-      options={companies?.map(buildOption)}
+      options={companies.map(buildOption)}
+      paging={paging}
+      areOptionsCurrent={isCurrent}
       {...props}
     />
   )
@@ -47,12 +53,13 @@ export function TradeFilterCapsule({
   ...props
 }: FilterCapsuleProps & { additionalOptions?: Option[] }): ReactElement {
   const { t } = useTranslation()
-  const trades = useTradesQuery(projectId).data
+  const { data: trades = [], isSuccess } = useTradesQuery(projectId)
   return (
     <RecordFilterCapsule
       label={t("trades.trade")}
       allLabel={t("trades.all")}
-      options={trades && [...trades.map(buildOption), ...additionalOptions]}
+      options={[...trades.map(buildOption), ...additionalOptions]}
+      areOptionsCurrent={isSuccess}
       {...props}
     />
   )

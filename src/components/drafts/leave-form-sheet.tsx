@@ -29,6 +29,14 @@ export function LeaveFormSheet({ draft }: LeaveFormSheetProps): ReactElement | n
     else setPendingAction(action)
   })
 
+  function discardAndLeave(action: NavigationAction): void {
+    draft.discardDraft(() => {
+      // An open draft is written once more when its form unmounts.
+      draft.closeDraft()
+      navigation.dispatch(action)
+    })
+  }
+
   if (pendingAction === null) return null
   return (
     <ActionSheet
@@ -53,7 +61,7 @@ export function LeaveFormSheet({ draft }: LeaveFormSheetProps): ReactElement | n
           }),
           icon: Trash,
           tone: "destructive",
-          onPress: () => draft.discardDraft(() => navigation.dispatch(pendingAction)),
+          onPress: () => discardAndLeave(pendingAction),
         },
       ]}
     />

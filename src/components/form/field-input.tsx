@@ -3,6 +3,7 @@ import { KeyboardController } from "react-native-keyboard-controller"
 
 import type { Field } from "@/components/form/use-field"
 import { Input, type InputProps } from "@/components/ui/input"
+import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from "@/domain/limits"
 
 const NEXT_KEY_PROPS: Partial<InputProps> = {
   returnKeyType: "next",
@@ -17,12 +18,19 @@ export interface FieldInputProps extends InputProps {
 /** An input bound to a field. Unless it sets `returnKeyType`, Return focuses the next input. */
 export function FieldInput({ field, ...props }: FieldInputProps): ReactElement {
   const hasNextKey = !props.multiline && props.returnKeyType === undefined
+  const maxLength = props.multiline ? MAX_LONG_TEXT_LENGTH : MAX_NAME_LENGTH
+
+  function handleChangeText(text: string): void {
+    field.setValue(text)
+    if (text.length > maxLength) field.markTouched()
+  }
+
   return (
     <Input
       value={field.value}
       isInvalid={field.isInvalid}
-      onChangeText={field.setValue}
-      // Leaving a field validates it, but skipping an empty one is no mistake until Save.
+      onChangeText={handleChangeText}
+      // An empty field is validated only on submit.
       onBlur={field.value === "" ? undefined : field.markTouched}
       {...props}
       {...(hasNextKey && NEXT_KEY_PROPS)}

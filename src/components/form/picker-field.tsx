@@ -8,7 +8,7 @@ import { FieldFrame } from "@/components/form/field-frame"
 import type { FieldProps } from "@/components/form/field-props"
 import { useField } from "@/components/form/use-field"
 import type { Option } from "@/components/ui/option"
-import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
+import { OptionPickerSheet, type OptionPaging } from "@/components/ui/option-picker-sheet"
 import { createRequiredNameField } from "@/domain/form-fields"
 import { useErrorTranslator } from "@/hooks/use-error-translator"
 
@@ -25,6 +25,7 @@ export interface PickerFieldProps<TValues extends FieldValues, TOutput> extends 
   TOutput
 > {
   options: readonly Option[]
+  paging?: OptionPaging
   placeholder?: string
   emptyMessage?: string
   /** Allows the empty value "". */
@@ -36,7 +37,7 @@ export interface PickerFieldProps<TValues extends FieldValues, TOutput> extends 
 export function PickerField<TValues extends FieldValues, TOutput>(
   props: PickerFieldProps<TValues, TOutput>,
 ): ReactElement {
-  const { label, options, placeholder, emptyMessage, isClearable, onCreate } = props
+  const { label, options, paging, placeholder, emptyMessage, isClearable, onCreate } = props
   const { t } = useTranslation()
   const translateError = useErrorTranslator()
   const field = useField(props)
@@ -67,6 +68,7 @@ export function PickerField<TValues extends FieldValues, TOutput>(
         isOpen={isOpen}
         title={label}
         options={options}
+        paging={paging}
         value={field.value}
         emptyMessage={emptyMessage}
         creation={

@@ -8,6 +8,7 @@ export interface Field<TFieldValue> {
   value: TFieldValue
   isInvalid: boolean
   setValue: (value: TFieldValue) => void
+  /** Validates the field now and on every later change. */
   markTouched: () => void
   frameProps: Omit<FieldFrameProps, "children">
 }

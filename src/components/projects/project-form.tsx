@@ -37,9 +37,8 @@ export function ProjectForm({ session }: ProjectFormProps): ReactElement {
   })
   const { control } = draftForm.form
 
-  function handleSaved(savedProjectId: string): void {
-    if (projectId !== null) navigation.goBack()
-    else navigation.dispatch(StackActions.replace("Project", { projectId: savedProjectId }))
+  function openNewProject(savedProjectId: string): void {
+    navigation.dispatch(StackActions.replace("Project", { projectId: savedProjectId }))
   }
 
   return (
@@ -55,7 +54,7 @@ export function ProjectForm({ session }: ProjectFormProps): ReactElement {
           />
         )
       }
-      onSaved={handleSaved}
+      onSaved={projectId === null ? openNewProject : undefined}
     >
       <FormSection title={t("projects.sections.site")}>
         <TextField control={control} name="name" label={t("projects.fields.name")} />

@@ -6,7 +6,9 @@ import { ScrollView, View } from "react-native"
 import { QueryBoundary } from "@/components/query/query-boundary"
 import { ErrorState } from "@/components/ui/error-state"
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button"
+import { LoadingState } from "@/components/ui/loading-state"
 import {
+  PAGE_ROW_COUNT,
   useListExtentQuery,
   usePagedRow,
   type ListExtent,
@@ -68,8 +70,10 @@ function VirtualizedRows<Row>({
     [rowCount],
   )
   const [initialIndex] = useState(targetIndex)
-  // FlashList positions the initial row by measuring it, so its page has to be loaded first.
+  // FlashList measures the rows around the initial one, and would lose it if they grew afterwards.
   const initialRow = usePagedRow(rowProps.rows, initialIndex ?? 0)
+  const earlierRow = usePagedRow(rowProps.rows, Math.max((initialIndex ?? 0) - PAGE_ROW_COUNT, 0))
+  if (earlierRow.query.isPending) return <LoadingState />
 
   return (
     <QueryBoundary query={initialRow.query}>
@@ -102,11 +106,12 @@ function PagedRow<Row>({
   if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />
   if (row === undefined) return <View style={{ height: estimatedRowHeight }} />
 
-  const isHighlighted = isTarget && hasRowHighlight
   return (
-    <View testID={isTarget ? "target-row" : undefined} className={isHighlighted ? "bg-muted" : ""}>
+    <View testID={isTarget ? "target-row" : undefined}>
       {renderRow({ row, previousRow, isTarget })}
-      {isHighlighted && <View className="absolute top-0 bottom-0 left-0 w-1 bg-primary" />}
+      {isTarget && hasRowHighlight && (
+        <View className="pointer-events-none absolute top-0 right-1 bottom-0 left-1 rounded-xl border-2 border-primary" />
+      )}
     </View>
   )
 }

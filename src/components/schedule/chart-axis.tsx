@@ -16,7 +16,7 @@ export interface ChartAxisProps {
   scrollX: SharedValue<number>
 }
 
-/** The date labels. They follow `scrollX`, because they stay put while the rows scroll vertically. */
+/** The date labels. They follow `scrollX`, because they are fixed while the rows scroll vertically. */
 export function ChartAxis({ axis, todayX, scrollX }: ChartAxisProps): ReactElement {
   const { formatDate } = useFormatters()
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }))

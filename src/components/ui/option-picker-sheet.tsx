@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet"
 import Plus from "lucide-react-native/icons/plus"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -24,6 +24,12 @@ export interface OptionCreation {
   validateName: (name: string) => string | undefined
 }
 
+export interface OptionPaging {
+  /** Receives the trimmed search text, and "" when the sheet closes. Must be a stable function. */
+  onQueryChange: (query: string) => void
+  onEndReached: () => void
+}
+
 export interface OptionPickerSheetProps<TValue extends string> extends Pick<
   SheetProps,
   "isOpen" | "onClose" | "title"
@@ -34,15 +40,25 @@ export interface OptionPickerSheetProps<TValue extends string> extends Pick<
   onSelect: (value: TValue) => void
   /** Adds a row that creates an option from the search text. */
   creation?: OptionCreation
+  /** For a caller that passes only the first matches as `options`. */
+  paging?: OptionPaging
   emptyMessage?: string
 }
 
 export function OptionPickerSheet<TValue extends string>(
   props: OptionPickerSheetProps<TValue>,
 ): ReactElement | null {
-  if (!props.isOpen) return null
+  const { isOpen, paging } = props
+  const onQueryChange = paging?.onQueryChange
+  useEffect(() => {
+    if (!isOpen) onQueryChange?.("")
+  }, [isOpen, onQueryChange])
+
+  if (!isOpen) return null
   const isSearchable =
-    props.creation !== undefined || props.options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH
+    props.creation !== undefined ||
+    paging !== undefined ||
+    props.options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH
 
   return (
     <SheetFrame title={props.title} isFullHeight={isSearchable} onDismiss={props.onClose}>
@@ -57,6 +73,7 @@ function OptionList<TValue extends string>({
   onSelect,
   onClose,
   creation,
+  paging,
   emptyMessage,
   isSearchable,
 }: OptionPickerSheetProps<TValue> & { isSearchable: boolean }): ReactElement {
@@ -70,6 +87,11 @@ function OptionList<TValue extends string>({
   const isNewName =
     query !== "" && !matchingOptions.some((option) => isSameName(option.label, query))
   const nameErrorMessage = isNewName ? creation?.validateName(query) : undefined
+
+  function handleSearchTextChange(text: string): void {
+    setSearchText(text)
+    paging?.onQueryChange(text.trim())
+  }
 
   function handleSelect(selectedValue: TValue): void {
     playSelectionHaptic()
@@ -85,7 +107,7 @@ function OptionList<TValue extends string>({
           autoCapitalize="words"
           value={searchText}
           className="mx-4 mb-2"
-          onChangeText={setSearchText}
+          onChangeText={handleSearchTextChange}
         />
       )}
       {nameErrorMessage ? (
@@ -114,6 +136,7 @@ function OptionList<TValue extends string>({
             onPress={() => handleSelect(option.value)}
           />
         )}
+        onEndReached={paging?.onEndReached}
         ListEmptyComponent={
           <Text tone="muted" className="px-8 py-6 text-center">
             {query === "" ? (emptyMessage ?? t("ui.noOptions")) : t("ui.noMatches")}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react"
 
 import { Capsule } from "@/components/ui/capsule"
 import type { Option } from "@/components/ui/option"
-import { OptionPickerSheet } from "@/components/ui/option-picker-sheet"
+import { OptionPickerSheet, type OptionPaging } from "@/components/ui/option-picker-sheet"
 
 export interface PickerCapsuleProps {
   /** The filtered property, such as "Trade". */
@@ -11,6 +11,7 @@ export interface PickerCapsuleProps {
   /** The label of the option that removes the filter. */
   allLabel: string
   options: readonly Option[]
+  paging?: OptionPaging
   /** Null while nothing is filtered. */
   value: string | null
   onChange: (value: string | null) => void
@@ -21,6 +22,7 @@ export function PickerCapsule({
   label,
   allLabel,
   options,
+  paging,
   value,
   onChange,
 }: PickerCapsuleProps): ReactElement {
@@ -40,6 +42,7 @@ export function PickerCapsule({
         isOpen={isSheetOpen}
         title={label}
         options={[{ value: "", label: allLabel }, ...options]}
+        paging={paging}
         value={value ?? ""}
         onSelect={(selectedValue) => onChange(selectedValue || null)}
         onClose={() => setIsSheetOpen(false)}

@@ -65,6 +65,18 @@ test("deleting a company keeps its records, without a company", async () => {
   })
 })
 
+test("deleting a company records its name in the history of its defects", async () => {
+  await context.runWrite((transaction) => deleteCompany(transaction, companyId))
+
+  expect(
+    context.adapters.sqlDriver
+      .selectRows(
+        "SELECT from_value, to_value FROM defect_events WHERE kind = 'company' ORDER BY sort_index",
+      )
+      .at(-1),
+  ).toEqual(["Elektro Huber", null])
+})
+
 test("deleting a company deletes its contacts", async () => {
   await context.runWrite((transaction) => deleteCompany(transaction, companyId))
 

@@ -1,7 +1,9 @@
-import { and, eq, isNull, notExists } from "drizzle-orm"
+import { and, eq, getTableColumns, isNull, notExists } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
-import { companies } from "@/database/schema/companies"
+import { listOptionRows, type OptionRequest } from "@/database/option-rows"
+import { appendDefectEvent } from "@/database/repositories/defect-event-repository"
+import { companies, trades } from "@/database/schema/companies"
 import { defects } from "@/database/schema/defects"
 import { invoices } from "@/database/schema/finances"
 import { schedulePhases } from "@/database/schema/schedule"
@@ -22,6 +24,25 @@ export async function listCompanies(executor: Executor, projectId: string): Prom
     .from(companies)
     .where(eq(companies.projectId, projectId))
     .orderBy(companies.nameSearchText)
+}
+
+export function listCompanyOptions(
+  executor: Executor,
+  projectId: string,
+  request: OptionRequest,
+): Promise<Company[]> {
+  return listOptionRows(request, {
+    id: companies.id,
+    searchTextColumns: [companies.nameSearchText, trades.searchText],
+    selectRows: (condition, limit) =>
+      executor
+        .select(getTableColumns(companies))
+        .from(companies)
+        .leftJoin(trades, eq(trades.id, companies.tradeId))
+        .where(and(eq(companies.projectId, projectId), condition))
+        .orderBy(companies.nameSearchText)
+        .limit(limit),
+  })
 }
 
 /** Creates the company when `companyId` is null. Returns its id. */
@@ -63,6 +84,15 @@ export async function assignFirstRecordTrade(
 }
 
 /** Deletes the company's contacts too. Its invoices, defects and phases remain, without a company. */
-export async function deleteCompany({ executor }: Transaction, companyId: string): Promise<void> {
+export async function deleteCompany(transaction: Transaction, companyId: string): Promise<void> {
+  const { executor } = transaction
+  const assignedDefects = await executor
+    .select({ id: defects.id, companyName: companies.name })
+    .from(defects)
+    .innerJoin(companies, eq(companies.id, defects.companyId))
+    .where(eq(companies.id, companyId))
+  for (const { id, companyName } of assignedDefects) {
+    await appendDefectEvent(transaction, id, { kind: "company", fromValue: companyName })
+  }
   await executor.delete(companies).where(eq(companies.id, companyId))
 }

@@ -1,6 +1,7 @@
-import { eq, getTableColumns } from "drizzle-orm"
+import { and, eq, getTableColumns } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
+import { listOptionRows, type OptionRequest } from "@/database/option-rows"
 import { companies, contacts } from "@/database/schema/companies"
 import { isInList } from "@/database/sql-expressions"
 import type { Contact } from "@/domain/entities/company"
@@ -34,17 +35,39 @@ export async function listCompanyContacts(
 export async function listProjectContacts(
   executor: Executor,
   projectId: string,
-): Promise<ContactWithCompany[]> {
+): Promise<Contact[]> {
   return executor
-    .select({
-      ...getTableColumns(contacts),
-      companyName: companies.name,
-      companyTradeId: companies.tradeId,
-    })
+    .select(getTableColumns(contacts))
     .from(contacts)
     .innerJoin(companies, eq(companies.id, contacts.companyId))
     .where(eq(companies.projectId, projectId))
     .orderBy(contacts.searchText)
+}
+
+/** Offers the contacts of every company in the project when `companyId` is null. */
+export function listContactOptions(
+  executor: Executor,
+  { projectId, companyId }: { projectId: string; companyId: string | null },
+  request: OptionRequest,
+): Promise<ContactWithCompany[]> {
+  const isOffered =
+    companyId === null ? eq(companies.projectId, projectId) : eq(companies.id, companyId)
+  return listOptionRows(request, {
+    id: contacts.id,
+    searchTextColumns: [contacts.searchText, companies.nameSearchText],
+    selectRows: (condition, limit) =>
+      executor
+        .select({
+          ...getTableColumns(contacts),
+          companyName: companies.name,
+          companyTradeId: companies.tradeId,
+        })
+        .from(contacts)
+        .innerJoin(companies, eq(companies.id, contacts.companyId))
+        .where(and(isOffered, condition))
+        .orderBy(companies.nameSearchText, contacts.searchText)
+        .limit(limit),
+  })
 }
 
 /** Creates the contact when `contactId` is null. Returns its id. */

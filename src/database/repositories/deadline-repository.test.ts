@@ -1,4 +1,5 @@
 import { createDeadlineRowSource } from "@/database/repositories/deadline-repository"
+import { getDeadlineFilterRange } from "@/domain/deadlines/deadline"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
 import { buildPaymentFixture, createInvoiceFixture } from "@test/fixtures/finance-fixtures"
@@ -66,4 +67,25 @@ test("pages neither repeat nor skip deadlines that share a date", async () => {
   const pages = [await listRows({ offset: 0, limit: 2 }), await listRows({ offset: 2, limit: 2 })]
 
   expect(pages.flat().map((deadline) => deadline.kind)).toEqual(["defect", "discount", "payment"])
+})
+
+test.each([
+  ["overdue", ["2027-03-14"]],
+  ["today", ["2027-03-15"]],
+  ["thisWeek", ["2027-03-15", "2027-03-21"]],
+  ["later", ["2027-03-22"]],
+] as const)("the filter %j lists the dates %j", async (filter, expectedDates) => {
+  for (const deadline of ["2027-03-14", "2027-03-15", "2027-03-21", "2027-03-22"]) {
+    await createDefectFixture(context, projectId, { deadline })
+  }
+  const filteredSource = createDeadlineRowSource(
+    "2027-03-15",
+    getDeadlineFilterRange(filter, "2027-03-15"),
+  )
+
+  const rows = await context.database.runRead((executor) =>
+    filteredSource.listRows(executor, { offset: 0, limit: 40 }),
+  )
+
+  expect(rows.map(({ date }) => date)).toEqual(expectedDates)
 })

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm"
+import { and, eq, gte, isNotNull, isNull, lte, not, sql, type SQL } from "drizzle-orm"
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core"
 
 import type { Executor, Transaction } from "@/database/database"
@@ -17,6 +17,7 @@ import {
   DEADLINE_KINDS,
   type Deadline,
   type DeadlineKind,
+  type DeadlineRange,
   type DeadlineReference,
 } from "@/domain/deadlines/deadline"
 import { buildReminderId } from "@/domain/deadlines/reminder"
@@ -29,11 +30,9 @@ interface DeadlineColumns {
   condition: SQL
 }
 
-export interface DeadlineSelection {
+export interface DeadlineSelection extends DeadlineRange {
   kinds: readonly DeadlineKind[]
   today: string
-  /** Without it, overdue deadlines are included. */
-  firstDate?: string
 }
 
 function getDeadlineColumns(today: string): Record<DeadlineKind, DeadlineColumns> {
@@ -68,10 +67,20 @@ function getDeadlineColumns(today: string): Record<DeadlineKind, DeadlineColumns
   }
 }
 
+function isInDateRange(
+  date: SQLiteColumn,
+  { firstDate, lastDate }: DeadlineRange,
+): SQL | undefined {
+  return and(
+    firstDate ? gte(date, firstDate) : isNotNull(date),
+    lastDate ? lte(date, lastDate) : undefined,
+  )
+}
+
 /** Returns the deadlines of all projects, earliest first. */
 export async function listDeadlines(
   executor: Executor,
-  { kinds, today, firstDate }: DeadlineSelection,
+  { kinds, today, ...dateRange }: DeadlineSelection,
   { offset, limit }: RowRange,
 ): Promise<Deadline[]> {
   const columnsByKind = getDeadlineColumns(today)
@@ -82,7 +91,7 @@ export async function listDeadlines(
         ${title} as title, ${amountCents} as amount_cents, ${table.projectId} as project_id,
         ${table.companyId} as company_id
       from ${table}
-      where ${and(condition, firstDate ? gte(date, firstDate) : isNotNull(date))}`
+      where ${and(condition, isInDateRange(date, dateRange))}`
   })
   const page = sql`(
     ${sql.join(selects, sql` union all `)} order by date, row_id limit ${limit} offset ${offset}
@@ -106,16 +115,20 @@ export async function listDeadlines(
     .orderBy(sql`deadlines.date, deadlines.row_id, deadlines.kind`)
 }
 
-export function createDeadlineRowSource(today: string): RowSource<Deadline> {
+export function createDeadlineRowSource(
+  today: string,
+  dateRange: DeadlineRange = {},
+): RowSource<Deadline> {
   return {
     async countRows(executor) {
       let rowCount = 0
       for (const { table, date, condition } of Object.values(getDeadlineColumns(today))) {
-        rowCount += await executor.$count(table, and(condition, isNotNull(date)))
+        rowCount += await executor.$count(table, and(condition, isInDateRange(date, dateRange)))
       }
       return rowCount
     },
-    listRows: (executor, range) => listDeadlines(executor, { kinds: DEADLINE_KINDS, today }, range),
+    listRows: (executor, range) =>
+      listDeadlines(executor, { kinds: DEADLINE_KINDS, today, ...dateRange }, range),
   }
 }
 

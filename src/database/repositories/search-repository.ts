@@ -1,4 +1,4 @@
-import { and, eq, or, sql, type SQL } from "drizzle-orm"
+import { and, eq, getTableName, or, sql, type Placeholder, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 
 import type { Executor } from "@/database/database"
@@ -9,38 +9,47 @@ import {
   type SearchSource,
 } from "@/database/repositories/search-sources"
 import { projects } from "@/database/schema/projects"
+import { containsAnyTerm } from "@/database/sql-expressions"
+import { buildSearchTerms } from "@/domain/search-text"
 import {
   MAX_RESULTS_PER_TYPE,
   SEARCH_RESULT_TYPES,
   type SearchGroup,
   type SearchResult,
 } from "@/domain/search/search-results"
-import { buildSearchTerms } from "@/domain/search-text"
+
+interface SearchStatement {
+  all: (termsByIndex: Record<string, string>) => Promise<SearchResult[]>
+}
+
+/** Building the SQL text anew would add half to the duration of a search of 10,000 records. */
+const statementsByExecutor = new WeakMap<Executor, Record<string, SearchStatement>>()
 
 const owningProjects = alias(projects, "owning_projects")
 
-/** Uses `instr`, because LIKE would treat "%" and "_" in a term as wildcards. */
-function containsAnyTerm({ searchText }: SearchedColumns, terms: string[]): SQL | undefined {
-  return or(...terms.map((term) => sql`instr(${searchText}, ${term})`))
-}
-
-function hasMatchingRelatedRow(relation: SearchRelation, terms: string[]): SQL {
-  return sql`${relation.recordKey} in (
-    select ${relation.relatedKey} from ${relation.table} where ${containsAnyTerm(relation, terms)}
+/** SQLite evaluates `exists` once, which spares each record its lookup when no related row matches. */
+function hasMatchingRelatedRow(relation: SearchRelation, terms: Placeholder[]): SQL {
+  const matchingKeys = sql`(
+    select ${relation.relatedKey} from ${relation.table}
+    where ${relation.searchText} <> '' and ${containsAnyTerm([relation.searchText], terms)}
   )`
+  return sql`(exists ${matchingKeys} and ${relation.recordKey} in ${matchingKeys})`
 }
 
 function selectValueArray({ valueColumns }: SearchedColumns): SQL {
   return sql`json_array(${sql.join(valueColumns, sql`, `)})`
 }
 
-function selectRelatedValueArray(relation: SearchRelation, terms: string[]): SQL {
-  const isMatch = and(eq(relation.relatedKey, relation.recordKey), containsAnyTerm(relation, terms))
+function selectRelatedValueArray(relation: SearchRelation, terms: Placeholder[]): SQL {
+  const isMatch = and(
+    eq(relation.relatedKey, relation.recordKey),
+    containsAnyTerm([relation.searchText], terms),
+  )
   return sql`json((select ${selectValueArray(relation)} from ${relation.table} where ${isMatch}))`
 }
 
 /** Selects the text values of the record and of the first matching row of each relation. */
-function selectValues(source: SearchSource, terms: string[]): SQL<string[]> {
+function selectValues(source: SearchSource, terms: Placeholder[]): SQL<string[]> {
   const valueArrays = [
     selectValueArray(source),
     ...source.relations.map((relation) => selectRelatedValueArray(relation, terms)),
@@ -51,12 +60,13 @@ function selectValues(source: SearchSource, terms: string[]): SQL<string[]> {
   })
 }
 
-/** Returns the newest matches. The descending rowid order lets the scan stop at the limit. */
-async function searchSource(
+/** Selects the newest matches. The descending rowid order lets the scan stop at the limit. */
+function prepareStatement(
   executor: Executor,
   source: SearchSource,
-  terms: string[],
-): Promise<SearchResult[]> {
+  termCount: number,
+): SearchStatement {
+  const terms = Array.from({ length: termCount }, (_, index) => sql.placeholder(String(index)))
   const relatedMatches = source.relations.map((relation) => hasMatchingRelatedRow(relation, terms))
   return executor
     .select({
@@ -68,9 +78,24 @@ async function searchSource(
     })
     .from(source.table)
     .leftJoin(owningProjects, eq(owningProjects.id, source.projectId))
-    .where(and(or(containsAnyTerm(source, terms), ...relatedMatches), source.condition))
+    .where(
+      and(or(containsAnyTerm([source.searchText], terms), ...relatedMatches), source.condition),
+    )
     .orderBy(sql`${source.table}.rowid desc`)
     .limit(MAX_RESULTS_PER_TYPE + 1)
+    .prepare()
+}
+
+function searchSource(
+  executor: Executor,
+  source: SearchSource,
+  terms: string[],
+): Promise<SearchResult[]> {
+  const statements = statementsByExecutor.get(executor) ?? {}
+  statementsByExecutor.set(executor, statements)
+  const key = `${getTableName(source.table)}:${terms.length}`
+  statements[key] ??= prepareStatement(executor, source, terms.length)
+  return statements[key].all(Object.fromEntries(terms.entries()))
 }
 
 /** Searches all projects and returns the groups that have results. */

@@ -1,6 +1,6 @@
 import { endOfISOWeek } from "date-fns/endOfISOWeek"
 
-import { getCalendarDate, parseCalendarDate } from "@/domain/calendar-date"
+import { addCalendarDays, getCalendarDate, parseCalendarDate } from "@/domain/calendar-date"
 import type { Currency } from "@/domain/currency"
 
 export const DEADLINE_KINDS = ["defect", "discount", "payment", "retention"] as const
@@ -24,11 +24,37 @@ export interface Deadline extends DeadlineReference {
   currency: Currency
 }
 
-export type DeadlinePeriod = "overdue" | "today" | "thisWeek" | "later"
+export const DEADLINE_PERIODS = ["overdue", "today", "thisWeek", "later"] as const
+export type DeadlinePeriod = (typeof DEADLINE_PERIODS)[number]
+
+/** Both dates are inclusive, and a missing one leaves that side unbounded. */
+export interface DeadlineRange {
+  firstDate?: string
+  lastDate?: string
+}
 
 /** The week ends on Sunday. */
+function getLastDateOfWeek(today: string): string {
+  return getCalendarDate(endOfISOWeek(parseCalendarDate(today)))
+}
+
 export function getDeadlinePeriod(date: string, today: string): DeadlinePeriod {
   if (date < today) return "overdue"
   if (date === today) return "today"
-  return date <= getCalendarDate(endOfISOWeek(parseCalendarDate(today))) ? "thisWeek" : "later"
+  return date <= getLastDateOfWeek(today) ? "thisWeek" : "later"
+}
+
+/** As a filter, "thisWeek" includes today. */
+export function getDeadlineFilterRange(
+  filter: DeadlinePeriod | "all",
+  today: string,
+): DeadlineRange {
+  const lastDateOfWeek = getLastDateOfWeek(today)
+  return {
+    all: {},
+    overdue: { lastDate: addCalendarDays(today, -1) },
+    today: { firstDate: today, lastDate: today },
+    thisWeek: { firstDate: today, lastDate: lastDateOfWeek },
+    later: { firstDate: addCalendarDays(lastDateOfWeek, 1) },
+  }[filter]
 }

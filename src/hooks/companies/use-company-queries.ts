@@ -4,23 +4,27 @@ import {
   findCompanySummary,
   type CompanySummary,
 } from "@/database/repositories/company-list-repository"
-import { listCompanies } from "@/database/repositories/company-repository"
+import { listCompanyOptions } from "@/database/repositories/company-repository"
 import {
-  listProjectContacts,
+  listContactOptions,
   type ContactWithCompany,
 } from "@/database/repositories/contact-repository"
 import { listTrades } from "@/database/repositories/trade-repository"
 import type { Company } from "@/domain/entities/company"
 import type { Trade } from "@/domain/entities/trade"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
+import { useOptionRows, type OptionRows } from "@/hooks/use-option-rows"
 
 export function useTradesQuery(projectId: string): UseQueryResult<Trade[]> {
   return useDatabaseQuery(["trades", projectId], (executor) => listTrades(executor, projectId))
 }
 
-export function useCompaniesQuery(projectId: string): UseQueryResult<Company[]> {
-  return useDatabaseQuery(["companies", projectId], (executor) =>
-    listCompanies(executor, projectId),
+export function useCompanyOptions(
+  projectId: string,
+  selectedId: string | null,
+): OptionRows<Company> {
+  return useOptionRows(["companyRows", projectId], selectedId, (executor, request) =>
+    listCompanyOptions(executor, projectId, request),
   )
 }
 
@@ -30,8 +34,12 @@ export function useCompanySummaryQuery(companyId: string): UseQueryResult<Compan
   )
 }
 
-export function useContactsQuery(projectId: string): UseQueryResult<ContactWithCompany[]> {
-  return useDatabaseQuery(["contacts", projectId], (executor) =>
-    listProjectContacts(executor, projectId),
+export function useContactOptions(
+  projectId: string,
+  companyId: string | null,
+  selectedId: string | null,
+): OptionRows<ContactWithCompany> {
+  return useOptionRows(["contactRows", projectId, companyId], selectedId, (executor, request) =>
+    listContactOptions(executor, { projectId, companyId }, request),
   )
 }

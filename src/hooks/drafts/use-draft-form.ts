@@ -108,7 +108,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   })
 
   async function persistDraft(removedIds = removedAttachmentIds): Promise<void> {
-    // A draft that is queued behind the record's transaction would outlive it and be offered again.
+    // A draft that is queued behind a save or discard would outlive it and be offered again.
     if (statusRef.current !== "editing") return
     const editedValues = form.getValues()
     const draft = { ...identity, key, baseValues, editedValues, removedAttachmentIds: removedIds }
@@ -163,16 +163,22 @@ export function useDraftForm<Values extends FormValues, Input>({
     },
   })
 
-  const discardMutation = useServiceMutation<() => void>(
-    () => runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key)),
-    {
-      scope: mutationScope,
-      onSuccess: (_result, onDiscarded) => {
-        resetForm(baseValues)
-        onDiscarded()
-      },
+  async function deleteStoredDraft(): Promise<void> {
+    statusRef.current = "writing"
+    try {
+      await runWriteTransaction(context, {}, (transaction) => deleteDraft(transaction, key))
+    } finally {
+      statusRef.current = "editing"
+    }
+  }
+
+  const discardMutation = useServiceMutation<() => void>(deleteStoredDraft, {
+    scope: mutationScope,
+    onSuccess: (_result, onDiscarded) => {
+      resetForm(baseValues)
+      onDiscarded()
     },
-  )
+  })
 
   function submitForm(onSaved: SaveListener): void {
     if (statusRef.current !== "editing") return

@@ -23,6 +23,12 @@ export function useProjectQuery(projectId: string): UseQueryResult<Project> {
   return useDatabaseQuery(["project", projectId], (executor) => getProject(executor, projectId))
 }
 
+export function useProjectNameQuery(projectId: string | null): UseQueryResult<string | null> {
+  return useDatabaseQuery(["projectName", projectId], async (executor) =>
+    projectId === null ? null : (await getProject(executor, projectId)).name,
+  )
+}
+
 export function useProjectListQuery(): UseQueryResult<Project[]> {
   return useDatabaseQuery(["projectList"], listProjects)
 }
