@@ -1,14 +1,10 @@
 import type { CompanySummary } from "@/database/repositories/company-list-repository"
-import type { ContactWithCompany } from "@/database/repositories/contact-repository"
 import type {
   DefectOverview,
   DefectSuggestions,
 } from "@/database/repositories/defect-list-repository"
 import type { DrawingSummary, PinListItem } from "@/database/repositories/defect-pin-repository"
-import type {
-  CreditableInvoice,
-  InvoiceWithRelations,
-} from "@/database/repositories/invoice-lookup-repository"
+import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import type {
   ProjectSummary,
   RecordCount,
@@ -24,7 +20,6 @@ import type { DiaryFormValues } from "@/domain/diary/diary-form"
 import type { PhotoDetails } from "@/domain/documents/attachment-details"
 import type { DrawingWithImage } from "@/domain/drawings/drawing-image"
 import type { Attachment } from "@/domain/entities/attachment"
-import type { Company } from "@/domain/entities/company"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
 import type { FormValues } from "@/domain/entities/draft"
 import type { Project } from "@/domain/entities/project"
@@ -48,10 +43,7 @@ import type { DataFile } from "@/services/recovery/data-files"
  * whose query function returns another type.
  */
 export interface QueryDataByName {
-  companies: Company[]
   companySummary: CompanySummary | null
-  contacts: ContactWithCompany[]
-  creditableInvoices: CreditableInvoice[]
   defectDetails: DefectDetails | null
   defectOverview: DefectOverview
   defectSuggestions: DefectSuggestions
@@ -74,6 +66,7 @@ export interface QueryDataByName {
   listPage: unknown[]
   monthlySpending: MonthlySpending[]
   noticeCounts: NoticeCounts
+  optionRows: unknown[]
   outdatedInvoices: SeriesInvoice[]
   ownerAttachments: Attachment[]
   phaseWindow: PhaseWindow
@@ -101,6 +94,8 @@ export type QueryKey<Name extends QueryName = QueryName> = readonly [Name, ...un
 
 type ListName =
   | "companyRows"
+  | "contactRows"
+  | "creditableInvoiceRows"
   | "deadlineRows"
   | "defectRows"
   | "diaryRows"
@@ -108,7 +103,7 @@ type ListName =
   | "financeRows"
   | "phaseRows"
 
-/** Identifies a paged list and its filter within the `listExtent` and `listPage` keys. */
+/** Identifies a paged list and its filter within a `listExtent`, `listPage` or `optionRows` key. */
 export type ListKey = readonly [ListName, ...unknown[]]
 
 type RegisteredQueryKey = QueryKey

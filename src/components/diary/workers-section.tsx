@@ -13,7 +13,7 @@ import { saveCompany } from "@/database/repositories/company-repository"
 import { sumWorkerCounts, type AttendanceFormValues } from "@/domain/diary/diary-form"
 import { MAX_NAME_LENGTH } from "@/domain/limits"
 import { isSameName } from "@/domain/search-text"
-import { useCompaniesQuery } from "@/hooks/companies/use-company-queries"
+import { useCompanyOptions } from "@/hooks/companies/use-company-queries"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 
 export interface WorkersSectionProps {
@@ -83,7 +83,7 @@ function CompanySheet({
   onClose,
 }: CompanySheetProps): ReactElement {
   const { t } = useTranslation()
-  const { data: companies = [], isPending } = useCompaniesQuery(projectId)
+  const { rows: companies, paging } = useCompanyOptions(projectId, null)
   const creation = useProjectMutation(
     projectId,
     (transaction, name: string) =>
@@ -104,11 +104,12 @@ function CompanySheet({
 
   return (
     <OptionPickerSheet
-      isOpen={!isPending}
+      isOpen
       title={t("companies.company")}
       options={companies
         .filter(({ id }) => !attendances.some(({ companyId }) => companyId === id))
         .map(({ id, name }) => ({ value: id, label: name }))}
+      paging={paging}
       value={null}
       emptyMessage={t("diary.attendance.pickerEmpty")}
       creation={{ validateName, onCreate: creation.mutate }}

@@ -1,6 +1,7 @@
 import { and, desc, eq, ne, or, sql } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
+import { listOptionRows, type OptionRequest } from "@/database/option-rows"
 import { getBilledInvoices } from "@/database/repositories/billing-series-repository"
 import {
   findInvoice,
@@ -80,32 +81,38 @@ export interface CreditableInvoice extends Pick<
  * Returns the invoices that a credit note can be linked to, newest first: those of its company when
  * it has one, and the invoice that it is linked to now.
  */
-export async function listCreditableInvoices(
+export function listCreditableInvoices(
   executor: Executor,
   creditNoteId: string | null,
   creditNote: Pick<Invoice, "projectId" | "companyId" | "creditedInvoiceId">,
+  request: OptionRequest,
 ): Promise<CreditableInvoice[]> {
   const { projectId, companyId, creditedInvoiceId } = creditNote
   const isLinked = sql`${invoices.id} is ${creditedInvoiceId}`
-  return executor
-    .select({
-      id: invoices.id,
-      number: invoices.number,
-      companyId: invoices.companyId,
-      tradeId: invoices.tradeId,
-      companyName: companies.name,
-      paidCents: invoices.paidCents,
-      openCents: invoices.openCents,
-    })
-    .from(invoices)
-    .leftJoin(companies, eq(companies.id, invoices.companyId))
-    .where(
-      and(
-        eq(invoices.projectId, projectId),
-        ne(invoices.kind, "credit_note"),
-        sql`${invoices.id} is not ${creditNoteId}`,
-        companyId === null ? undefined : or(eq(invoices.companyId, companyId), isLinked),
-      ),
-    )
-    .orderBy(desc(invoices.invoiceDate), desc(invoices.createdAt))
+  const isCreditable = and(
+    eq(invoices.projectId, projectId),
+    ne(invoices.kind, "credit_note"),
+    sql`${invoices.id} is not ${creditNoteId}`,
+    companyId === null ? undefined : or(eq(invoices.companyId, companyId), isLinked),
+  )
+  return listOptionRows(request, {
+    id: invoices.id,
+    searchTextColumns: [invoices.searchText, companies.nameSearchText],
+    selectRows: (condition, limit) =>
+      executor
+        .select({
+          id: invoices.id,
+          number: invoices.number,
+          companyId: invoices.companyId,
+          tradeId: invoices.tradeId,
+          companyName: companies.name,
+          paidCents: invoices.paidCents,
+          openCents: invoices.openCents,
+        })
+        .from(invoices)
+        .leftJoin(companies, eq(companies.id, invoices.companyId))
+        .where(and(isCreditable, condition))
+        .orderBy(desc(invoices.invoiceDate), desc(invoices.createdAt))
+        .limit(limit),
+  })
 }

@@ -19,6 +19,7 @@ import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
 import { useFormatters } from "@/hooks/use-formatters"
+import { useOptionRows, type OptionRows } from "@/hooks/use-option-rows"
 import { useServiceContext } from "@/hooks/use-service-context"
 
 /** The form values that select other records. */
@@ -95,14 +96,13 @@ export function useDuplicateInvoiceDateQuery(
   )
 }
 
-export function useCreditableInvoicesQuery(
+export function useCreditableInvoiceOptions(
   creditNoteId: string | null,
   creditNote: InvoiceInput,
-): UseQueryResult<CreditableInvoice[]> {
-  const { projectId, companyId, creditedInvoiceId } = creditNote
-  return useDatabaseQuery(
-    ["creditableInvoices", creditNoteId, projectId, companyId, creditedInvoiceId],
-    (executor) => listCreditableInvoices(executor, creditNoteId, creditNote),
-    { placeholderData: keepPreviousData },
+): OptionRows<CreditableInvoice> {
+  return useOptionRows(
+    ["creditableInvoiceRows", creditNoteId, creditNote.projectId, creditNote.companyId],
+    creditNote.creditedInvoiceId,
+    (executor, request) => listCreditableInvoices(executor, creditNoteId, creditNote, request),
   )
 }

@@ -7,7 +7,7 @@ import { Banner } from "@/components/ui/banner"
 import type { Option } from "@/components/ui/option"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import { joinTexts } from "@/domain/join-texts"
-import { useCreditableInvoicesQuery } from "@/hooks/finances/use-invoice-form-queries"
+import { useCreditableInvoiceOptions } from "@/hooks/finances/use-invoice-form-queries"
 import { useInvoicePreview } from "@/hooks/finances/use-invoice-preview"
 import { useFormatters } from "@/hooks/use-formatters"
 
@@ -17,33 +17,32 @@ export function CreditedInvoiceField(): ReactElement {
   const { control, setValues } = useFormContext<InvoiceFormValues>()
   const { project, invoiceId, invoice, creditableCents } = useInvoicePreview()
   const { creditedInvoiceId } = invoice
-  const invoices = useCreditableInvoicesQuery(invoiceId, invoice).data
-  const paidCents = invoices?.find(({ id }) => id === creditedInvoiceId)?.paidCents ?? 0
+  const { rows: invoices, isCurrent, paging } = useCreditableInvoiceOptions(invoiceId, invoice)
+  const paidCents = invoices.find(({ id }) => id === creditedInvoiceId)?.paidCents ?? 0
   const isOverpaidByLink =
     paidCents > 0 && creditableCents !== null && paidCents > creditableCents - invoice.grossCents
 
-  const options = useMemo((): Option[] => {
-    if (invoices === undefined) return []
-    const invoiceOptions = invoices.map(({ id, number, companyName, openCents }) => ({
-      value: id,
-      label: number,
-      sublabel: joinTexts([
-        companyName,
-        t("finances.hints.open", { amount: formatMoney(openCents, project.currency) }),
-      ]),
-    }))
-    // A restored draft can name an invoice that was deleted since. It must stay clearable.
-    const isDeleted =
-      creditedInvoiceId !== null && !invoices.some(({ id }) => id === creditedInvoiceId)
-    if (!isDeleted) return invoiceOptions
-    return [
-      { value: creditedInvoiceId, label: t("finances.form.deletedInvoice") },
-      ...invoiceOptions,
-    ]
-  }, [invoices, creditedInvoiceId, project.currency, formatMoney, t])
+  const invoiceOptions = useMemo(
+    () =>
+      invoices.map(({ id, number, companyName, openCents }) => ({
+        value: id,
+        label: number,
+        sublabel: joinTexts([
+          companyName,
+          t("finances.hints.open", { amount: formatMoney(openCents, project.currency) }),
+        ]),
+      })),
+    [invoices, project.currency, formatMoney, t],
+  )
+  // A restored draft can name an invoice that was deleted since. It must stay clearable.
+  const isDeleted =
+    isCurrent && creditedInvoiceId !== null && !invoices.some(({ id }) => id === creditedInvoiceId)
+  const options: Option[] = isDeleted
+    ? [{ value: creditedInvoiceId, label: t("finances.form.deletedInvoice") }, ...invoiceOptions]
+    : invoiceOptions
 
   function copyCompanyAndTrade(selectedId: string): void {
-    const selectedInvoice = invoices?.find(({ id }) => id === selectedId)
+    const selectedInvoice = invoices.find(({ id }) => id === selectedId)
     if (selectedInvoice === undefined) return
     setValues({
       companyId: selectedInvoice.companyId ?? "",
@@ -59,6 +58,7 @@ export function CreditedInvoiceField(): ReactElement {
         label={t("finances.fields.creditedInvoice")}
         hint={t("finances.form.creditedInvoiceHint")}
         options={options}
+        paging={paging}
         isClearable
         onValueChange={copyCompanyAndTrade}
       />
