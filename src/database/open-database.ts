@@ -16,6 +16,9 @@ export class DatabaseOpenError extends Error {
   }
 }
 
+/** With the default of 2,000, each search of 10,000 records would read its tables from disk again. */
+const PAGE_CACHE_KIBIBYTES = 16_384
+
 const PRAGMAS_SQL = `
 PRAGMA busy_timeout = 5000;
 PRAGMA journal_mode = WAL;
@@ -23,6 +26,7 @@ PRAGMA synchronous = FULL;
 PRAGMA foreign_keys = ON;
 PRAGMA secure_delete = ON;
 PRAGMA temp_store = MEMORY;
+PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};
 `
 
 /** Sets the pragmas, which SQLite resets on every open, and returns the schema version. */

@@ -1,5 +1,4 @@
 import { addMonths } from "date-fns/addMonths"
-import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths"
 
 import { getCalendarDate, parseCalendarDate } from "@/domain/calendar-date"
 
@@ -17,11 +16,15 @@ export function getMonthStartDate(month: string): string {
   return `${month}-01`
 }
 
+/** Returns the number of months since January of year 0. */
+function parseMonthIndex(month: string): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1
+}
+
 function listEmptyMonths(previousMonth: string, nextMonth: string): MonthlySpending[] {
+  const monthCount = parseMonthIndex(nextMonth) - parseMonthIndex(previousMonth) - 1
+  if (monthCount === 0 || monthCount > MAX_EMPTY_MONTH_COUNT) return []
   const start = parseCalendarDate(getMonthStartDate(previousMonth))
-  const end = parseCalendarDate(getMonthStartDate(nextMonth))
-  const monthCount = differenceInCalendarMonths(end, start) - 1
-  if (monthCount > MAX_EMPTY_MONTH_COUNT) return []
   return Array.from({ length: monthCount }, (_, index) => ({
     month: getCalendarDate(addMonths(start, index + 1)).slice(0, 7),
     spentCents: 0,

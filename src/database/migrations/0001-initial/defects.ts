@@ -40,6 +40,7 @@ CREATE TABLE defect_events (
   search_text TEXT NOT NULL
 ) STRICT;
 CREATE UNIQUE INDEX defect_events_by_defect ON defect_events (defect_id, sort_index);
+CREATE INDEX commented_defect_events ON defect_events (search_text) WHERE search_text <> '';
 
 CREATE TRIGGER reject_defect_event_update BEFORE UPDATE ON defect_events
 BEGIN

@@ -38,7 +38,11 @@ CREATE TABLE invoices (
   overpaid_cents INTEGER NOT NULL,
   search_text TEXT NOT NULL
 ) STRICT;
-CREATE INDEX invoices_by_project ON invoices (project_id, invoice_date, created_at, id);
+CREATE INDEX invoices_by_project ON invoices (project_id, invoice_date, created_at, id, kind);
+CREATE INDEX invoice_amounts_by_trade ON invoices (
+  project_id, trade_id, total_net_cents, gross_cents, paid_cents, open_cents, overpaid_cents,
+  deduction_cents, retained_cents, discount_cents, discount_taken, discount_deadline, due_date
+);
 CREATE INDEX invoices_by_number ON invoices (project_id, number COLLATE NOCASE);
 CREATE INDEX invoices_by_company ON invoices (company_id, open_cents);
 CREATE INDEX invoices_by_trade ON invoices (trade_id);
@@ -55,6 +59,8 @@ CREATE INDEX invoices_by_billing_series
   ON invoices (billing_series_id, invoice_date, created_at) WHERE billing_series_id IS NOT NULL;
 CREATE INDEX series_invoices_by_company_and_trade
   ON invoices (project_id, company_id, trade_id) WHERE billing_series_id IS NOT NULL;
+CREATE INDEX series_invoices_by_project
+  ON invoices (project_id, invoice_date, created_at) WHERE billing_series_id IS NOT NULL;
 
 CREATE TABLE invoice_vat_lines (
   id TEXT PRIMARY KEY,
