@@ -15,6 +15,7 @@ const untranspiledPackages = [
   "expo",
   "@expo",
   "@nodable",
+  "exifreader",
   "@shopify/flash-list",
   "lucide-react-native",
   "uniwind",

@@ -31,10 +31,13 @@ import { StorageScreen } from "@/screens/settings/storage-screen"
 
 const Stack = createNativeStackNavigator<StackParams>()
 
+/** From iOS 26 the back swipe starts anywhere by default, where it competes with sideways drags. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
 /** No screen uses a modal presentation, because a native modal would cover the lock screen. */
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteContainer}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderRouteContainer}>
       <Stack.Screen name="Home" component={DrawerNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen
@@ -77,7 +80,11 @@ export function StackNavigator(): ReactElement {
         component={PhotoMarkupScreen}
         options={{ gestureEnabled: false }}
       />
-      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+      <Stack.Screen
+        name="DocumentViewer"
+        component={DocumentViewerScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="SenderForm" component={SenderFormScreen} />
       <Stack.Screen name="Storage" component={StorageScreen} />
     </Stack.Navigator>

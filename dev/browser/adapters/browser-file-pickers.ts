@@ -1,7 +1,6 @@
-import { parse as parseExif } from "exifr"
-
 import type { DocumentPicker } from "@/device/document-picker"
-import type { PhotoPicker, PhotoPickResult } from "@/device/photo-picker"
+import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/device/photo-picker"
+import { readImageMetadata } from "@/formats/image/read-image-metadata"
 
 import { getDeviceState } from "../device-state"
 import { writeTemporaryBlob } from "./browser-file-store"
@@ -25,23 +24,15 @@ function chooseFiles(options: { accept?: string; multiple?: boolean }): Promise<
   })
 }
 
-async function readTakenAt(file: File): Promise<string | null> {
-  // The parser rejects an unknown format. Reporting such a file is the image processor's job.
-  const tags = await parseExif(file, ["DateTimeOriginal"]).catch(() => undefined)
-  const captureTime: unknown = tags?.DateTimeOriginal
-  return captureTime instanceof Date ? captureTime.toISOString() : null
+async function convertPhotoFile(file: File): Promise<PickedPhoto> {
+  const { takenAt } = await readImageMetadata(new Uint8Array(await file.arrayBuffer()))
+  return { uri: await writeTemporaryBlob(file), takenAt }
 }
 
 async function choosePhotos({ multiple }: { multiple: boolean }): Promise<PhotoPickResult> {
   const files = await chooseFiles({ accept: "image/*", multiple })
   if (files.length === 0) return { status: "cancelled" }
-  const photos = await Promise.all(
-    files.map(async (file) => ({
-      uri: await writeTemporaryBlob(file),
-      takenAt: await readTakenAt(file),
-    })),
-  )
-  return { status: "picked", photos }
+  return { status: "picked", photos: await Promise.all(files.map(convertPhotoFile)) }
 }
 
 export const browserPhotoPicker: PhotoPicker = {

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState, useSyncExternalStore } from "react"
 import { View } from "react-native"
+import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { LockView } from "@/components/lock/lock-view"
 import { MissingPasscodeNotice } from "@/components/lock/missing-passcode-notice"
@@ -41,14 +42,15 @@ export function LockGate({ children }: LockGateProps): ReactElement {
   return (
     <LockControllerContext value={controller}>
       <View className="flex-1">
+        {lastOutcome === "no_passcode" && lockEnabled && <MissingPasscodeNotice />}
         <View
           collapsable={false}
           aria-hidden={isLocked}
           className={isLocked ? "pointer-events-none flex-1 opacity-0" : "flex-1"}
         >
-          {hasBeenUnlocked && children}
+          {/* Below the notice, the screens need no top inset. */}
+          <SafeAreaProvider>{hasBeenUnlocked && children}</SafeAreaProvider>
         </View>
-        {lastOutcome === "no_passcode" && lockEnabled && <MissingPasscodeNotice />}
         {isLocked && (
           <LockView
             hasFailed={lastOutcome === "failed"}

@@ -7,16 +7,20 @@ import { Banner } from "@/components/ui/banner"
 
 export function MissingPasscodeNotice(): ReactElement | null {
   const { t } = useTranslation()
-  const { bottom, left, right } = useSafeAreaInsets()
+  const insets = useSafeAreaInsets()
   const [isDismissed, setIsDismissed] = useState(false)
   if (isDismissed) return null
 
   return (
-    <View className="absolute m-4 rounded-xl bg-background" style={{ bottom, left, right }}>
+    <View
+      className="bg-background"
+      style={{ paddingTop: insets.top, paddingRight: insets.right, paddingLeft: insets.left }}
+    >
       <Banner
         tone="warning"
         title={t("lock.noPasscodeTitle")}
         message={t("lock.noPasscodeMessage")}
+        className="mx-4 mt-3"
         onDismiss={() => setIsDismissed(true)}
       />
     </View>

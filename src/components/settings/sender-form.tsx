@@ -5,9 +5,14 @@ import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
 import { FormSection } from "@/components/form/form-section"
 import { TextField } from "@/components/form/text-field"
 import { Text } from "@/components/ui/text"
-import type { SenderFormValues } from "@/domain/settings/sender-form"
+import { updateSettings } from "@/database/repositories/settings-repository"
+import {
+  SENDER_RECORD_ID,
+  senderFormSchema,
+  type SenderFormValues,
+} from "@/domain/settings/sender-form"
+import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
-import { useSenderForm } from "@/hooks/settings/use-sender-form"
 
 export interface SenderFormProps {
   session: FormSession<SenderFormValues>
@@ -15,7 +20,14 @@ export interface SenderFormProps {
 
 export function SenderForm({ session }: SenderFormProps): ReactElement {
   const { t } = useTranslation()
-  const draftForm = useSenderForm(session)
+  const draftForm = useDraftForm({
+    session,
+    schema: senderFormSchema,
+    async saveRecord(transaction, sender) {
+      await updateSettings(transaction, { sender })
+      return SENDER_RECORD_ID
+    },
+  })
   const { control } = draftForm.form
 
   return (

@@ -4,9 +4,12 @@ import { shareAsync } from "expo-sharing"
 import { AppState, Linking, Platform } from "react-native"
 
 import { createExpoAdapters } from "@/device/expo/create-expo-adapters"
-import { isDomWebViewAvailable } from "@/device/expo/dom-web-view"
 
 jest.mock("@react-native-community/datetimepicker", () => ({}))
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  requireOptionalNativeModule: () => null,
+}))
 jest.mock("expo-image", () => ({}))
 jest.mock("expo-intent-launcher", () => ({}))
 jest.mock("expo-contacts", () => ({ ContactField: {} }))
@@ -15,7 +18,6 @@ jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }))
 jest.mock("expo-screen-capture")
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 jest.mock("expo-sqlite", () => ({}))
-jest.mock("@/device/expo/dom-web-view")
 
 const adapters = createExpoAdapters()
 
@@ -64,6 +66,13 @@ test("the device locale has every language and the first region", () => {
   })
 })
 
+test.each(["EEA", ""])("the invalid region code %j is dropped", (regionCode) => {
+  const getLocalesMock: jest.Mock = jest.mocked(getLocales)
+  getLocalesMock.mockReturnValue([{ languageCode: "de", regionCode, currencyCode: "EUR" }])
+
+  expect(adapters.localization.getDeviceLocale().regionCode).toBeNull()
+})
+
 test.each([
   ["active", "active"],
   ["background", "background"],
@@ -92,9 +101,7 @@ test.each([
 )
 
 test("the PDF rasterizer is unavailable without the native WebView", async () => {
-  jest.mocked(isDomWebViewAvailable).mockReturnValue(false)
-
-  const result = createExpoAdapters().pdfRasterizer.openDocument("file:///plan.pdf")
+  const result = adapters.pdfRasterizer.openDocument("file:///plan.pdf")
 
   await expect(result).rejects.toMatchObject({ reason: "unavailable" })
 })

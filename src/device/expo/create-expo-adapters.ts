@@ -10,7 +10,7 @@ import { expoDatePicker } from "@/device/expo/expo-date-picker"
 import { expoDirectoryExporter } from "@/device/expo/expo-directory-exporter"
 import { expoDocumentPicker } from "@/device/expo/expo-document-picker"
 import { createExpoFileStore } from "@/device/expo/expo-file-store"
-import { createExpoFileViewer } from "@/device/expo/expo-file-viewer"
+import { expoFileViewer } from "@/device/expo/expo-file-viewer"
 import { expoImageProcessor } from "@/device/expo/expo-image-processor"
 import { expoLocalization } from "@/device/expo/expo-localization"
 import { createExpoNotificationScheduler } from "@/device/expo/expo-notification-scheduler"
@@ -32,7 +32,7 @@ export function createExpoAdapters(): DeviceAdapters {
     directoryExporter: Platform.OS === "android" ? expoDirectoryExporter : null,
     documentPicker: expoDocumentPicker,
     fileStore,
-    fileViewer: createExpoFileViewer(),
+    fileViewer: expoFileViewer,
     imageProcessor: expoImageProcessor,
     linkOpener: {
       openSystemSettings: () => Linking.openSettings(),

@@ -1,13 +1,12 @@
 import { File } from "expo-file-system"
 import { startActivityAsync } from "expo-intent-launcher"
 
-import { createExpoFileViewer } from "@/device/expo/expo-file-viewer"
+import { expoFileViewer } from "@/device/expo/expo-file-viewer"
 
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }))
 
-const fileViewer = createExpoFileViewer()
-if (fileViewer.presentation !== "external") throw new Error('presentation must be "external"')
-const { openFile } = fileViewer
+if (expoFileViewer.presentation !== "external") throw new Error('presentation must be "external"')
+const { openFile } = expoFileViewer
 
 test("passes a content URI with a read grant to another app", async () => {
   jest.spyOn(File.prototype, "contentUri", "get").mockReturnValue("content://files/plan.pdf")

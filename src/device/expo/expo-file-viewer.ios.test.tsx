@@ -1,25 +1,38 @@
-import { render, screen } from "@testing-library/react-native"
+import { fireEvent, render, screen } from "@testing-library/react-native"
+import { NativeModules } from "react-native"
 
-import { isDomWebViewAvailable } from "@/device/expo/dom-web-view"
-import { createExpoFileViewer } from "@/device/expo/expo-file-viewer"
+import { expoFileViewer } from "@/device/expo/expo-file-viewer"
 
-jest.mock("@expo/dom-webview", () => ({ WebView: "WebView" }))
-jest.mock("@/device/expo/dom-web-view")
+const decideNavigation = jest.fn()
+
+// Only the native module is replaced, so the library's own origin check decides.
+NativeModules.RNCWebViewModule = {
+  shouldStartLoadWithLockIdentifier: (isAllowed: boolean) => decideNavigation(isAllowed),
+}
+
+async function renderNativeWebView() {
+  if (expoFileViewer.presentation !== "inline") throw new Error('presentation must be "inline"')
+  await render(<expoFileViewer.PdfView fileUri="file:///plan.pdf" />)
+  const [webView] = screen.container.queryAll((element) => element.type === "RNCWebView")
+  if (webView === undefined) throw new Error("PdfView rendered no RNCWebView")
+  return webView
+}
 
 test("loads the PDF into a WebView", async () => {
-  jest.mocked(isDomWebViewAvailable).mockReturnValue(true)
-  const fileViewer = createExpoFileViewer()
-  if (fileViewer.presentation !== "inline") throw new Error('presentation must be "inline"')
-
-  await render(<fileViewer.PdfView fileUri="file:///plan.pdf" />)
-
-  expect(screen.root).toHaveProp("source", { uri: "file:///plan.pdf" })
+  expect(await renderNativeWebView()).toHaveProp("source", { uri: "file:///plan.pdf" })
 })
 
-test("is unavailable without the native WebView", async () => {
-  jest.mocked(isDomWebViewAvailable).mockReturnValue(false)
-  const fileViewer = createExpoFileViewer()
-  if (fileViewer.presentation !== "external") throw new Error('presentation must be "external"')
+test.each([
+  ["file:///plan.pdf", true],
+  ["https://example.com/", false],
+])("a navigation to %s is allowed: %s", async (url, expectedIsAllowed) => {
+  await fireEvent(await renderNativeWebView(), "shouldStartLoadWithRequest", {
+    nativeEvent: { url },
+  })
 
-  expect(await fileViewer.openFile("file:///plan.pdf", "application/pdf")).toBe("unavailable")
+  expect(decideNavigation).toHaveBeenLastCalledWith(expectedIsAllowed)
+})
+
+test("a long press on a link loads no preview", async () => {
+  expect(await renderNativeWebView()).toHaveProp("allowsLinkPreview", false)
 })

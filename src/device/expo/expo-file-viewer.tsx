@@ -1,16 +1,24 @@
-import { WebView } from "@expo/dom-webview"
 import { File } from "expo-file-system"
 import { startActivityAsync } from "expo-intent-launcher"
 import type { ReactElement } from "react"
 import { Platform } from "react-native"
+import { WebView } from "react-native-webview"
 
-import { isDomWebViewAvailable } from "@/device/expo/dom-web-view"
 import type { FileViewer } from "@/device/file-viewer"
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1
 
+/** A tapped link to any other origin opens in the system browser, so the app loads no web page. */
+const ALLOWED_ORIGINS = ["file://*"]
+
 function PdfView({ fileUri }: { fileUri: string }): ReactElement {
-  return <WebView source={{ uri: fileUri }} />
+  return (
+    <WebView
+      source={{ uri: fileUri }}
+      originWhitelist={ALLOWED_ORIGINS}
+      allowsLinkPreview={false}
+    />
+  )
 }
 
 async function startViewIntent(
@@ -31,8 +39,7 @@ async function startViewIntent(
   }
 }
 
-export function createExpoFileViewer(): FileViewer {
-  if (Platform.OS === "android") return { presentation: "external", openFile: startViewIntent }
-  if (isDomWebViewAvailable()) return { presentation: "inline", PdfView }
-  return { presentation: "external", openFile: async () => "unavailable" }
-}
+export const expoFileViewer: FileViewer =
+  Platform.OS === "android"
+    ? { presentation: "external", openFile: startViewIntent }
+    : { presentation: "inline", PdfView }

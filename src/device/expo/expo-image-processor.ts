@@ -1,10 +1,14 @@
 import { Image, type ImageLoadOptions, type ImageRef } from "expo-image"
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator"
+import { Platform } from "react-native"
 
+import { saveImage } from "@/device/expo/save-image"
 import type { CropRegion, ImageProcessor, JpegFile } from "@/device/image-processor"
 
+const OPAQUE_FORMAT_PATTERN = /\.(jpe?g|hei[cf])$/i
+
 /** expo-image downsamples while decoding; the manipulator would decode every source pixel. */
-async function withDecodedImage<Result>(
+async function runWithDecodedImage<Result>(
   uri: string,
   options: ImageLoadOptions,
   processImage: (image: ImageRef) => Promise<Result>,
@@ -20,12 +24,17 @@ async function withDecodedImage<Result>(
 }
 
 async function saveJpeg(context: ImageManipulatorContext, quality: number): Promise<JpegFile> {
-  const image = await context.renderAsync().finally(() => context.release())
+  const file = await saveImage(context, { format: SaveFormat.JPEG, compress: quality })
+  return { uri: file.uri, widthPixels: file.width, heightPixels: file.height }
+}
+
+async function saveJpegOnWhite(image: ImageRef, quality: number): Promise<JpegFile> {
+  const { createOpaqueCopy } = await import("@/device/expo/opaque-copy")
+  const opaqueFile = await createOpaqueCopy(image)
   try {
-    const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })
-    return { uri: file.uri, widthPixels: file.width, heightPixels: file.height }
+    return await saveJpeg(ImageManipulator.manipulate(opaqueFile?.uri ?? image), quality)
   } finally {
-    image.release()
+    opaqueFile?.delete()
   }
 }
 
@@ -48,13 +57,17 @@ function cropImage(
 export const expoImageProcessor: ImageProcessor = {
   createJpeg(sourceUri, { maxEdgePixels, quality }) {
     const loadOptions = { maxWidth: maxEdgePixels, maxHeight: maxEdgePixels }
-    return withDecodedImage(sourceUri, loadOptions, (image) =>
-      saveJpeg(ImageManipulator.manipulate(image), quality),
+    // iOS encodes transparent pixels as white. Android makes them black, like the lines of a plan.
+    const needsBackground = Platform.OS === "android" && !OPAQUE_FORMAT_PATTERN.test(sourceUri)
+    return runWithDecodedImage(sourceUri, loadOptions, (image) =>
+      needsBackground
+        ? saveJpegOnWhite(image, quality)
+        : saveJpeg(ImageManipulator.manipulate(image), quality),
     )
   },
 
   createCroppedJpegs(sourceUri, regions, { maxEdgePixels, quality }) {
-    return withDecodedImage(sourceUri, {}, async (image) => {
+    return runWithDecodedImage(sourceUri, {}, async (image) => {
       const files: JpegFile[] = []
       for (const region of regions) {
         files.push(await saveJpeg(cropImage(image, region, maxEdgePixels), quality))

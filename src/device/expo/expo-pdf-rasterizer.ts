@@ -1,4 +1,5 @@
-import { isDomWebViewAvailable } from "@/device/expo/dom-web-view"
+import { requireOptionalNativeModule } from "expo"
+
 import type { FileStore } from "@/device/file-store"
 import { type PdfRasterizer, PdfRasterizerError } from "@/device/pdf-rasterizer"
 import { createPdfjsRasterizer } from "@/device/pdfjs/create-pdfjs-rasterizer"
@@ -8,7 +9,8 @@ async function rejectAsUnavailable(): Promise<never> {
 }
 
 export function createExpoPdfRasterizer(fileStore: FileStore): PdfRasterizer {
-  if (isDomWebViewAvailable()) return createPdfjsRasterizer(fileStore)
+  // Some Expo Go builds lack this native view and crash when it is rendered.
+  if (requireOptionalNativeModule("ExpoDomWebViewModule")) return createPdfjsRasterizer(fileStore)
   return {
     HostView: () => null,
     openDocument: rejectAsUnavailable,

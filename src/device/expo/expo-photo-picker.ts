@@ -1,4 +1,3 @@
-import { parseISO } from "date-fns/parseISO"
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
@@ -11,23 +10,13 @@ import {
 
 import { hasErrorCode } from "@/device/expo/error-code"
 import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/device/photo-picker"
-import { instantSchema } from "@/domain/entities/column-schemas"
+import { parseCaptureTime } from "@/domain/attachments/capture-time"
 
 /** Any `quality` below 1 makes Android decode the full-size image. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"], quality: 1, exif: true }
 
-/** EXIF stores `YYYY:MM:DD HH:mm:ss`. Without an offset tag it is read as device-local time. */
-function parseCaptureTime(exif: Record<string, unknown>): string | null {
-  const { DateTimeOriginal: dateTime, OffsetTimeOriginal: offset } = exif
-  if (typeof dateTime !== "string") return null
-  const isoDateTime = dateTime.replace(/^(\d{4}):(\d{2}):(\d{2}) /, "$1-$2-$3T")
-  const captureTime = parseISO(typeof offset === "string" ? isoDateTime + offset : isoDateTime)
-  // An offset can push the year outside 0000 to 9999, and an import would reject that instant.
-  return instantSchema.safeParse(captureTime.toJSON()).data ?? null
-}
-
 function convertAsset({ uri, exif }: ImagePickerAsset): PickedPhoto {
-  return { uri, takenAt: parseCaptureTime(exif ?? {}) }
+  return { uri, takenAt: parseCaptureTime(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) }
 }
 
 function convertResult(result: ImagePickerResult): PhotoPickResult {

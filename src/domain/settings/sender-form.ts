@@ -3,6 +3,9 @@ import { z } from "zod"
 import type { Sender } from "@/domain/entities/settings"
 import { optionalEmailField, optionalLongTextField, optionalNameField } from "@/domain/form-fields"
 
+/** The sender is a row of the settings table, so its key serves as the record's id. */
+export const SENDER_RECORD_ID = "sender"
+
 export type SenderFormValues = Record<keyof Sender, string>
 
 /** Yields null when every field is empty. */

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
 import { SenderForm } from "@/components/settings/sender-form"
-import { useSenderFormSessionQuery } from "@/hooks/settings/use-sender-form"
+import { useSenderFormSessionQuery } from "@/hooks/settings/use-form-session-queries"
 
 export function SenderFormScreen(): ReactElement {
   const sessionQuery = useSenderFormSessionQuery()

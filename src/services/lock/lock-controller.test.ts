@@ -178,6 +178,27 @@ describe("while a prompt is open", () => {
     expect(controller.getState().isLocked).toBe(true)
   })
 
+  test("a return from Android's passcode screen opens no second prompt", async () => {
+    deferNextPrompt()
+    await startController({ isLocked: true })
+
+    await simulateBackground(1000)
+
+    expect(adapters.authenticator.prompts).toHaveLength(1)
+  })
+
+  test("a retry after a return from the background replaces a prompt that never ends", async () => {
+    deferNextPrompt()
+    const controller = await startController({ isLocked: true })
+    await simulateBackground(1000)
+
+    adapters.authenticator.queueResult("success")
+    void controller.authenticateUser(PROMPT)
+    await flushPromises()
+
+    expect(controller.getState().isLocked).toBe(false)
+  })
+
   test("a second call opens no second prompt", async () => {
     const controller = await startController({ isLocked: false })
 

@@ -90,10 +90,13 @@ export function createLockController(
     if (backgroundStart && hasLockTimeoutElapsed(backgroundStart, readClock())) {
       updateState({ isLocked: true, lastOutcome: null })
     }
+    // Closing a prompt also activates the app, so prompting on every activation would never end.
+    const shouldPrompt = state.isLocked && state.lastOutcome === null && !pendingAuthentication
+    // Android never shows or ends a prompt that was requested while the app left the foreground.
+    if (backgroundStart) pendingAuthentication = null
     backgroundStart = null
     updateState({ isInBackground: false })
-    // Closing a prompt also activates the app, so prompting on every activation would never end.
-    if (state.isLocked && state.lastOutcome === null) void authenticateUser(unlockPrompt)
+    if (shouldPrompt) void authenticateUser(unlockPrompt)
   }
 
   return {
