@@ -66,7 +66,7 @@ test("Save and next reopens the camera for a defect with the same location and c
   context.adapters.photoPicker.queuePhoto()
   await pressButton("Save and next")
 
-  await screen.findByText("#2")
+  await screen.findByText("#2 · Haus Lindenweg")
   expect(await screen.findByRole("button", { name: "Photo 1" })).toBeOnTheScreen()
   expect(context.adapters.photoPicker.openedSources).toEqual(["camera", "camera"])
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("")

@@ -70,6 +70,7 @@ export function AttachmentField({
 
   return (
     <View className="gap-3">
+      <PickFailureBanner picker={picker} />
       <RemovableAttachmentList
         attachments={[...savedAttachments, ...draft.addedAttachments]}
         isAdding={picker.isPending}
@@ -87,7 +88,6 @@ export function AttachmentField({
           ))}
         </View>
       </RemovableAttachmentList>
-      <PickFailureBanner picker={picker} />
     </View>
   )
 }

@@ -11,6 +11,9 @@ import type { PinPosition } from "@/domain/entities/drawing"
 
 const ASPECT_RATIO = 3 / 2
 
+/** Closer to the excerpt's top edge, the head of an upright pin would be clipped. */
+const MIN_UPRIGHT_Y_FRACTION = 0.2
+
 export interface DrawingExcerptCardProps {
   drawing: DrawingWithImage
   position: PinPosition
@@ -42,11 +45,12 @@ export function DrawingExcerptCard({
     width: formatPercentage(imageSize.widthPixels / region.widthPixels),
     height: formatPercentage(imageSize.heightPixels / region.heightPixels),
   }
+  const isFlipped = pin.yFraction < MIN_UPRIGHT_Y_FRACTION
   const pinStyle = {
     left: formatPercentage(pin.xFraction),
     top: formatPercentage(pin.yFraction),
     marginLeft: -PIN_WIDTH / 2,
-    marginTop: -PIN_HEIGHT,
+    marginTop: isFlipped ? 0 : -PIN_HEIGHT,
   }
 
   return (
@@ -62,7 +66,7 @@ export function DrawingExcerptCard({
           <DrawingImage drawing={drawing} />
         </View>
         <View className="absolute" style={pinStyle}>
-          <PinShape defect={defect} />
+          <PinShape defect={defect} isFlipped={isFlipped} />
         </View>
       </Pressable>
       <View className="flex-row items-center gap-2 border-t border-border pr-1 pl-4">

@@ -36,17 +36,26 @@ export interface PinShapeProps {
   /** Null for a defect that is not saved yet. */
   defect: PinDefect | null
   isHighlighted?: boolean
+  /** Puts the tip at the top centre instead. */
+  isFlipped?: boolean
 }
 
 /**
  * A pin in a box of `PIN_WIDTH` by `PIN_HEIGHT`, with its tip at the bottom centre. It always has the
  * dark theme's bright status colours, which are the easiest to tell apart on white paper.
  */
-export function PinShape({ defect, isHighlighted = false }: PinShapeProps): ReactElement {
+export function PinShape({
+  defect,
+  isHighlighted = false,
+  isFlipped = false,
+}: PinShapeProps): ReactElement {
   const { icon, tone } = getPinAppearance(defect, useToday())
   return (
     <ScopedTheme theme="dark">
-      <View className="items-center justify-end" style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}>
+      <View
+        className={twMerge("items-center justify-end", isFlipped && "flex-col-reverse")}
+        style={{ width: PIN_WIDTH, height: PIN_HEIGHT }}
+      >
         <View
           className={twMerge(
             "h-7 min-w-7 flex-row items-center justify-center gap-0.5 rounded-full border border-black px-1.5",
@@ -65,6 +74,7 @@ export function PinShape({ defect, isHighlighted = false }: PinShapeProps): Reac
           className={twMerge(
             "-mt-px border-t-[10px] border-r-[6px] border-l-[6px] border-r-transparent border-l-transparent",
             COLOR_CLASS_NAMES[tone].tip,
+            isFlipped && "mt-0 -mb-px rotate-180",
           )}
         />
       </View>

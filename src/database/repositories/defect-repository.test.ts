@@ -121,6 +121,7 @@ describe("history", () => {
 
     expect((await getHistory(defectId)).slice(1)).toMatchObject([
       { kind: "company", fromValue: null, toValue: "Elektro Huber" },
+      { kind: "company", fromValue: "Elektro Huber", toValue: null },
     ])
   })
 
