@@ -61,7 +61,7 @@ async function storeDefectPhoto(
     kind: "photo",
     sortIndex: defect.number,
     title: null,
-    originalFileName: null,
+    originalFileName: `IMG_${defect.number}.jpg`,
     mimeType: JPEG_MIME_TYPE,
     fileUri,
     sizeBytes: blob.size,
