@@ -24,4 +24,3 @@ export const vatAdjustmentCentsSchema = z
 /** A position from 0 to 1 along the width or height of an image. */
 export const fractionSchema = z.number().min(0).max(1)
 export const fractionPointSchema = z.object({ x: fractionSchema, y: fractionSchema })
-export type FractionPoint = z.infer<typeof fractionPointSchema>

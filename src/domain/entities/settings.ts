@@ -7,7 +7,7 @@ import { instantSchema, longTextSchema, nameSchema } from "@/domain/entities/col
 export const LANGUAGES = ["en", "de"] as const
 export type Language = (typeof LANGUAGES)[number]
 
-export const senderSchema = z.object({
+const senderSchema = z.object({
   name: nameSchema.nullable(),
   companyName: nameSchema.nullable(),
   address: longTextSchema.nullable(),
