@@ -41,6 +41,23 @@ describe("typed values", () => {
     expect(await screen.findByLabelText("Project name")).toHaveDisplayValue("Kita Nord")
   })
 
+  test("a form keeps its text while every database statement fails", async () => {
+    const context = await createTestContext()
+    await createProjectFixture(context)
+    const adapters = await renderApp(context.adapters)
+    await openProjectTab("Finances")
+    await pressButton("Add invoice or cost")
+    await pressButton("Cost")
+    await fillField("Title", "Skip hire")
+    await fillField("Net amount", "300")
+    adapters.sqlDriver.interceptor = () => Promise.reject(new Error("disk I/O error"))
+
+    await pressButton("Save")
+    await screen.findByText(/^This screen could not be updated/)
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Skip hire")
+  })
+
   test("a saved form leaves no draft", async () => {
     await startNewProject("Kita Nord")
     await pressButton("Save")

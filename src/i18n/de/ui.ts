@@ -18,6 +18,8 @@ export const ui: typeof english = {
   loading: "Wird geladen",
   noMatches: "Keine Treffer",
   noOptions: "Noch nichts zur Auswahl",
+  refreshError:
+    "Diese Ansicht konnte nicht aktualisiert werden. Gehen Sie zurück und öffnen Sie sie erneut.",
   retry: "Erneut versuchen",
   search: "Suchen",
   searchOrCreate: "Suchen oder anlegen",

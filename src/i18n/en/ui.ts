@@ -15,6 +15,7 @@ export const ui = {
   loading: "Loading",
   noMatches: "No matches",
   noOptions: "Nothing to choose from yet",
+  refreshError: "This screen could not be updated. Go back and open it again.",
   retry: "Try again",
   search: "Search",
   searchOrCreate: "Search or create",
