@@ -52,6 +52,8 @@ const config: ExpoConfig = {
     "./plugins/with-android-backup-exclusion",
     "./plugins/with-ios-backup-exclusion",
     "./plugins/with-minimal-android-permissions",
+    // An app built with Xcode 27 crashes at launch without the UIKit scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-image-picker", { microphonePermission: false }],
     ["expo-localization", { supportedLocales: ["en", "de"], supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png" }],

@@ -100,13 +100,17 @@ describe("Android", () => {
 })
 
 describe("iOS", () => {
+  test("adopts the scene life cycle", () => {
+    expect(readGeneratedFile("ios/Baufolio/Info.plist")).toContain("EXExpoAppSceneDelegate")
+  })
+
   test("has no push, iCloud or other entitlement", () => {
     expect(readGeneratedFile("ios/Baufolio/Baufolio.entitlements")).toContain("<dict/>")
   })
 
   test("excludes the data directory from backups before React Native starts", () => {
     expect(readGeneratedFile("ios/Baufolio/AppDelegate.swift")).toMatch(
-      /appendingPathComponent\("baufolio".+isExcludedFromBackup = true.+startReactNative/s,
+      /appendingPathComponent\("baufolio".+isExcludedFromBackup = true.+ExpoReactNativeFactory\(/s,
     )
   })
 
