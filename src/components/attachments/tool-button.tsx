@@ -7,6 +7,9 @@ import type { IconButtonProps } from "@/components/ui/icon-button"
 import { PressableScale } from "@/components/ui/pressable-scale"
 import { Text } from "@/components/ui/text"
 
+/** A larger label would break inside a word when three buttons share a row. */
+const MAX_FONT_SCALE = 1.5
+
 /** An icon above its label. The buttons of one row share its width equally. */
 export function ToolButton({
   icon,
@@ -27,7 +30,12 @@ export function ToolButton({
       {...props}
     >
       <Icon icon={icon} size={22} tone={appearance.tone} />
-      <Text variant="caption" tone={appearance.tone} className="text-center font-medium">
+      <Text
+        variant="caption"
+        tone={appearance.tone}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center font-medium"
+      >
         {label}
       </Text>
     </PressableScale>

@@ -7,6 +7,8 @@ import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 
 const ICON_BUTTON_WIDTH = 48
+/** A larger title would be cut between the buttons, and lose a record's number. */
+const MAX_FONT_SCALE = 1.4
 
 export interface ScreenHeaderProps {
   title: string
@@ -35,11 +37,22 @@ export function ScreenHeader({
         {left}
       </View>
       <View className="flex-1">
-        <Text role="heading" numberOfLines={1} className="text-center font-bold">
+        <Text
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="text-center font-bold"
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={1} className="text-center">
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="text-center"
+          >
             {subtitle}
           </Text>
         ) : null}

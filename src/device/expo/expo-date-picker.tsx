@@ -15,6 +15,8 @@ function CalendarView({
     <DateTimePicker
       mode="date"
       display="inline"
+      // The calendar keeps its native width.
+      style={{ alignSelf: "center" }}
       value={parseCalendarDate(date)}
       locale={locale}
       accessibilityLabel={accessibilityLabel}
