@@ -1,3 +1,5 @@
+import { Buffer } from "node:buffer"
+
 import fc from "fast-check"
 
 import { deleteCompany } from "@/database/repositories/company-repository"
@@ -170,13 +172,31 @@ test("a backup of two projects has equal rows and bytes after a restore", async 
   expect(readDataState(target.adapters)).toEqual(readDataState(source.adapters))
 })
 
-test("a file of several chunks and a table of several insert statements survive", async () => {
+async function repeatCreation(count: number, createRecord: () => Promise<unknown>) {
+  for (let index = 0; index < count; index += 1) await createRecord()
+}
+
+test.each<[string, (context: TestContext, projectId: string) => Promise<unknown>]>([
+  [
+    "a file of several chunks",
+    (context, projectId) =>
+      createDocumentFixture(context, projectId, {
+        bytes: Buffer.alloc(2.5 * 1024 ** 2, "1234567"),
+      }),
+  ],
+  [
+    "more files than one batch opens",
+    (context, projectId) => repeatCreation(33, () => createDocumentFixture(context, projectId)),
+  ],
+  [
+    "more rows than one statement inserts",
+    (context, projectId) => repeatCreation(101, () => createPhaseFixture(context, projectId)),
+  ],
+])("a project with %s has equal rows and bytes after export and import", async (_, addRecords) => {
   const source = await createTestContext()
   const target = await createSecondDevice()
   const projectId = await createProjectFixture(source)
-  const bytes = new Uint8Array(2.5 * 1024 ** 2).map((_, index) => index % 251)
-  await createDocumentFixture(source, projectId, { bytes })
-  for (let index = 0; index < 101; index += 1) await createPhaseFixture(source, projectId)
+  await addRecords(source, projectId)
 
   await importBytes(target, await exportProjectBytes(source, projectId))
 

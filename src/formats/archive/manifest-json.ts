@@ -8,6 +8,7 @@ import {
 } from "@/domain/archive/project-records"
 import { findInvalidIdPath } from "@/domain/archive/record-references"
 import { listAttachmentFileUris } from "@/domain/attachment-files"
+import { calendarDateSchema } from "@/domain/entities/column-schemas"
 import { deriveProjectAmounts } from "@/domain/finances/derive-project-amounts"
 import { BYTES_PER_MEGABYTE } from "@/domain/limits"
 import { ArchiveError } from "@/formats/archive/archive-error"
@@ -83,6 +84,18 @@ export function parseBackupManifest(bytes: Uint8Array): BackupManifest {
   return manifest
 }
 
+function assertValidDefects(records: ProjectRecords): void {
+  const { lastDefectNumber } = records.project
+  if (records.defects.some((defect) => defect.number > lastDefectNumber)) {
+    const message = `A defect's number exceeds lastDefectNumber ${lastDefectNumber}`
+    throw new ArchiveError("invalid_rows", message)
+  }
+  const deadlines = records.defectEvents
+    .filter(({ kind }) => kind === "deadline")
+    .flatMap(({ fromValue, toValue }) => [fromValue, toValue])
+  validateJson(z.array(calendarDateSchema.nullable()), deadlines)
+}
+
 function recomputeAmounts(records: ProjectRecords): ExportedRecords {
   const { invoices, costItems, violations } = deriveProjectAmounts(records)
   const [firstViolation] = violations
@@ -106,11 +119,7 @@ export function parseProjectManifest(bytes: Uint8Array): {
   if (invalidIdPath !== null) {
     throw new ArchiveError("dangling_rows", `${invalidIdPath} is repeated or refers to no row`)
   }
-  const { lastDefectNumber } = records.project
-  if (records.defects.some((defect) => defect.number > lastDefectNumber)) {
-    const message = `A defect's number exceeds lastDefectNumber ${lastDefectNumber}`
-    throw new ArchiveError("invalid_rows", message)
-  }
+  assertValidDefects(records)
   records.attachments.flatMap(listAttachmentFileUris).forEach(assertSafePath)
   return { exportedAt, records: recomputeAmounts(records) }
 }

@@ -11,8 +11,7 @@ import {
   ZIP64_END_RECORD,
 } from "@/formats/zip/zip-records"
 
-// No library fits here. fflate's streaming reader returns wrong bytes when an entry contains a zip
-// signature, and unzipit hides CRCs and needs DecompressionStream, which Hermes lacks.
+// docs/archive-format.md explains why no library reads the central directory.
 
 const MAX_COMMENT_BYTES = 0xffff
 /** About one million entries. */

@@ -1,5 +1,6 @@
 import { Zip, type ZipInputFile } from "fflate"
 
+import { clamp } from "@/domain/geometry"
 import { LOCAL_HEADER, RecordView } from "@/formats/zip/zip-records"
 
 /** Without a Unix origin, Info-ZIP ignores the UTF-8 flag of an entry's name. */
@@ -43,12 +44,24 @@ function completeLocalHeader(fflateHeader: Uint8Array, entry: StoredEntry): Uint
   return header
 }
 
+function buildInputFile({ path, sizeBytes, crc32, modifiedAt }: StoredEntry): ZipInputFile {
+  return {
+    filename: path,
+    size: sizeBytes,
+    crc: crc32,
+    compression: 0,
+    os: UNIX_ORIGIN,
+    attrs: REGULAR_FILE_ATTRIBUTES,
+    mtime: clamp(Date.parse(modifiedAt), MIN_TIME_MS, MAX_TIME_MS),
+  }
+}
+
 /** Streams uncompressed entries whose size and CRC-32 are known, without inspecting their bytes. */
 export class ZipWriter {
   private readonly outputChunks: Uint8Array[] = []
   private readonly zip = new Zip((error, chunk) => {
     if (error) throw error
-    if (chunk.length > 0) this.outputChunks.push(chunk)
+    this.outputChunks.push(chunk)
   })
   private readonly writeBytes: (bytes: Uint8Array) => Promise<void>
 
@@ -61,48 +74,38 @@ export class ZipWriter {
     entry: StoredEntry,
     readChunk: (offsetBytes: number) => Promise<Uint8Array>,
   ): Promise<void> {
-    const file: ZipInputFile = {
-      filename: entry.path,
-      size: entry.sizeBytes,
-      crc: entry.crc32,
-      compression: 0,
-      os: UNIX_ORIGIN,
-      attrs: REGULAR_FILE_ATTRIBUTES,
-      mtime: Math.min(Math.max(Date.parse(entry.modifiedAt), MIN_TIME_MS), MAX_TIME_MS),
-    }
+    const { path, sizeBytes } = entry
+    const file = buildInputFile(entry)
     this.zip.add(file)
-    // fflate emits the local header together with the first chunk.
-    file.ondata?.(null, EMPTY_CHUNK, false)
-    await this.writeBytes(completeLocalHeader(this.takeOutput(), entry))
 
     let offsetBytes = 0
-    while (offsetBytes < entry.sizeBytes) {
-      const chunk = await readChunk(offsetBytes)
+    do {
+      const chunk = sizeBytes === 0 ? EMPTY_CHUNK : await readChunk(offsetBytes)
+      const isFirstChunk = offsetBytes === 0
       offsetBytes += chunk.length
-      if (chunk.length === 0 || offsetBytes > entry.sizeBytes) {
-        throw new Error(`"${entry.path}" must have ${entry.sizeBytes} bytes, got ${offsetBytes}`)
+      const isLastChunk = offsetBytes === sizeBytes
+      if (offsetBytes > sizeBytes || (chunk.length === 0 && !isLastChunk)) {
+        throw new Error(`"${path}" must have ${sizeBytes} bytes, got ${offsetBytes}`)
       }
-      // fflate only counts the chunk and passes it on.
-      file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false)
-      await this.writeBytes(this.takeOutput())
-    }
 
-    file.ondata?.(null, EMPTY_CHUNK, true)
-    // Discards the data descriptor.
-    this.takeOutput()
+      // fflate emits the local header before the first chunk, and a data descriptor after the last.
+      file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLastChunk)
+      const firstOutput = this.takeFirstOutput()
+      if (isFirstChunk) await this.writeBytes(completeLocalHeader(firstOutput, entry))
+      await this.writeBytes(chunk)
+    } while (offsetBytes < sizeBytes)
   }
 
   async writeCentralDirectory(): Promise<void> {
     this.zip.end()
-    await this.writeBytes(this.takeOutput())
+    await this.writeBytes(this.takeFirstOutput())
   }
 
-  /** Returns the one chunk that fflate emitted for the last call. */
-  private takeOutput(): Uint8Array {
-    const chunk = this.outputChunks.pop()
-    if (chunk === undefined || this.outputChunks.length > 0) {
-      throw new Error("fflate must emit exactly one non-empty chunk per call")
-    }
+  /** Returns the first chunk that fflate has emitted since the last call, and discards the others. */
+  private takeFirstOutput(): Uint8Array {
+    const chunk = this.outputChunks[0]
+    if (chunk === undefined) throw new Error("fflate must emit its output synchronously")
+    this.outputChunks.length = 0
     return chunk
   }
 }

@@ -22,9 +22,10 @@ const ESTIMATED_MANIFEST_BYTES = 256 * 1024
  * out or exhaust the memory, and a restore needs none.
  */
 export async function createBackup(
-  { database, adapters }: ServiceContext,
+  context: ServiceContext,
   taskOptions: TaskOptions = {},
 ): Promise<ExportResult> {
+  const { database, adapters } = context
   const time = adapters.clock.getCurrentTime()
   const exportedAt = time.toISOString()
   const { currency, language, sender } = await database.runRead(getSettings)
@@ -49,7 +50,7 @@ export async function createBackup(
   return createZipFile(adapters, zipOptions, async (output) => {
     await addBytesEntry(output, BACKUP_MANIFEST_NAME, manifestBytes)
     for (const { id, directory } of projects) {
-      await addProjectEntries(output, await readProjectContent(database, id, exportedAt), directory)
+      await addProjectEntries(output, await readProjectContent(context, id, directory, exportedAt))
       await output.advanceProgress(ESTIMATED_MANIFEST_BYTES)
     }
   })

@@ -133,8 +133,9 @@ describe("skipped files", () => {
   test("a read error inside one file leaves the following files readable", async () => {
     const { context, projectId, fileStore, photoUri } = await createProjectWithPhoto()
     await createDocumentFixture(context, projectId)
-    fileStore.interceptor = (_, uri) => {
-      if (uri === photoUri) fileStore.failNextOperation("read")
+    fileStore.interceptor = (operation, uri) => {
+      const isPhotoOpen = fileStore.openHandleCount > 1
+      if (operation === "read" && uri === photoUri && isPhotoOpen) throw new Error("EIO")
     }
 
     const { skippedPaths, uri } = await exportProject(context, projectId, { includesReport: false })

@@ -1,4 +1,4 @@
-import { listStoredFiles, sumSizeBytes } from "@/domain/archive/stored-file"
+import { sumSizeBytes } from "@/domain/archive/stored-file"
 import { getCalendarDate } from "@/domain/calendar-date"
 import { sanitizeFileStem } from "@/domain/file-names"
 import { ArchiveError } from "@/formats/archive/archive-error"
@@ -46,16 +46,15 @@ export async function exportProject(
   projectId: string,
   { includesReport = true, ...taskOptions }: ProjectExportOptions = {},
 ): Promise<ExportResult> {
-  const { database, adapters } = context
+  const { adapters } = context
   const time = adapters.clock.getCurrentTime()
   const exportedAt = time.toISOString()
-  const content = await readProjectContent(database, projectId, exportedAt)
-  const files = content.namedAttachments.flatMap(({ attachment }) => listStoredFiles(attachment))
+  const content = await readProjectContent(context, projectId, "", exportedAt)
   const zipOptions = {
     ...taskOptions,
     fileName: `${sanitizeFileStem(content.projectName, "Baufolio")} ${getCalendarDate(time)}.zip`,
     exportedAt,
-    estimatedBytes: sumSizeBytes(files),
+    estimatedBytes: sumSizeBytes(content.fileEntries),
   }
 
   return createZipFile(adapters, zipOptions, async (output) => {
@@ -63,6 +62,6 @@ export async function exportProject(
     if (includesReport) {
       await moveReportIntoZip(output, await printReport(context, projectId, taskOptions.signal))
     }
-    await addProjectEntries(output, content, "")
+    await addProjectEntries(output, content)
   })
 }

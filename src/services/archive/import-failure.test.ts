@@ -101,6 +101,11 @@ test.each<[string, ImportFailure, Mutation]>([
     "dangling_rows",
     changeRows("attachments", { ownerId: UNKNOWN_ID }),
   ],
+  [
+    "a deadline change without a date",
+    "invalid_rows",
+    changeRows("defectEvents", { kind: "deadline", toValue: "soon" }),
+  ],
   ["a repeated id", "dangling_rows", changeRows("defectEvents", { id: UNKNOWN_ID })],
 ])("%s is refused as %s, and the data is unchanged", async (_, expectedFailure, mutateArchive) => {
   const { source, bytes } = await createExportedProject()

@@ -1,6 +1,7 @@
-import type { Database } from "@/database/database"
+import type { FileStore } from "@/device/file-store"
+import type { ServiceContext } from "@/services/service-context"
 import { getExportedRecords } from "@/database/repositories/export-repository"
-import { getThumbnailFile, type StoredFile } from "@/domain/archive/stored-file"
+import { listStoredFiles } from "@/domain/archive/stored-file"
 import {
   nameAttachments,
   THUMBNAIL_DIRECTORY,
@@ -12,19 +13,48 @@ import {
   PROJECT_FORMAT,
   PROJECT_MANIFEST_NAME,
 } from "@/formats/archive/manifest-schemas"
-import { addBytesEntry, addFileEntry, type ZipOutput } from "@/services/archive/zip-file"
+import {
+  addBytesEntry,
+  addFileEntries,
+  type FileEntry,
+  type ZipOutput,
+} from "@/services/archive/zip-file"
 import { resolveStoredUri } from "@/services/files/file-locations"
 
 export interface ProjectContent {
   projectName: string
+  manifestPath: string
   manifestBytes: Uint8Array
-  namedAttachments: NamedAttachment[]
+  fileEntries: FileEntry[]
 }
 
-/** Rejects with the reason "json_too_large" for a project that an import would refuse for its size. */
+function listFileEntries(
+  fileStore: FileStore,
+  { attachment, path }: NamedAttachment,
+  directory: string,
+): FileEntry[] {
+  return listStoredFiles(attachment).map(({ fileUri, sizeBytes, crc32 }) => {
+    const isThumbnail = fileUri === attachment.thumbnailUri
+    return {
+      path: directory + (isThumbnail ? THUMBNAIL_DIRECTORY + path : path),
+      sizeBytes,
+      crc32,
+      modifiedAt: attachment.takenAt ?? attachment.createdAt,
+      sourceUri: resolveStoredUri(fileStore, fileUri),
+      // An import creates a missing thumbnail again.
+      isOptional: isThumbnail,
+    }
+  })
+}
+
+/**
+ * `directory` is the project's path within the zip: empty, or ending with a slash. Rejects with the
+ * reason "json_too_large" for a project that an import would refuse for its size.
+ */
 export async function readProjectContent(
-  database: Database,
+  { database, adapters }: ServiceContext,
   projectId: string,
+  directory: string,
   exportedAt: string,
 ): Promise<ProjectContent> {
   const records = await database.runRead((executor) => getExportedRecords(executor, projectId))
@@ -40,32 +70,18 @@ export async function readProjectContent(
       thumbnailUri: attachment.thumbnailUri === null ? null : THUMBNAIL_DIRECTORY + path,
     })),
   })
-  return { projectName: records.project.name, manifestBytes, namedAttachments }
+  return {
+    projectName: records.project.name,
+    manifestPath: directory + PROJECT_MANIFEST_NAME,
+    manifestBytes,
+    fileEntries: namedAttachments.flatMap((namedAttachment) =>
+      listFileEntries(adapters.fileStore, namedAttachment, directory),
+    ),
+  }
 }
 
-/**
- * Adds project.json and the attachments under `directory`, which is empty or ends with a slash. A
- * missing or damaged file is skipped, and its row is kept.
- */
-export async function addProjectEntries(
-  output: ZipOutput,
-  { manifestBytes, namedAttachments }: ProjectContent,
-  directory: string,
-): Promise<void> {
-  function addStoredFile(file: StoredFile, path: string, modifiedAt: string): Promise<boolean> {
-    const { fileUri, sizeBytes, crc32 } = file
-    const entry = { path: directory + path, sizeBytes, crc32, modifiedAt }
-    return addFileEntry(output, entry, resolveStoredUri(output.fileStore, fileUri))
-  }
-
-  await addBytesEntry(output, directory + PROJECT_MANIFEST_NAME, manifestBytes)
-  for (const { attachment, path } of namedAttachments) {
-    const modifiedAt = attachment.takenAt ?? attachment.createdAt
-    const isAdded = await addStoredFile(attachment, path, modifiedAt)
-    if (!isAdded) output.skippedPaths.push(directory + path)
-
-    // A skipped thumbnail is not reported, because an import creates it again.
-    const thumbnail = getThumbnailFile(attachment)
-    if (thumbnail) await addStoredFile(thumbnail, THUMBNAIL_DIRECTORY + path, modifiedAt)
-  }
+/** Adds project.json and the attachments. The row of a skipped file is kept. */
+export async function addProjectEntries(output: ZipOutput, content: ProjectContent): Promise<void> {
+  await addBytesEntry(output, content.manifestPath, content.manifestBytes)
+  await addFileEntries(output, content.fileEntries)
 }

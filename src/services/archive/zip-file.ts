@@ -1,7 +1,7 @@
 import { buf as calculateCrc32 } from "crc-32"
 
 import type { DeviceAdapters } from "@/device/device-adapters"
-import type { FileStore } from "@/device/file-store"
+import type { FileReadHandle, FileStore } from "@/device/file-store"
 import { ZipWriter, type StoredEntry } from "@/formats/zip/zip-writer"
 import { assertFreeStorage } from "@/services/archive/free-storage"
 import { calculateFileChecksum, CHUNK_SIZE_BYTES } from "@/services/files/file-chunks"
@@ -13,7 +13,15 @@ import {
   type TaskOptions,
 } from "@/services/files/progress-tracker"
 import { writeFileStream } from "@/services/files/write-file-stream"
-import { ignoreFailure } from "@/services/ignore-failure"
+
+/** Opening files together is faster than between copies. iOS allows 256 open files per process. */
+const FILES_PER_BATCH = 32
+
+export interface FileEntry extends StoredEntry {
+  sourceUri: string
+  /** Keeps the entry out of `skippedPaths`. */
+  isOptional?: boolean
+}
 
 /** A finished zip in the cache directory. */
 export interface ExportResult {
@@ -68,43 +76,55 @@ export async function addBytesEntry(
   await advanceProgress(0)
 }
 
-/** Returns false when the file is missing, unreadable or not of the size that `entry` states. */
-export async function addFileEntry(
-  { fileStore, writer, advanceProgress }: ZipOutput,
+/** Returns false when a read fails. */
+async function copyIntoZip(
+  { writer, advanceProgress }: ZipOutput,
   entry: StoredEntry,
-  sourceUri: string,
+  handle: FileReadHandle,
 ): Promise<boolean> {
-  const handle = await fileStore.openReadHandle(sourceUri).catch(() => null)
-  if (handle === null) return false
-  try {
-    if (handle.sizeBytes !== entry.sizeBytes) return false
+  let isComplete = true
+  await writer.addEntry(entry, async (offsetBytes) => {
+    const lengthBytes = Math.min(CHUNK_SIZE_BYTES, entry.sizeBytes - offsetBytes)
+    await advanceProgress(lengthBytes)
+    try {
+      return await handle.readBytes(offsetBytes, lengthBytes)
+    } catch {
+      // A started entry cannot be removed. Zeros keep the others valid and fail this one's CRC.
+      isComplete = false
+      return new Uint8Array(lengthBytes)
+    }
+  })
+  return isComplete
+}
 
-    let isComplete = true
-    await writer.addEntry(entry, async (offsetBytes) => {
-      const lengthBytes = Math.min(CHUNK_SIZE_BYTES, entry.sizeBytes - offsetBytes)
-      await advanceProgress(lengthBytes)
-      try {
-        return await handle.readBytes(offsetBytes, lengthBytes)
-      } catch {
-        // The header is already written. Zeros keep the other entries valid and fail this one's CRC.
-        isComplete = false
-        return new Uint8Array(lengthBytes)
+/** Skips each file that is missing, unreadable or not of the stated size. */
+export async function addFileEntries(output: ZipOutput, entries: FileEntry[]): Promise<void> {
+  for (let startIndex = 0; startIndex < entries.length; startIndex += FILES_PER_BATCH) {
+    const batch = entries.slice(startIndex, startIndex + FILES_PER_BATCH)
+    const handles = await Promise.all(
+      batch.map(({ sourceUri }) => output.fileStore.openReadHandle(sourceUri).catch(() => null)),
+    )
+    try {
+      for (const [index, entry] of batch.entries()) {
+        const handle = handles[index]
+        const isAdded =
+          handle?.sizeBytes === entry.sizeBytes && (await copyIntoZip(output, entry, handle))
+        if (!isAdded && !entry.isOptional) output.skippedPaths.push(entry.path)
       }
-    })
-    return isComplete
-  } finally {
-    await ignoreFailure(handle.close())
+    } finally {
+      await Promise.allSettled(handles.flatMap((handle) => handle?.close() ?? []))
+    }
   }
 }
 
-/** Adds a file whose CRC-32 no row records. An unreadable one is added to `skippedPaths` instead. */
+/** Adds a file whose size and CRC-32 no row records. */
 export async function addUnrecordedFileEntry(
   output: ZipOutput,
   path: string,
   sourceUri: string,
 ): Promise<void> {
-  const checksum = await calculateFileChecksum(output.fileStore, sourceUri).catch(() => null)
-  const entry = checksum && { ...checksum, path, modifiedAt: output.exportedAt }
-  const isAdded = entry !== null && (await addFileEntry(output, entry, sourceUri))
-  if (!isAdded) output.skippedPaths.push(path)
+  const { fileStore, exportedAt: modifiedAt, skippedPaths } = output
+  const checksum = await calculateFileChecksum(fileStore, sourceUri).catch(() => null)
+  if (checksum === null) skippedPaths.push(path)
+  else await addFileEntries(output, [{ ...checksum, path, modifiedAt, sourceUri }])
 }
