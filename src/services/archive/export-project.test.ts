@@ -86,7 +86,7 @@ describe("content", () => {
     const { fileName, uri } = await exportProject(context, projectId)
 
     const manifest = await readManifest(context.adapters.fileStore.getFileBytes(uri))
-    expect(fileName).toBe("Haus 3 4 Süd 2027-03-15.zip")
+    expect(fileName).toBe("Haus 3 4 Süd 2027-03-15-120000.zip")
     expect(manifest.project.name).toBe('Haus 3/4: "Süd"')
   })
 

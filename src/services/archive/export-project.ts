@@ -1,5 +1,5 @@
 import { sumSizeBytes } from "@/domain/archive/stored-file"
-import { getCalendarDate } from "@/domain/calendar-date"
+import { formatFileTimestamp } from "@/domain/archive/file-timestamp"
 import { sanitizeFileStem } from "@/domain/file-names"
 import { ArchiveError } from "@/formats/archive/archive-error"
 import { REPORT_NAME } from "@/formats/archive/manifest-schemas"
@@ -52,7 +52,8 @@ export async function exportProject(
   const content = await readProjectContent(context, projectId, "", exportedAt)
   const zipOptions = {
     ...taskOptions,
-    fileName: `${sanitizeFileStem(content.projectName, "Baufolio")} ${getCalendarDate(time)}.zip`,
+    // Android refuses to save a second file of the same name to a directory.
+    fileName: `${sanitizeFileStem(content.projectName, "Baufolio")} ${formatFileTimestamp(time)}.zip`,
     exportedAt,
     estimatedBytes: sumSizeBytes(content.fileEntries),
   }
