@@ -45,7 +45,7 @@ test("discarding the defect keeps the captured photo in the project", async () =
 test("a captured photo becomes the receipt of a new cost", async () => {
   await capturePhoto()
 
-  await pressButton("Receipt for another cost")
+  await pressButton("Receipt for a cost")
   await fillField("Title", "Screws")
   await fillField("Net amount", "10")
   await pressButton("Save")

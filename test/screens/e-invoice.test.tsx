@@ -35,7 +35,7 @@ test("an amount billed earlier lowers the gross, and both totals are shown befor
   await selectOption("Billed in earlier invoices")
   await pressButton("Save")
   await screen.findByText(
-    "Gross is €1,000.00 here; the file states €1,297.00. The file's total includes the €297.00 that were billed earlier.",
+    "Gross is €1,000.00 here; the file states €1,297.00. The file’s total includes the €297.00 that were billed earlier.",
   )
 
   await pressButton("Save these amounts")

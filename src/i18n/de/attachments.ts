@@ -8,7 +8,7 @@ export const attachments: typeof english = {
   remove: "Entfernen",
   removeNamed: "{{name}} entfernen",
   removeTitle: "„{{name}}“ entfernen?",
-  removeMessage: "Die Kopie in Baufolio wird samt Einzeichnungen gelöscht.",
+  removeMessage: "Die Kopie in Baufolio wird samt Zeichnung gelöscht.",
   missingFile: "Datei fehlt oder ist beschädigt",
   missingFileMessage: "Der Eintrag bleibt erhalten. Eine Sicherung kann die Datei noch enthalten.",
   notAdded_one: "Nicht hinzugefügt",
@@ -20,15 +20,14 @@ export const attachments: typeof english = {
     gallery_denied:
       "Baufolio hat keinen Zugriff auf Ihre Fotos. Erlauben Sie ihn in den Systemeinstellungen, um Fotos zu wählen. Alles andere lässt sich trotzdem speichern.",
     picker_failed:
-      "Das Telefon konnte die Kamera nicht öffnen oder Ihre Auswahl nicht übergeben. Versuchen Sie es erneut.",
-    write_failed:
-      "Speichern nicht möglich. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
+      "Das Gerät konnte die Kamera nicht öffnen oder Ihre Auswahl nicht lesen. Versuchen Sie es erneut.",
+    write_failed: "Speichern nicht möglich. Geben Sie Speicher frei und versuchen Sie es erneut.",
     too_large: "Die Datei ist größer als {{limit}}. Wählen Sie eine kleinere.",
     empty_file: "Die Datei ist leer. Liegt sie in einer Cloud, laden Sie sie zuerst herunter.",
     incomplete_copy:
-      "Die Datei kam nur teilweise an. Laden Sie sie auf das Telefon und versuchen Sie es erneut.",
+      "Die Datei kam nur teilweise an. Laden Sie sie auf das Gerät und versuchen Sie es erneut.",
     unreadable_image:
-      "Das Bild ist beschädigt oder hat ein Format, das dieses Telefon nicht lesen kann.",
+      "Das Bild ist beschädigt oder hat ein Format, das dieses Gerät nicht lesen kann.",
   },
   viewer: {
     position: "{{number}} von {{total}}",

@@ -23,7 +23,7 @@ export const companies: typeof english = {
   pickerEmpty: "Noch keine Firmen. Geben Sie einen Namen ein, um die erste anzulegen.",
   delete: "Firma löschen",
   deleteMessage:
-    "Die Ansprechpartner werden mit gelöscht. Rechnungen, Mängel und Bauphasen bleiben ohne Firma erhalten.",
+    "Die Ansprechpartner werden mitgelöscht. Rechnungen, Mängel und Bauphasen bleiben ohne Firma erhalten.",
   contact: {
     contact: "Ansprechpartner",
     contacts: "Ansprechpartner",

@@ -14,7 +14,7 @@ export const deadlines: typeof english = {
   reminders: {
     title: "Erinnerungen",
     switchLabel: "An Fristen erinnern",
-    switchHint: "Gegen 8 Uhr am Tag einer Frist für Mangel, Skonto oder Sicherheitseinbehalt",
+    switchHint: "Gegen 8 Uhr am Tag einer Mängel-, Skonto- oder Einbehaltsfrist",
     permissionDenied:
       "Erinnerungen sind aus, weil Baufolio keine Mitteilungen senden darf. Erlauben Sie diese in den Systemeinstellungen und schalten Sie die Erinnerungen dann wieder ein.",
     notificationTitle: "Heute: {{kind}}",

@@ -24,7 +24,7 @@ export const defects: typeof english = {
   delete: "Mangel löschen",
   deleteTitle: "Mangel #{{number}} löschen?",
   deleteMessage:
-    "Seine Fotos, sein Verlauf und seine Markierung werden mit gelöscht. Das lässt sich nicht rückgängig machen.",
+    "Seine Fotos, sein Verlauf und seine Markierung werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
   status: { open: "Offen", in_progress: "In Arbeit", fixed: "Behoben", accepted: "Abgenommen" },
   actions: {
     start: "Beginnen",

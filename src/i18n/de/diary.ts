@@ -30,7 +30,7 @@ export const diary: typeof english = {
   temperatureValue: "{{value}}\u00a0°C",
   workforce: "Anwesenheit",
   workers: "Arbeitskräfte vor Ort",
-  workersHint: "Die Summe der Firmen, sofern Sie keine höhere Zahl eingeben.",
+  workersHint: "Die Summe aller Firmen, sofern Sie keine höhere Zahl eingeben.",
   workerCount_one: "1 Arbeitskraft",
   workerCount_other: "{{count}} Arbeitskräfte",
   report: "Tagesbericht",
@@ -94,7 +94,8 @@ export const diary: typeof english = {
     workDoneRequired: "Beschreiben Sie die Arbeiten dieses Tages.",
     temperatureRange: "Geben Sie eine Temperatur zwischen −60 und 60 ein, etwa 4,5.",
     workerCount: "Geben Sie eine ganze Zahl von 0 bis 9999 ein.",
-    workersBelowSum: "Geben Sie mindestens die Summe der Firmen ein oder lassen Sie das Feld leer.",
+    workersBelowSum:
+      "Geben Sie mindestens die Summe aller Firmen ein oder lassen Sie das Feld leer.",
     signerRequired: "Geben Sie den Namen der unterschreibenden Person ein.",
     signatureRequired: "Unterschreiben Sie mit dem Finger im Feld.",
     additionRequired: "Geben Sie die Korrektur oder Ergänzung ein.",

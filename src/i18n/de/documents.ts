@@ -11,7 +11,7 @@ export const documents: typeof english = {
   deleteOwnedMessage: "Die Datei wird gelöscht und verschwindet auch aus „{{record}}“.",
   openExternally: "In anderer App öffnen",
   shareFailed:
-    "Die Datei konnte nicht übergeben werden. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
+    "Die Datei konnte nicht geteilt oder geöffnet werden. Geben Sie Speicher frei und versuchen Sie es erneut.",
   signedNotice: "Gehört zu einem unterschriebenen Eintrag und ist nicht mehr änderbar.",
   kinds: { photo: "Foto", receipt: "Beleg", document: "Dokument" },
   filters: { all: "Alle", photo: "Fotos", receipt: "Belege", document: "Dateien" },

@@ -17,7 +17,7 @@ export const drawings: typeof english = {
   rename: "Plan umbenennen",
   delete: "Plan löschen",
   deleteMessage:
-    "Die Markierungen in diesem Plan werden mit gelöscht. Die Mängel selbst bleiben erhalten.",
+    "Die Markierungen in diesem Plan werden mitgelöscht. Die Mängel selbst bleiben erhalten.",
   pinCount_one: "{{count}} Markierung",
   pinCount_other: "{{count}} Markierungen",
   hiddenPinCount_one: "Filter blendet 1 Markierung aus",
@@ -62,9 +62,9 @@ export const drawings: typeof english = {
     too_many_pages:
       "Das PDF hat mehr als 50 Seiten. Bitten Sie um eine Datei nur mit den benötigten Blättern.",
     empty_file:
-      "Die Datei ist leer. Laden Sie sie erneut auf dieses Telefon und versuchen Sie es noch einmal.",
+      "Die Datei ist leer. Laden Sie sie erneut auf dieses Gerät und versuchen Sie es noch einmal.",
     incomplete_copy:
-      "Die Datei ließ sich nicht vollständig lesen. Laden Sie sie auf dieses Telefon und versuchen Sie es noch einmal.",
+      "Die Datei ließ sich nicht vollständig lesen. Laden Sie sie auf dieses Gerät und versuchen Sie es noch einmal.",
     unreadable_image:
       "Diese Datei ist weder ein PDF noch ein lesbares Bild. Wählen Sie eine andere Datei.",
     encrypted: "Das PDF ist mit einem Passwort geschützt. Bitten Sie um eine Kopie ohne Passwort.",
@@ -76,6 +76,6 @@ export const drawings: typeof english = {
     unavailable:
       "PDF-Pläne lassen sich gerade nicht lesen. Versuchen Sie es erneut oder fügen Sie den Plan als Bild hinzu.",
     write_failed:
-      "Der Plan ließ sich nicht speichern. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
+      "Der Plan ließ sich nicht speichern. Geben Sie Speicher frei und versuchen Sie es erneut.",
   },
 }

@@ -43,7 +43,7 @@ export const projects: typeof english = {
     schedule: "Bauzeitenplan",
     documents: "Dokumente",
   },
-  sections: { site: "Baustelle", progress: "Verlauf", money: "Finanzen" },
+  sections: { site: "Baustelle", progress: "Status und Termine", money: "Finanzen" },
   fields: {
     name: "Projektname",
     client: "Bauherr",
@@ -51,7 +51,7 @@ export const projects: typeof english = {
     status: "Status",
     startDate: "Baubeginn",
     plannedEndDate: "Geplantes Bauende",
-    defaultVatRate: "Standard-Steuersatz",
+    defaultVatRate: "Standard-MwSt.-Satz",
     currency: "Währung",
   },
   recordCounts: {

@@ -128,7 +128,7 @@ export const reports: typeof english = {
     summary_other: "Das PDF enthält {{count}} Einträge.",
     noEntries: "In diesem Zeitraum gibt es keine Einträge.",
     signedOn: "Unterschrieben am {{time}}",
-    addition: "Nachtrag vom {{time}}",
+    addition: "Ergänzung vom {{time}}",
   },
   csv: {
     title: "CSV für die Buchhaltung",

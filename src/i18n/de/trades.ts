@@ -15,11 +15,11 @@ export const trades: typeof english = {
   totalBudget: "Gesamtbudget",
   manage: "Gewerke und Budgets",
   emptyTitle: "Noch keine Gewerke",
-  emptyMessage: "Gewerke ordnen Firmen, Rechnungen und Mängel und können ein Budget haben.",
+  emptyMessage: "Gewerke gliedern Firmen, Rechnungen und Mängel. Jedes kann ein Budget haben.",
   pickerEmpty: "Noch keine Gewerke. Geben Sie einen Namen ein, um das erste anzulegen.",
   delete: "Gewerk löschen",
   deleteMessage:
-    "Das Budget wird mit gelöscht. Firmen, Rechnungen, Kosten, Mängel und Bauphasen bleiben ohne Gewerk erhalten.",
+    "Das Budget wird mitgelöscht. Firmen, Rechnungen, Kosten, Mängel und Bauphasen bleiben ohne Gewerk erhalten.",
   errors: {
     nameRequired: "Geben Sie den Namen des Gewerks ein.",
     nameTaken: "Dieses Gewerk gibt es schon. Geben Sie einen anderen Namen ein.",

@@ -17,7 +17,7 @@ export const attachments = {
       "Baufolio has no access to the camera. Allow it in the system settings to take photos. Everything else still saves.",
     gallery_denied:
       "Baufolio has no access to your photos. Allow it in the system settings to choose some. Everything else still saves.",
-    picker_failed: "The phone could not open the camera or hand over your selection. Try again.",
+    picker_failed: "The phone could not open the camera or read your selection. Try again.",
     write_failed: "It could not be stored. Free up space and try again.",
     too_large: "The file is larger than {{limit}}. Choose a smaller one.",
     empty_file: "The file is empty. If it is in cloud storage, download it first.",

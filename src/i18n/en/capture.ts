@@ -4,7 +4,7 @@ export const capture = {
   defect: "New defect",
   diary: "Today’s diary entry",
   invoice: "Receipt for an invoice",
-  cost: "Receipt for another cost",
+  cost: "Receipt for a cost",
   document: "Keep as document",
   keptAsDocument: "The photo is under Documents",
 }

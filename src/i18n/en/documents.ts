@@ -8,7 +8,7 @@ export const documents = {
   delete: "Delete file",
   deleteOwnedMessage: "The file is deleted and also disappears from “{{record}}”.",
   openExternally: "Open in another app",
-  shareFailed: "The file could not be handed over. Free up space and try again.",
+  shareFailed: "The file could not be shared or opened. Free up space and try again.",
   signedNotice: "Part of a signed diary entry, so it can no longer be changed.",
   kinds: { photo: "Photo", receipt: "Receipt", document: "Document" },
   filters: { all: "All", photo: "Photos", receipt: "Receipts", document: "Files" },

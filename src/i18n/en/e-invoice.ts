@@ -20,7 +20,7 @@ export const eInvoice = {
   differenceTitle: "The amounts differ from the file",
   grossDifference: "Gross is {{formAmount}} here; the file states {{fileAmount}}.",
   openDifference: "The open amount is {{formAmount}} here; the file states {{fileAmount}}.",
-  billedEarlier: "The file's total includes the {{amount}} that were billed earlier.",
+  billedEarlier: "The file’s total includes the {{amount}} that were billed earlier.",
   saveAnyway: "Save these amounts",
   errors: {
     too_large: "This file is larger than 20 MB, the limit for electronic invoices.",

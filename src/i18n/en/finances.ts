@@ -191,7 +191,7 @@ export const finances = {
     addVatLine: "Add VAT line",
     vatLine: "VAT line {{lineNumber}}",
     addVatAdjustment: "Add VAT adjustment",
-    vatAdjustmentHint: "The cents by which the VAT on the paper differs.",
+    vatAdjustmentHint: "The cents by which the VAT stated on the invoice differs.",
     addDeduction: "Add deduction",
     deductionReasonPlaceholder: "Site power, insurance, correction…",
     addRetention: "Add retention",
@@ -206,7 +206,7 @@ export const finances = {
     duplicateNumber:
       "An invoice with this number already exists, dated {{date}}. You can still save.",
     creditedInvoiceHint:
-      "Lowers that invoice's amount due. Leave it empty if the money is refunded to you.",
+      "Lowers that invoice’s amount due. Leave it empty if the money is refunded to you.",
     creditOverpays:
       "This is more than is open on that invoice, so it will show as overpaid. If the money comes back to you, remove the link and record the refund.",
     unlinkCreditNote: "Remove link",

@@ -4,7 +4,7 @@ export const lock = {
   failed: "That did not work. Try again, or use your device passcode.",
   noPasscodeTitle: "Opened without the lock",
   noPasscodeMessage:
-    "This device has no passcode. Set one in the system settings to protect your projects again.",
+    "This phone has no passcode. Set one in the system settings to protect your projects again.",
   prompts: {
     unlock: "Unlock Baufolio",
     export: "Confirm to share data",
@@ -14,6 +14,6 @@ export const lock = {
     section: "Security",
     label: "Biometric lock",
     description: "At launch, after a minute away and before sharing",
-    noPasscode: "Has no effect until this device has a passcode",
+    noPasscode: "Has no effect until this phone has a passcode",
   },
 }

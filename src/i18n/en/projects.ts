@@ -35,7 +35,7 @@ export const projects = {
     schedule: "Schedule",
     documents: "Documents",
   },
-  sections: { site: "Site", progress: "Progress", money: "Money" },
+  sections: { site: "Site", progress: "Status and dates", money: "Finances" },
   fields: {
     name: "Project name",
     client: "Client",

@@ -2,7 +2,7 @@ export const settings = {
   title: "Settings",
   general: "General",
   version: "Baufolio {{version}}",
-  privacy: "Your data stays on this device until you share it. No account, no server, no tracking.",
+  privacy: "Your data stays on this phone until you share it. No account, no server, no tracking.",
   language: { title: "Language", system: "Automatic" },
   currency: {
     title: "Currency",

@@ -8,7 +8,7 @@ export const trades = {
   name: "Name",
   namePlaceholder: "Electrical, roofing, plumbing…",
   budget: "Budget (gross)",
-  budgetHint: "Optional. The overview compares it with the trade's invoices and costs.",
+  budgetHint: "Optional. The overview compares it with the trade’s invoices and costs.",
   noBudget: "No budget",
   totalBudget: "Total budget",
   manage: "Trades and budgets",
