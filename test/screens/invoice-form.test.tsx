@@ -26,6 +26,17 @@ test("the form warns of a repeated number and still saves", async () => {
   await expectAmount("Gross total · 2 entries", "€1,309.00")
 })
 
+test("the form asks for the discount's details only once a percent is entered", async () => {
+  await renderFinancesTab()
+  await startNewRecord("Invoice")
+  await fillField("Net amount", "100")
+  expect(screen.queryByText(/^Discount (deadline|recipient|taken)$/)).toBeNull()
+
+  await fillField("Discount", "3")
+
+  expect(screen.getAllByText(/^Discount (deadline|recipient|taken)$/)).toHaveLength(3)
+})
+
 test("the form saves a late payment without the discount", async () => {
   await renderFinancesTab({ discountBp: 300, discountDeadline: "2027-03-14" })
   await pressButton("R-1001")

@@ -62,6 +62,11 @@ export function isBlankPaymentRow(row: PaymentRowFormValues): boolean {
   return row.date === "" && row.amount.trim() === ""
 }
 
+export function hasDiscountInput(values: InvoiceFormValues): boolean {
+  const { discountRate, discountDeadline, discountRecipient, discountTaken } = values
+  return discountTaken || [discountRate, discountDeadline, discountRecipient].some(Boolean)
+}
+
 /** The first row is never the retention payout. */
 export function startsWithOrdinaryPayment(rows: { isRetentionPayout: boolean }[]): boolean {
   return rows[0]?.isRetentionPayout === false

@@ -12,6 +12,7 @@ import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
 import {
   EMPTY_PAYMENT_ROW,
+  hasDiscountInput,
   isBlankPaymentRow,
   startsWithOrdinaryPayment,
   type InvoiceFormValues,
@@ -40,6 +41,7 @@ export function InvoicePaymentsSection({
     control,
     name: ["kind", "creditedInvoiceId", "payments"],
   })
+  const hasDiscount = useWatch({ control, compute: hasDiscountInput })
   const labels = getPaymentLabels(kind, t)
   const isEmpty = rows.length === 1 && rows.every(isBlankPaymentRow)
   if (kind === "credit_note" && creditedInvoiceId !== "" && isEmpty) return null
@@ -83,8 +85,8 @@ export function InvoicePaymentsSection({
           />
         </RemovableSection>
       ))}
-      <AddRow label={labels.add} onPress={() => payments.append(EMPTY_PAYMENT_ROW)} />
-      {kind !== "credit_note" && <DiscountTakenField />}
+      {!isEmpty && <AddRow label={labels.add} onPress={() => payments.append(EMPTY_PAYMENT_ROW)} />}
+      {kind !== "credit_note" && hasDiscount && <DiscountTakenField />}
       <DueFigures />
     </FormSection>
   )

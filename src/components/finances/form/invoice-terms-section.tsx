@@ -10,7 +10,7 @@ import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
 import { PercentField } from "@/components/form/percent-field"
 import { TextField } from "@/components/form/text-field"
-import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+import { hasDiscountInput, type InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 
 export interface InvoiceTermsSectionProps {
   currency: string
@@ -23,6 +23,7 @@ export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): Rea
     control,
     name: ["kind", "invoiceDate", "dueDate", "discountRate", "hasDiscountBasis"],
   })
+  const hasDiscount = useWatch({ control, compute: hasDiscountInput })
   if (kind === "credit_note") return null
 
   return (
@@ -40,6 +41,23 @@ export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): Rea
         name="discountRate"
         label={t("finances.fields.discountRate")}
       />
+      {hasDiscount && (
+        <>
+          <DateField
+            control={control}
+            name="discountDeadline"
+            label={t("finances.fields.discountDeadline")}
+            isClearable
+            shortcutBaseDate={invoiceDate}
+          />
+          <TextField
+            control={control}
+            name="discountRecipient"
+            label={t("finances.fields.discountRecipient")}
+            autoCapitalize="words"
+          />
+        </>
+      )}
       {hasDiscountBasis && (
         <AmountField
           control={control}
@@ -56,19 +74,6 @@ export function InvoiceTermsSection({ currency }: InvoiceTermsSectionProps): Rea
           onPress={() => setValue("hasDiscountBasis", true)}
         />
       )}
-      <DateField
-        control={control}
-        name="discountDeadline"
-        label={t("finances.fields.discountDeadline")}
-        isClearable
-        shortcutBaseDate={invoiceDate}
-      />
-      <TextField
-        control={control}
-        name="discountRecipient"
-        label={t("finances.fields.discountRecipient")}
-        autoCapitalize="words"
-      />
       <ReductionFields currency={currency} />
     </FormSection>
   )
