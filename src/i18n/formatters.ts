@@ -40,6 +40,10 @@ export interface Formatters {
   formatInstant: (instant: string) => string
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", NO_BREAK_SPACE)
+}
+
 /** Caches by options, because constructing an Intl format is a slow native call on Hermes. */
 function memoizeFormat<Options, Format>(
   createFormat: (options: Options) => Format,
@@ -78,7 +82,7 @@ export function createFormatters(locale: string): Formatters {
 
   function formatDate(date: string, style: DateStyle = "medium"): string {
     const text = formatLocalTime(parseCalendarDate(date), DATE_STYLES[style])
-    return style === "dayMonth" ? text.replaceAll(" ", NO_BREAK_SPACE) : text
+    return style === "dayMonth" ? preventLineBreaks(text) : text
   }
 
   function formatMoney(cents: number, currency: string): string {

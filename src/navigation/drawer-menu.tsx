@@ -63,6 +63,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             key={project.id}
             icon={HardHat}
             label={project.name}
+            maxLabelLineCount={2}
             hasChevron={false}
             className="rounded-xl"
             onPress={() => openRoute("Project", { projectId: project.id })}

@@ -14,6 +14,7 @@ import {
   type ProjectPreview,
 } from "@/domain/archive/import-preview"
 import { useFormatters } from "@/hooks/use-formatters"
+import { preventLineBreaks } from "@/i18n/formatters"
 
 export interface ImportPreviewViewProps {
   preview: ImportPreview
@@ -77,9 +78,7 @@ function ProjectPreviewRow({ project, ...switchProps }: ProjectPreviewRowProps):
     .map(({ collectionName, count }) => t(`projects.recordCounts.${collectionName}`, { count }))
   if (sizeBytes > 0) contents.push(formatFileSize(sizeBytes))
 
-  const lines = [
-    contents.map((item) => item.replace(" ", "\u00a0")).join(", ") || t("archive.import.noRecords"),
-  ]
+  const lines = [contents.map(preventLineBreaks).join(", ") || t("archive.import.noRecords")]
   if (localCopy) {
     const time = formatInstant(localCopy.updatedAt)
     lines.push(t(`archive.import.localCopy.${localCopy.age}`, { time }))

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { FlatList, View } from "react-native"
+import { FlatList, useWindowDimensions, View } from "react-native"
 
 import { AttachmentTile } from "@/components/attachments/attachment-tile"
 import { formatTileLabel } from "@/components/attachments/tile-label"
@@ -13,6 +13,7 @@ const TILE_HEIGHTS = { small: 80, medium: 96, large: 200 }
 const MIN_ASPECT_RATIO = 9 / 16
 const MAX_ASPECT_RATIO = 16 / 9
 const GUTTER_WIDTH = 16
+const MAX_SINGLE_TILE_HEIGHT = 300
 
 type TileSize = keyof typeof TILE_HEIGHTS
 
@@ -24,12 +25,24 @@ export interface AttachmentStripProps {
   className?: string
 }
 
-/** A large tile has its photo's proportions, so that no markup is cropped. The others are square. */
-function calculateTileSize(attachment: Attachment, size: TileSize): Size {
-  const height = TILE_HEIGHTS[size]
-  if (size !== "large" || !isPhoto(attachment)) return { width: height, height }
-  const aspectRatio = attachment.widthPixels / attachment.heightPixels
-  return { width: height * clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO), height }
+/**
+ * A large tile has its photo's proportions, so that no markup is cropped, and grows towards
+ * `singleTileWidth` when it is the only one. The others are square.
+ */
+function calculateTileSize(
+  attachment: Attachment,
+  size: TileSize,
+  singleTileWidth: number | null,
+): Size {
+  const rowHeight = TILE_HEIGHTS[size]
+  if (size !== "large" || !isPhoto(attachment)) return { width: rowHeight, height: rowHeight }
+  const { widthPixels, heightPixels } = attachment
+  const aspectRatio = clamp(widthPixels / heightPixels, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
+  const height =
+    singleTileWidth === null
+      ? rowHeight
+      : Math.min(singleTileWidth / aspectRatio, MAX_SINGLE_TILE_HEIGHT)
+  return { width: height * aspectRatio, height }
 }
 
 function TileGap(): ReactElement {
@@ -45,6 +58,8 @@ export function AttachmentStrip({
 }: AttachmentStripProps): ReactElement | null {
   const { t } = useTranslation()
   const openAttachment = useOpenAttachment(attachments)
+  const contentWidth = useWindowDimensions().width - 2 * GUTTER_WIDTH
+  const singleTileWidth = attachments.length === 1 ? contentWidth : null
   if (attachments.length === 0) return null
 
   return (
@@ -61,7 +76,7 @@ export function AttachmentStrip({
           <AttachmentTile
             attachment={attachment}
             label={formatTileLabel(attachment, index, t)}
-            size={calculateTileSize(attachment, size)}
+            size={calculateTileSize(attachment, size, singleTileWidth)}
             onPress={() => openAttachment(attachment)}
           />
         )}

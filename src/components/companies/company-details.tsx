@@ -4,7 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin"
 import Plus from "lucide-react-native/icons/plus"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
 import StickyNote from "lucide-react-native/icons/sticky-note"
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import Construction from "lucide-react-native/icons/construction"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -46,7 +46,7 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
   return (
     <ScrollView contentContainerClassName="gap-6 p-4">
       <View className="gap-1">
-        <Text role="heading" variant="title" className="text-2xl">
+        <Text role="heading" variant="title">
           {company.name}
         </Text>
         <Text tone="muted">{company.tradeName ?? t("companies.noTrade")}</Text>
@@ -59,7 +59,7 @@ export function CompanyDetails({ company, currency }: CompanyDetailsProps): Reac
           onPress={showOpenInvoices}
         />
         <ListRow
-          icon={TriangleAlert}
+          icon={Construction}
           label={t("companies.openDefects")}
           value={formatNumber(company.openDefectCount)}
           onPress={showOpenDefects}

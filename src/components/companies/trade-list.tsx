@@ -41,8 +41,8 @@ export function TradeList({ project, trades }: TradeListProps): ReactElement {
         contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         ListHeaderComponent={
           totalBudgetCents > 0 ? (
-            <View accessible className="gap-1 p-4">
-              <Text variant="overline" tone="muted">
+            <View accessible className="items-center gap-1 p-4">
+              <Text variant="secondary" tone="muted">
                 {t("trades.totalBudget")}
               </Text>
               <HeadlineAmount amount={formatMoney(totalBudgetCents, project.currency)} />
@@ -54,6 +54,7 @@ export function TradeList({ project, trades }: TradeListProps): ReactElement {
             icon={Hammer}
             title={t("trades.emptyTitle")}
             message={t("trades.emptyMessage")}
+            actionVariant="secondary"
             action={{ label: t("trades.add"), onPress: () => openForm() }}
           />
         }

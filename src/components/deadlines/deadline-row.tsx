@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import BadgePercent from "lucide-react-native/icons/badge-percent"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import Construction from "lucide-react-native/icons/construction"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
@@ -22,7 +22,7 @@ import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 
 const KIND_ICONS: Record<DeadlineKind, IconComponent> = {
-  defect: TriangleAlert,
+  defect: Construction,
   discount: BadgePercent,
   payment: ReceiptText,
   retention: ShieldCheck,
@@ -51,7 +51,7 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
     !previousDeadline || getDeadlinePeriod(previousDeadline.date, today) !== period
   const amount = amountCents === null ? null : formatMoney(amountCents, currency)
   const dateLine = `${t(`deadlines.kinds.${kind}`)} · ${formatDate(date)}`
-  const ownerLine = joinTexts([deadline.projectName, deadline.companyName])
+  const ownerText = joinTexts([deadline.projectName, deadline.companyName])
 
   function openRecord(): void {
     if (kind === "defect") navigation.navigate("DefectDetail", { projectId, defectId: recordId })
@@ -67,7 +67,7 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
       )}
       <Pressable
         role="button"
-        aria-label={joinTexts([title, dateLine, amount, ownerLine], ", ")}
+        aria-label={joinTexts([title, dateLine, amount, ownerText], ", ")}
         className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
         onPress={openRecord}
       >
@@ -75,12 +75,12 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
           <Icon icon={KIND_ICONS[kind]} />
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row gap-3">
-            <Text numberOfLines={2} className="flex-1 font-medium">
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text numberOfLines={2} className="min-w-28 flex-1 font-medium">
               {title}
             </Text>
             {amount !== null && (
-              <Text isTabular className="font-medium">
+              <Text variant="strong" isTabular className="ml-auto">
                 {amount}
               </Text>
             )}
@@ -88,8 +88,13 @@ export function DeadlineRow({ deadline, previousDeadline }: DeadlineRowProps): R
           <Text variant="secondary" tone={DATE_TONES[period]}>
             {dateLine}
           </Text>
-          <Text variant="secondary" tone="muted" numberOfLines={2}>
-            {ownerLine}
+          {deadline.companyName !== null && (
+            <Text variant="secondary" tone="muted" numberOfLines={1}>
+              {deadline.companyName}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {deadline.projectName}
           </Text>
         </View>
       </Pressable>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import Building from "lucide-react-native/icons/building"
+import Truck from "lucide-react-native/icons/truck"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Hammer from "lucide-react-native/icons/hammer"
 import MapPin from "lucide-react-native/icons/map-pin"
@@ -37,7 +37,7 @@ export function DefectFacts({ defect }: DefectFactsProps): ReactElement {
       {tradeName !== null && <ListRow icon={Hammer} label={t("trades.trade")} value={tradeName} />}
       {companyId !== null && companyName !== null && (
         <ListRow
-          icon={Building}
+          icon={Truck}
           label={t("companies.company")}
           value={companyName}
           onPress={() => navigation.navigate("CompanyDetail", { projectId, companyId })}
@@ -48,6 +48,7 @@ export function DefectFacts({ defect }: DefectFactsProps): ReactElement {
           key={contact.id}
           icon={User}
           label={contact.name}
+          maxLabelLineCount={2}
           sublabel={contact.role ?? t("companies.contact.contact")}
           trailing={<ContactButtons contact={contact} />}
         />

@@ -1,4 +1,4 @@
-import Building from "lucide-react-native/icons/building"
+import Truck from "lucide-react-native/icons/truck"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Camera from "lucide-react-native/icons/camera"
 import FileText from "lucide-react-native/icons/file-text"
@@ -21,7 +21,7 @@ import { describeDefectEvent } from "@/i18n/describe-defect-event"
 
 const EVENT_ICONS: Record<Exclude<DefectEventKind, "status">, IconComponent> = {
   deadline: CalendarClock,
-  company: Building,
+  company: Truck,
   comment: MessageSquare,
   photo: Camera,
   notice: FileText,

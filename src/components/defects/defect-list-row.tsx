@@ -11,7 +11,7 @@ import type { DefectListItem } from "@/database/repositories/defect-list-reposit
 import { isDefectOverdue } from "@/domain/defects/defect-status"
 import { formatDefectNumber } from "@/domain/entities/defect"
 import { joinTexts } from "@/domain/join-texts"
-import { useFormatters } from "@/hooks/use-formatters"
+import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useToday } from "@/hooks/use-today"
 
 export interface DefectListRowProps {
@@ -21,11 +21,12 @@ export interface DefectListRowProps {
 
 export function DefectListRow({ defect, onPress }: DefectListRowProps): ReactElement {
   const { t } = useTranslation()
-  const { formatDate } = useFormatters()
+  const formatShortDate = useShortDateFormatter()
   const isOverdue = isDefectOverdue(defect, useToday())
   const numberText = formatDefectNumber(defect.number)
   const locationAndCompany = joinTexts([defect.location, defect.companyName])
-  const deadlineText = defect.deadline && t("defects.dueOn", { date: formatDate(defect.deadline) })
+  const deadlineText =
+    defect.deadline && t("defects.dueOn", { date: formatShortDate(defect.deadline) })
   const spokenDetails = [
     t(`defects.status.${defect.status}`),
     isOverdue && t("common.overdue"),

@@ -50,6 +50,7 @@ export function DefectList({
       icon={Construction}
       title={t("defects.emptyTitle")}
       message={t("defects.emptyMessage")}
+      actionVariant="secondary"
       action={{ label: t("defects.add"), onPress: onAddDefect }}
     />
   ) : (
@@ -57,6 +58,7 @@ export function DefectList({
       icon={ListFilter}
       title={t("defects.noMatchesTitle")}
       message={t("defects.noMatchesMessage")}
+      actionVariant="secondary"
       action={{ label: t("defects.clearFilters"), onPress: onClearFilter }}
     />
   )

@@ -54,7 +54,7 @@ export function DrawingExcerptCard({
   }
 
   return (
-    <Card className="overflow-hidden p-0">
+    <Card className="max-w-md overflow-hidden p-0">
       <Pressable
         role="button"
         aria-label={label}

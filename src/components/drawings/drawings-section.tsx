@@ -37,7 +37,7 @@ export function DrawingsSection({
   if (drawings.length === 0) return null
 
   return (
-    <View className="gap-2 py-2">
+    <View className="gap-3 pt-4 pb-3">
       <SectionHeading
         title={t("drawings.sectionTitle")}
         detail={String(drawings.length)}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { Text, type Tone } from "@/components/ui/text"
 import type { InvoiceHint } from "@/domain/finances/invoice-hints"
-import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
+import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 
 const HINT_TONES: Record<InvoiceHint["name"], Tone> = {

@@ -7,7 +7,7 @@ import type { InvoiceState } from "@/domain/finances/invoice-state"
 import { formatInvoiceState } from "@/i18n/format-invoice-state"
 
 const STATE_TONES: Record<InvoiceState, BadgeTone> = {
-  open: "info",
+  open: "warning",
   overdue: "destructive",
   paid: "success",
 }

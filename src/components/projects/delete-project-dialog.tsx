@@ -7,6 +7,7 @@ import { useToast } from "@/components/ui/toast"
 import { deleteProject } from "@/database/repositories/project-repository"
 import { useProjectRecordCountsQuery } from "@/hooks/projects/use-project-queries"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
+import { preventLineBreaks } from "@/i18n/formatters"
 
 export interface DeleteProjectDialogProps {
   projectId: string
@@ -28,6 +29,7 @@ export function DeleteProjectDialog({
   const contents = (useProjectRecordCountsQuery(projectId).data ?? [])
     .filter(({ count }) => count > 0)
     .map(({ tableName, count }) => t(`projects.recordCounts.${tableName}`, { count }))
+    .map(preventLineBreaks)
     .join(", ")
   const deletion = useProjectMutation(
     projectId,

@@ -50,6 +50,7 @@ export function ProjectCardList({ summaries }: ProjectCardListProps): ReactEleme
           <EmptyState
             icon={ListFilter}
             title={t("projects.noMatches")}
+            actionVariant="secondary"
             action={{ label: t("projects.showAll"), onPress: () => setStatusFilter("all") }}
           />
         }

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { twMerge } from "tailwind-merge"
 
 import { FILL_CLASS_NAMES } from "@/components/ui/badge"
-import { Button, type ButtonAction } from "@/components/ui/button"
+import { Button, type ButtonAction, type ButtonVariant } from "@/components/ui/button"
 import { Icon, type IconComponent } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import type { StatusTone } from "@/components/ui/use-theme-color"
@@ -16,6 +16,8 @@ export interface EmptyStateProps {
   title: string
   message?: string
   action?: ButtonAction
+  /** "secondary" on a screen whose primary action is the floating button. */
+  actionVariant?: ButtonVariant
   /** Further content under the action. */
   children?: ReactNode
   className?: string
@@ -28,6 +30,7 @@ export function EmptyState({
   title,
   message,
   action,
+  actionVariant,
   children,
   className,
 }: EmptyStateProps): ReactElement {
@@ -55,7 +58,7 @@ export function EmptyState({
         ) : null}
       </View>
       <View className="w-full max-w-80 gap-2">
-        {action && <Button {...action} />}
+        {action && <Button variant={actionVariant} {...action} />}
         {children}
       </View>
     </View>

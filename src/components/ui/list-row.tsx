@@ -10,6 +10,8 @@ import { joinTexts } from "@/domain/join-texts"
 
 export interface ListRowProps {
   label: string
+  /** Truncates a longer label. */
+  maxLabelLineCount?: number
   sublabel?: string | null
   icon?: IconComponent
   /** Colours the icon and the label. */
@@ -29,6 +31,7 @@ export interface ListRowProps {
 
 export function ListRow({
   label,
+  maxLabelLineCount,
   sublabel,
   icon,
   tone,
@@ -48,7 +51,7 @@ export function ListRow({
       {/* A value that does not fit beside the label wraps under it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
         <View className={twMerge("max-w-full grow gap-0.5", sublabel && "basis-[40%]")}>
-          <Text tone={tone} className="font-medium">
+          <Text tone={tone} numberOfLines={maxLabelLineCount} className="font-medium">
             {label}
           </Text>
           {sublabel ? (
@@ -58,7 +61,7 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <Text tone="muted" isTabular className="max-w-full text-right">
+          <Text tone="muted" isTabular selectable={!onPress} className="max-w-full text-right">
             {value}
           </Text>
         ) : null}

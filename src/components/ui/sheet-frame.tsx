@@ -88,7 +88,7 @@ function SheetHeader(): ReactElement {
     <View className="pt-2">
       <View className="h-1 w-10 self-center rounded-full bg-input" />
       <View className="min-h-14 flex-row items-center gap-2 pr-1 pl-4">
-        <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+        <Text role="heading" variant="title" numberOfLines={2} className="flex-1 py-3">
           {sheet?.title}
         </Text>
         {sheet?.onDismiss && (

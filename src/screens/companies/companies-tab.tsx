@@ -55,6 +55,7 @@ export function CompaniesTab({ project, request }: ProjectTabProps): ReactElemen
             icon={Truck}
             title={t("companies.emptyTitle")}
             message={t("companies.emptyMessage")}
+            actionVariant="secondary"
             action={{ label: t("companies.add"), onPress: openNewCompanyForm }}
           />
         }

@@ -61,6 +61,7 @@ export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProp
             icon={NotebookPen}
             title={t("diary.emptyTitle")}
             message={t("diary.emptyMessage")}
+            actionVariant="secondary"
             action={{ label: t("diary.writeToday"), onPress: openForm }}
           />
         }

@@ -87,6 +87,7 @@ export function DocumentsTab({ project, request }: ProjectTabProps): ReactElemen
             icon={FolderOpen}
             title={t(`documents.emptyTitles.${kind}`)}
             message={t(`documents.emptyMessages.${kind}`)}
+            actionVariant="secondary"
             action={
               kind === "receipt"
                 ? undefined

@@ -31,6 +31,7 @@ export function FinancesTab({ project, request }: ProjectTabProps): ReactElement
     <EmptyState
       icon={ListFilter}
       title={t("finances.list.noMatchesTitle")}
+      actionVariant="secondary"
       action={{
         label: t("finances.list.showAll"),
         onPress: () => setFilter(DEFAULT_FINANCE_FILTER),
@@ -41,6 +42,7 @@ export function FinancesTab({ project, request }: ProjectTabProps): ReactElement
       icon={ReceiptText}
       title={t("finances.list.emptyTitle")}
       message={t("finances.list.emptyMessage")}
+      actionVariant="secondary"
       action={{
         label: t("finances.list.emptyAction"),
         onPress: () => navigation.navigate("InvoiceForm", { projectId: project.id }),

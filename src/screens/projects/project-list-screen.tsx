@@ -49,7 +49,10 @@ export function ProjectListScreen(): ReactElement {
       <QueryBoundary query={summariesQuery}>
         {(summaries) =>
           summaries.length > 0 ? (
-            <ProjectCardList summaries={summaries} />
+            <>
+              <ProjectCardList summaries={summaries} />
+              <FloatingButton label={t("projects.new")} onPress={openProjectForm} />
+            </>
           ) : (
             <ScrollView contentContainerClassName="grow pb-12">
               <EmptyState
@@ -64,7 +67,6 @@ export function ProjectListScreen(): ReactElement {
           )
         }
       </QueryBoundary>
-      <FloatingButton label={t("projects.new")} onPress={openProjectForm} />
     </Screen>
   )
 }

@@ -56,6 +56,7 @@ export function ScheduleTab({ project: { id: projectId } }: ProjectTabProps): Re
                 icon={CalendarRange}
                 title={t("schedule.emptyTitle")}
                 message={t("schedule.emptyMessage")}
+                actionVariant="secondary"
                 action={{ label: t("schedule.add"), onPress: () => openForm() }}
               />
             }

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
+import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
-import { Text } from "@/components/ui/text"
 import type { InvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import { useFormatters } from "@/hooks/use-formatters"
 
@@ -37,17 +36,7 @@ export function InvoiceFacts({ invoice, currency }: InvoiceFactsProps): ReactEle
   return (
     <ListSection title={t("finances.sections.details")}>
       {facts.map(
-        ([label, value]) =>
-          value !== null && (
-            <View key={label} accessible className="flex-row flex-wrap gap-x-3 px-4 py-3">
-              <Text tone="muted" className="shrink">
-                {label}
-              </Text>
-              <Text selectable className="shrink grow text-right">
-                {value}
-              </Text>
-            </View>
-          ),
+        ([label, value]) => value !== null && <ListRow key={label} label={label} value={value} />,
       )}
     </ListSection>
   )

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { RecordSummary } from "@/components/finances/list/record-summary"
 import { Badge } from "@/components/ui/badge"
 import type { CostItemSummary } from "@/database/repositories/finance-list-repository"
-import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
+import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface CostItemRowProps {

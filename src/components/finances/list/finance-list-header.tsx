@@ -28,24 +28,25 @@ export function FinanceListHeader({
   if (projectTotals?.recordCount === 0) return null
 
   return (
-    <View className="gap-3 px-4 pt-4 pb-3">
+    <View className="gap-3 px-4 pt-4 pb-2">
       <FilterTotal project={project} filter={filter} />
-      <View className="flex-row flex-wrap justify-center gap-x-2">
+      <View className="flex-row flex-wrap gap-x-2">
+        <CompanyFilterCapsule
+          projectId={project.id}
+          value={filter.companyId}
+          onChange={(companyId) => onFilterChange({ ...filter, companyId })}
+        />
         <TradeFilterCapsule
           projectId={project.id}
           value={filter.tradeId}
           additionalOptions={[{ value: NO_TRADE, label: t("finances.filters.noTrade") }]}
           onChange={(tradeId) => onFilterChange({ ...filter, tradeId })}
         />
-        <CompanyFilterCapsule
-          projectId={project.id}
-          value={filter.companyId}
-          onChange={(companyId) => onFilterChange({ ...filter, companyId })}
-        />
         <Capsule
           icon={Share}
           label={t("finances.list.csv")}
           aria-label={t("finances.list.exportCsv")}
+          className="ml-auto"
           onPress={() => setIsCsvSheetOpen(true)}
         />
       </View>

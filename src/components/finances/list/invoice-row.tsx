@@ -12,7 +12,7 @@ import type { InvoiceSummary } from "@/database/repositories/finance-list-reposi
 import { listInvoiceHints } from "@/domain/finances/invoice-hints"
 import { getInvoiceState } from "@/domain/finances/invoice-state"
 import { joinTexts } from "@/domain/join-texts"
-import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
+import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 import { formatInvoiceState } from "@/i18n/format-invoice-state"
@@ -54,7 +54,7 @@ export function InvoiceRow({ invoice, currency, onRecordPayment }: InvoiceRowPro
       />
       {(state !== "paid" || hints.length > 0) && (
         <View className="-mt-2 flex-row flex-wrap items-center justify-end gap-x-3 px-4 pb-2">
-          <View className="min-w-28 flex-1 flex-row flex-wrap gap-x-3 pb-1">
+          <View className="min-w-28 flex-1 flex-row flex-wrap gap-x-3 py-0.5">
             <InvoiceHintList hints={hints} currency={currency} />
           </View>
           {state !== "paid" && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
-import { twMerge } from "tailwind-merge"
 
 import { BudgetBar } from "@/components/finances/overview/budget-bar"
 import { Text } from "@/components/ui/text"
@@ -22,12 +21,12 @@ export function TradeBudgetRow({ usage, currency, onPress }: TradeBudgetRowProps
   const { t } = useTranslation()
   const { formatMoney } = useFormatters()
   const name = usage.tradeName ?? t("finances.filters.noTrade")
-  const legend = [
-    { label: t("finances.totals.paidCents"), cents: usage.paidCents, className: "bg-primary" },
-    { label: t("finances.overview.invoiced"), cents: usage.invoicedCents, className: "bg-input" },
-    { label: t("finances.overview.budget"), cents: usage.budgetCents, className: "bg-border" },
-  ].flatMap(({ label, cents, className }) =>
-    cents === null ? [] : { text: `${label} ${formatMoney(cents, currency)}`, className },
+  const figures = [
+    { label: t("finances.totals.paidCents"), cents: usage.paidCents },
+    { label: t("finances.overview.invoiced"), cents: usage.invoicedCents },
+    { label: t("finances.overview.budget"), cents: usage.budgetCents },
+  ].flatMap(({ label, cents }) =>
+    cents === null ? [] : { label, amount: formatMoney(cents, currency) },
   )
 
   function formatRemainder(): string {
@@ -43,7 +42,10 @@ export function TradeBudgetRow({ usage, currency, onPress }: TradeBudgetRowProps
     <Pressable
       role="button"
       aria-label={name}
-      aria-valuetext={[formatRemainder(), ...legend.map(({ text }) => text)].join(", ")}
+      aria-valuetext={[
+        formatRemainder(),
+        ...figures.map(({ label, amount }) => `${label} ${amount}`),
+      ].join(", ")}
       className="gap-2 px-4 py-3.5 active:bg-muted"
       onPress={onPress}
     >
@@ -61,13 +63,13 @@ export function TradeBudgetRow({ usage, currency, onPress }: TradeBudgetRowProps
         </Text>
       </View>
       <BudgetBar usage={usage} />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
-        {legend.map(({ text, className }) => (
-          <View key={text} className="max-w-full flex-row items-center gap-1.5">
-            <View className={twMerge("size-2 rounded-full", className)} />
-            <Text variant="caption" tone="muted" isTabular className="shrink">
-              {text}
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        {figures.map(({ label, amount }) => (
+          <View key={label} className="min-w-[31%]">
+            <Text variant="caption" tone="muted">
+              {label}
             </Text>
+            <Text variant="caption">{amount}</Text>
           </View>
         ))}
       </View>

@@ -28,7 +28,7 @@ import { isDiscountPaidLate } from "@/domain/finances/rule-violations"
 import { joinTexts } from "@/domain/join-texts"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
-import { useShortDateFormatter } from "@/hooks/finances/use-short-date-formatter"
+import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface PaymentFormProps {
@@ -83,7 +83,7 @@ export function PaymentForm({
       onSave={handleSave}
     >
       <Text tone="muted" numberOfLines={2}>
-        {joinTexts([invoice.companyName, invoice.number])}
+        {joinTexts([invoice.number, invoice.companyName])}
       </Text>
       <AmountField
         control={control}
