@@ -19,6 +19,8 @@ export interface ProjectTabRequest {
   tab: ProjectTab
   /** The tab clears its filters, then scrolls to this record and highlights it. */
   recordId?: string
+  /** Applies the request to `tab` without selecting it. */
+  keepsSelectedTab?: boolean
   financeFilter?: Partial<FinanceFilter>
   defectFilter?: Partial<DefectFilter>
 }

@@ -13,6 +13,7 @@ import { saveDiaryEntry } from "@/database/repositories/diary-repository"
 import { createDiaryFormSchema, type DiaryFormValues } from "@/domain/diary/diary-form"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useCloseSavedForm } from "@/hooks/projects/use-close-saved-form"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface DiaryFormProps {
@@ -24,6 +25,7 @@ export function DiaryForm({ projectId, session }: DiaryFormProps): ReactElement 
   const { t } = useTranslation()
   const { locale } = useFormatters()
   const diaryEntryId = session.identity.recordId
+  const closeSavedForm = useCloseSavedForm(session.identity, "diary")
   const draftForm = useDraftForm({
     session,
     schema: createDiaryFormSchema(locale),
@@ -36,6 +38,7 @@ export function DiaryForm({ projectId, session }: DiaryFormProps): ReactElement 
   return (
     <DraftFormScreen
       draftForm={draftForm}
+      onSaved={closeSavedForm}
       title={diaryEntryId === null ? t("diary.newTitle") : t("diary.editTitle")}
     >
       <AttachmentField draft={draft} projectId={projectId} ownerType="diary" kind="photo" />

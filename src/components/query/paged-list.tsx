@@ -81,7 +81,8 @@ function VirtualizedRows<Row>({
         <FlashList
           data={rowIndexes}
           keyExtractor={String}
-          initialScrollIndex={initialIndex}
+          // Scrolling to the first row would only hide the header.
+          initialScrollIndex={initialIndex === 0 ? null : initialIndex}
           ListHeaderComponent={header}
           contentContainerStyle={CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"

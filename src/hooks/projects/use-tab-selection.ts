@@ -19,22 +19,28 @@ export interface TabSelection extends TabState {
   selectTab: (tab: ProjectTab) => void
 }
 
+const EMPTY_STATE: TabState = {
+  selectedTab: "overview",
+  mountedTabs: {},
+  appliedRequest: undefined,
+}
+
 function applyRequest(
-  mountedTabs: TabState["mountedTabs"],
+  { selectedTab, mountedTabs }: TabState,
   request: ProjectTabRequest | undefined,
 ): TabState {
-  const selectedTab = request?.tab ?? "overview"
-  const requestCount = (mountedTabs[selectedTab]?.requestCount ?? 0) + 1
+  const requestedTab = request?.tab ?? "overview"
+  const requestCount = (mountedTabs[requestedTab]?.requestCount ?? 0) + 1
   return {
-    selectedTab,
-    mountedTabs: { ...mountedTabs, [selectedTab]: { request: request ?? null, requestCount } },
+    selectedTab: request?.keepsSelectedTab ? selectedTab : requestedTab,
+    mountedTabs: { ...mountedTabs, [requestedTab]: { request: request ?? null, requestCount } },
     appliedRequest: request,
   }
 }
 
 export function useTabSelection(request: ProjectTabRequest | undefined): TabSelection {
-  const [state, setState] = useState(() => applyRequest({}, request))
-  if (request !== state.appliedRequest) setState(applyRequest(state.mountedTabs, request))
+  const [state, setState] = useState(() => applyRequest(EMPTY_STATE, request))
+  if (request !== state.appliedRequest) setState(applyRequest(state, request))
 
   function selectTab(selectedTab: ProjectTab): void {
     const mountedTabs = { [selectedTab]: { request: null, requestCount: 0 }, ...state.mountedTabs }

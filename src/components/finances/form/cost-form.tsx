@@ -23,6 +23,7 @@ import { FieldReader } from "@/domain/finances/field-reader"
 import { readAmountFields } from "@/domain/finances/read-amount-fields"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useCloseSavedForm } from "@/hooks/projects/use-close-saved-form"
 import { useFormatters } from "@/hooks/use-formatters"
 
 export interface CostFormProps {
@@ -35,6 +36,7 @@ export function CostForm({ project, session }: CostFormProps): ReactElement {
   const { locale } = useFormatters()
   const { id: projectId, currency } = project
   const costItemId = session.identity.recordId
+  const closeSavedForm = useCloseSavedForm(session.identity, "finances")
   const draftForm = useDraftForm({
     session,
     schema: useMemo(() => createCostFormSchema(projectId, locale), [projectId, locale]),
@@ -51,6 +53,7 @@ export function CostForm({ project, session }: CostFormProps): ReactElement {
   return (
     <DraftFormScreen
       draftForm={draftForm}
+      onSaved={closeSavedForm}
       title={costItemId === null ? t("finances.form.newCost") : t("finances.form.editCost")}
       headerRight={
         costItemId !== null && (

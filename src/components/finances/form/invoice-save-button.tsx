@@ -13,7 +13,7 @@ import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { isDiscountPaidLate } from "@/domain/finances/rule-violations"
 import type { DraftForm } from "@/hooks/drafts/use-draft-form"
-import { useCloseScreen } from "@/hooks/use-close-screen"
+import { useCloseSavedForm } from "@/hooks/projects/use-close-saved-form"
 import { useFormatters } from "@/hooks/use-formatters"
 
 type SaveWarning =
@@ -34,12 +34,12 @@ export function InvoiceSaveButton({
   const { showToast } = useToast()
   const { formatDate, formatMoney } = useFormatters()
   const saveForm = useSaveForm(draft)
-  const closeScreen = useCloseScreen()
+  const closeSavedForm = useCloseSavedForm(draft.identity, "finances")
   const [warning, setWarning] = useState<SaveWarning | null>(null)
 
   function submitInvoice(): void {
     setWarning(null)
-    saveForm(closeScreen)
+    saveForm(closeSavedForm)
   }
 
   function warnOrSubmit(invoice: InvoiceInput): void {
