@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { createTestContext } from "@test/create-test-context"
 import { expectAmount, renderFinancesTab, startNewRecord } from "@test/finances/finance-actions"
@@ -91,7 +91,7 @@ test("the form links a credit note to an invoice", async () => {
   expect(await screen.findByText("€1,071.00 open")).toBeOnTheScreen()
 })
 
-test("the form offers a credit note for a negative cumulative difference", async () => {
+async function enterNegativeDifference() {
   await renderFinancesTab({ kind: "progress" })
   await startNewRecord("Invoice")
   await fillField("Invoice number", "S-1")
@@ -100,6 +100,32 @@ test("the form offers a credit note for a negative cumulative difference", async
   await toggleSwitch("Cumulative billing")
   await fillField("Cumulative net", "800")
   await expectAmount("Net of this invoice", "-€200.00")
+}
+
+test("an error disappears when another field resolves it", async () => {
+  await enterNegativeDifference()
+  await fireEvent(screen.getByLabelText("Cumulative net"), "blur")
+  await screen.findByText(/does not fit this type/)
+
+  await pressButton("Make it a credit note")
+
+  await waitFor(() => expect(screen.queryByText(/does not fit this type/)).toBeNull())
+})
+
+test("a new cost is shown although the filter would hide it", async () => {
+  await renderFinancesTab()
+  await selectOption("Overdue")
+  await startNewRecord("Cost")
+  await fillField("Title", "Skip hire")
+  await fillField("Net amount", "300")
+
+  await pressButton("Save")
+
+  expect(await screen.findByTestId("target-row")).toHaveTextContent(/Skip hire/)
+})
+
+test("the form offers a credit note for a negative cumulative difference", async () => {
+  await enterNegativeDifference()
 
   await pressButton("Make it a credit note")
   await pressButton("Save")

@@ -44,7 +44,7 @@ export function InvoiceForm({
   })
   const { form, draft } = draftForm
   const { control, subscribe, trigger } = form
-  const { isSubmitted } = form.formState
+  const { isSubmitted, errors } = form.formState
   const [kind, importedFileName, eInvoice] = useWatch({
     control,
     name: ["kind", "importedFileName", "eInvoice"],
@@ -54,9 +54,13 @@ export function InvoiceForm({
 
   // react-hook-form revalidates only the changed field, but a rule's error can be fixed in another.
   useEffect(() => {
-    if (!isSubmitted) return undefined
-    return subscribe({ formState: { values: true }, callback: () => void ignoreFailure(trigger()) })
-  }, [isSubmitted, subscribe, trigger])
+    function revalidateFields(): void {
+      const invalidFieldNames = Object.keys(errors) as (keyof InvoiceFormValues)[]
+      if (isSubmitted) void ignoreFailure(trigger())
+      else if (invalidFieldNames.length > 0) void ignoreFailure(trigger(invalidFieldNames))
+    }
+    return subscribe({ formState: { values: true }, callback: revalidateFields })
+  }, [isSubmitted, errors, subscribe, trigger])
 
   return (
     <DraftFormScreen
