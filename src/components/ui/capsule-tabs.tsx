@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useRef, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { type LayoutRectangle, type NativeScrollEvent, ScrollView, View } from "react-native"
-import Animated, { useAnimatedStyle, useReducedMotion, withSpring } from "react-native-reanimated"
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 import { twMerge } from "tailwind-merge"
 
 import { SPRING_CONFIG } from "@/components/ui/motion"
@@ -8,6 +8,7 @@ import type { Option } from "@/components/ui/option"
 import { OverflowIndicator } from "@/components/ui/overflow-indicator"
 import { PressableScale } from "@/components/ui/pressable-scale"
 import { Text } from "@/components/ui/text"
+import { useScrollToSelection } from "@/components/ui/use-scroll-to-selection"
 
 const EDGE_TOLERANCE = 8
 
@@ -36,34 +37,19 @@ export function CapsuleTabs<TValue extends string>({
   onChange,
   className,
 }: CapsuleTabsProps<TValue>): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null)
-  const isMotionReduced = useReducedMotion()
-  const [viewportWidth, setViewportWidth] = useState(0)
-  const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>({})
+  const { scrollViewProps, recordItemLayout, selectedLayout, viewportWidth } =
+    useScrollToSelection(value)
   const [contentWidth, setContentWidth] = useState(0)
   const [scrollEdge, setScrollEdge] = useState<ScrollEdge>("start")
-  const selectedLayout = tabLayouts[value]
   const isScrollable = contentWidth > viewportWidth + EDGE_TOLERANCE
-
-  function handleTabLayout(tabValue: TValue, layout: LayoutRectangle): void {
-    // A covered screen can report no width, which would move the highlight to the start.
-    if (layout.width > 0) setTabLayouts((layouts) => ({ ...layouts, [tabValue]: layout }))
-  }
-
-  useEffect(() => {
-    if (!selectedLayout) return
-    const centredOffset = selectedLayout.x - (viewportWidth - selectedLayout.width) / 2
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, centredOffset), animated: !isMotionReduced })
-  }, [selectedLayout, viewportWidth, isMotionReduced])
 
   return (
     <View className={twMerge("overflow-hidden rounded-full bg-muted", className)}>
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollViewProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
-        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={(width) => setContentWidth(width)}
         scrollEventThrottle={16}
         onScroll={(event) => setScrollEdge(getScrollEdge(event.nativeEvent))}
@@ -79,7 +65,7 @@ export function CapsuleTabs<TValue extends string>({
               hasHaptic
               className="min-h-12 grow items-center justify-center px-4 py-2"
               onPress={() => onChange(option.value)}
-              onLayout={(event) => handleTabLayout(option.value, event.nativeEvent.layout)}
+              onLayout={(event) => recordItemLayout(option.value, event)}
             >
               <Text
                 variant="label"

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native"
 
 import { Capsule } from "@/components/ui/capsule"
 import type { Option } from "@/components/ui/option"
+import { useScrollToSelection } from "@/components/ui/use-scroll-to-selection"
 
 export interface FilterCapsulesProps<TValue extends string> {
   options: readonly Option<TValue>[]
@@ -21,9 +22,11 @@ export function FilterCapsules<TValue extends string>({
   children,
   className,
 }: FilterCapsulesProps<TValue>): ReactElement {
+  const { scrollViewProps, recordItemLayout } = useScrollToSelection(value)
   return (
     <View className={className}>
       <ScrollView
+        {...scrollViewProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -37,6 +40,7 @@ export function FilterCapsules<TValue extends string>({
               aria-checked={option.value === value}
               label={option.label}
               isSelected={option.value === value}
+              onLayout={(event) => recordItemLayout(option.value, event)}
               onPress={() => onChange(option.value)}
             />
           ))}
