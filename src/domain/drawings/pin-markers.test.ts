@@ -28,6 +28,12 @@ describe("listVisibleMarkers", () => {
     expect(listVisibleMarkers(closePins.slice(0, 2), VIEWPORT)).toHaveLength(2)
   })
 
+  test("two pins at one position are merged", () => {
+    const pins = [createPin("first", 0.5, 0.5), createPin("second", 0.5, 0.5)]
+
+    expect(listVisibleMarkers(pins, VIEWPORT)).toMatchObject([{ kind: "cluster", pinCount: 2 }])
+  })
+
   test("three close pins are merged", () => {
     expect(listVisibleMarkers(closePins, VIEWPORT)).toMatchObject([
       { kind: "cluster", pinCount: 3 },
@@ -90,4 +96,13 @@ describe("listTouchedMarkers", () => {
   test("a touch below a pin's tip misses it", () => {
     expect(listTouchedMarkers(markers, { x: 200, y: 165 }, 1)).toEqual([])
   })
+})
+
+test("touching two pins at one position selects the one that is drawn on top", () => {
+  const pins = [createPin("covered", 0.5, 0.5), createPin("topmost", 0.5, 0.5)]
+  const markers = listVisibleMarkers(pins, { ...VIEWPORT, scale: 8 })
+
+  const [touchedMarker] = listTouchedMarkers(markers, { x: 200, y: 147 }, 8)
+
+  expect(touchedMarker).toMatchObject({ pin: { defectId: "topmost" } })
 })

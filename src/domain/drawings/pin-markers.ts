@@ -9,6 +9,7 @@ const MIN_SCALE_WITHOUT_CLUSTERS = 8
 
 // These lengths are on screen, so they do not change with the scale.
 const CLUSTER_CELL_LENGTH = 64
+const MIN_PIN_DISTANCE = 6
 const OFFSCREEN_MARGIN = 120
 const TOUCH_RADIUS = 28
 const PIN_HEAD_OFFSET = 23
@@ -36,6 +37,12 @@ function calculateCentroid(points: Point[]): Point {
   }
 }
 
+function hasCoveredPin<Pin>([first, second]: PinMarker<Pin>[], scale: number): boolean {
+  if (!first || !second) return false
+  const distance = Math.hypot(first.point.x - second.point.x, first.point.y - second.point.y)
+  return distance * scale < MIN_PIN_DISTANCE
+}
+
 function clusterMarkers<Pin>(markers: PinMarker<Pin>[], scale: number): Marker<Pin>[] {
   if (scale >= MIN_SCALE_WITHOUT_CLUSTERS) return markers
   const minClusterSize = markers.length > MAX_PIN_COUNT_WITH_PAIRS ? 2 : 3
@@ -45,7 +52,8 @@ function clusterMarkers<Pin>(markers: PinMarker<Pin>[], scale: number): Marker<P
     ({ point }) => `${Math.floor(point.x / cellLength)}:${Math.floor(point.y / cellLength)}`,
   )
   return [...markersByCell].flatMap(([cellKey, cellMarkers]): Marker<Pin>[] => {
-    if (cellMarkers.length < minClusterSize) return cellMarkers
+    if (cellMarkers.length < minClusterSize && !hasCoveredPin(cellMarkers, scale))
+      return cellMarkers
     const point = calculateCentroid(cellMarkers.map((marker) => marker.point))
     return [{ kind: "cluster", point, cellKey, pinCount: cellMarkers.length }]
   })
@@ -79,7 +87,7 @@ export function listVisibleMarkers<Pin extends DefectPin>(
   return markers.filter((marker) => isNearViewport(marker.point, viewport))
 }
 
-/** Returns the markers within a fingertip of `touchPoint`, nearest first. */
+/** Returns the markers within a fingertip of `touchPoint`, nearest and then topmost first. */
 export function listTouchedMarkers<Pin>(
   markers: readonly Marker<Pin>[],
   touchPoint: Point,
@@ -95,5 +103,6 @@ export function listTouchedMarkers<Pin>(
 
   return markers
     .filter((marker) => calculateTouchDistance(marker) <= TOUCH_RADIUS)
+    .reverse()
     .sort((first, second) => calculateTouchDistance(first) - calculateTouchDistance(second))
 }
