@@ -2,6 +2,7 @@ import { createInstance, type i18n } from "i18next"
 
 import { GERMAN_TRANSLATIONS } from "@/i18n/de/translations"
 import { ENGLISH_TRANSLATIONS } from "@/i18n/en/translations"
+import { createFormatters, type Formatters } from "@/i18n/formatters"
 import type { Language } from "@/domain/entities/settings"
 
 interface Resources {
@@ -19,7 +20,10 @@ const RESOURCES = {
   de: { translation: GERMAN_TRANSLATIONS },
 } satisfies Record<Language, Resources>
 
-export function createI18n(language: Language): i18n {
+export function createI18n(
+  language: Language,
+  formatters: Formatters = createFormatters(language),
+): i18n {
   const instance = createInstance()
   void instance.init({
     lng: language,
@@ -28,5 +32,6 @@ export function createI18n(language: Language): i18n {
     // React Native renders plain text, and the HTML builders escape whole strings themselves.
     interpolation: { escapeValue: false },
   })
+  instance.services.formatter?.add("number", formatters.formatNumber)
   return instance
 }

@@ -45,3 +45,9 @@ test("user text that looks like a placeholder stays text", () => {
     "Nothing found for “$t(common.save) $& {{query}}”",
   )
 })
+
+test("a count has the locale's group separator", () => {
+  expect(createI18n("de").t("projects.overdueDefects", { count: 2428 })).toBe(
+    "2.428 Mängel überfällig",
+  )
+})

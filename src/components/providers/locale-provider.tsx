@@ -23,8 +23,8 @@ export function LocaleProvider({
   const { languageCodes, regionCode } = localization.getDeviceLocale()
   const language = selectedLanguage ?? selectDefaultLanguage(languageCodes)
   const locale = buildLocale(language, regionCode)
-  const i18n = useMemo(() => createI18n(language), [language])
   const formatters = useMemo(() => createFormatters(locale), [locale])
+  const i18n = useMemo(() => createI18n(language, formatters), [language, formatters])
 
   return (
     <I18nextProvider i18n={i18n}>

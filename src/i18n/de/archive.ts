@@ -5,8 +5,8 @@ export const archive: typeof english = {
   sectionFooter:
     "Ihre Projekte liegen nur auf diesem Gerät. Bewahren Sie eine Sicherung an einem anderen Ort auf. Archive sind nicht verschlüsselt.",
   preparing: "Wird vorbereitet …",
-  moreFiles_one: "und {{count}} weitere Datei",
-  moreFiles_other: "und {{count}} weitere Dateien",
+  moreFiles_one: "und {{count, number}} weitere Datei",
+  moreFiles_other: "und {{count, number}} weitere Dateien",
   export: {
     title: "Projekt exportieren",
     description: "Eine ZIP-Datei mit Daten, Anhängen und PDF-Bericht",
@@ -18,8 +18,8 @@ export const archive: typeof english = {
     savedToDirectory: "Im gewählten Ordner gespeichert.",
     deliveryFailed:
       "Das hat nicht geklappt. Wählen Sie einen anderen Ort oder geben Sie Speicher frei.",
-    skippedTitle_one: "{{count}} Datei wurde ausgelassen",
-    skippedTitle_other: "{{count}} Dateien wurden ausgelassen",
+    skippedTitle_one: "{{count, number}} Datei wurde ausgelassen",
+    skippedTitle_other: "{{count, number}} Dateien wurden ausgelassen",
     skippedMessage: "Alle Einträge sind im Archiv. Fehlend oder beschädigt:",
     failed: "Export fehlgeschlagen – Speicher freigeben und erneut versuchen",
     tooLarge: "Ein Projekt hat mehr als 100 MB an Einträgen. Mehr passt nicht in ein Archiv.",
@@ -53,7 +53,7 @@ export const archive: typeof english = {
       older: "Der Stand auf diesem Gerät ist älter ({{time}}).",
     },
     conflictTitle_one: "Dieses Projekt ist schon auf dem Gerät",
-    conflictTitle_other: "{{count}} Projekte sind schon auf dem Gerät",
+    conflictTitle_other: "{{count, number}} Projekte sind schon auf dem Gerät",
     conflictMessage:
       "„Beide behalten“ legt eine Kopie an. „Ersetzen“ löscht den Stand auf diesem Gerät samt Entwürfen.",
     conflictMessageNewer:
@@ -64,15 +64,15 @@ export const archive: typeof english = {
     replaceNewerTitle: "Neuere Änderungen löschen?",
     replaceNewerMessage:
       "Alle Einträge und Fotos, die seit dem Archiv hinzugekommen sind oder geändert wurden, gehen endgültig verloren in: {{names}}",
-    skippedTitle_one: "{{count}} Datei fehlt oder ist beschädigt",
-    skippedTitle_other: "{{count}} Dateien fehlen oder sind beschädigt",
+    skippedTitle_one: "{{count, number}} Datei fehlt oder ist beschädigt",
+    skippedTitle_other: "{{count, number}} Dateien fehlen oder sind beschädigt",
     skippedMessage: "Alles andere lässt sich importieren. Ein Platzhalter erscheint für:",
     skippedMessageReplace:
       "Beim Ersetzen werden auch die Dateien auf diesem Gerät gelöscht. Nicht wiederherstellbar:",
     importRest: "Rest importieren",
     replaceAnyway: "Trotzdem ersetzen",
-    done_one: "{{count}} Projekt importiert",
-    done_other: "{{count}} Projekte importiert",
+    done_one: "{{count, number}} Projekt importiert",
+    done_other: "{{count, number}} Projekte importiert",
     failedTitle: "Es wurde nichts importiert",
     chooseAgain: "Datei wählen",
     refusedProject:
@@ -113,10 +113,10 @@ export const archive: typeof english = {
     checkFailed:
       "Die Prüfung ist fehlgeschlagen. Starten Sie die App neu und versuchen Sie es erneut.",
     intactTitle: "Keine Probleme gefunden",
-    intactMessage_one: "Die Datenbank und {{count}} Datei sind unversehrt.",
-    intactMessage_other: "Die Datenbank und {{count}} Dateien sind unversehrt.",
-    faultsTitle_one: "{{count}} Datei ist fehlerhaft",
-    faultsTitle_other: "{{count}} Dateien sind fehlerhaft",
+    intactMessage_one: "Die Datenbank und {{count, number}} Datei sind unversehrt.",
+    intactMessage_other: "Die Datenbank und {{count, number}} Dateien sind unversehrt.",
+    faultsTitle_one: "{{count, number}} Datei ist fehlerhaft",
+    faultsTitle_other: "{{count, number}} Dateien sind fehlerhaft",
     faultsMessage:
       "Die Einträge lassen sich weiter öffnen. Hängen Sie die Dateien neu an oder stellen Sie eine Sicherung wieder her.",
     databaseDamagedTitle: "Die Datenbank ist beschädigt",

@@ -12,7 +12,7 @@ export const attachments: typeof english = {
   missingFile: "Datei fehlt oder ist beschädigt",
   missingFileMessage: "Der Eintrag bleibt erhalten. Eine Sicherung kann die Datei noch enthalten.",
   notAdded_one: "Nicht hinzugefügt",
-  notAdded_other: "{{count}} Fotos nicht hinzugefügt",
+  notAdded_other: "{{count, number}} Fotos nicht hinzugefügt",
   sources: { camera: "Foto machen", gallery: "Fotos wählen", files: "Datei wählen" },
   failures: {
     camera_denied:

@@ -22,8 +22,9 @@ export const common: typeof english = {
     discard: "Entwurf verwerfen",
     discardTitle: "Diesen Entwurf verwerfen?",
     discardMessage_zero: "Ihre Eingaben werden gelöscht.",
-    discardMessage_one: "Ihre Eingaben werden gelöscht, samt {{count}} Anhang.",
-    discardMessage_other: "Ihre Eingaben werden gelöscht, samt {{count}} Fotos und Dateien.",
+    discardMessage_one: "Ihre Eingaben werden gelöscht, samt {{count, number}} Anhang.",
+    discardMessage_other:
+      "Ihre Eingaben werden gelöscht, samt {{count, number}} Fotos und Dateien.",
     confirmDiscard: "Verwerfen",
     keep: "Als Entwurf behalten",
     continueEditing: "Weiter bearbeiten",

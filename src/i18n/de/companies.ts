@@ -15,8 +15,8 @@ export const companies: typeof english = {
   openDefects: "Offene Mängel",
   openAmountBadge: "{{amount}} offen",
   creditBadge: "{{amount}} Guthaben",
-  openDefectCount_one: "{{count}} offener Mangel",
-  openDefectCount_other: "{{count}} offene Mängel",
+  openDefectCount_one: "{{count, number}} offener Mangel",
+  openDefectCount_other: "{{count, number}} offene Mängel",
   emptyTitle: "Noch keine Firmen",
   emptyMessage:
     "Erfassen Sie die Firmen dieser Baustelle, um ihre Ansprechpartner sofort zu erreichen.",

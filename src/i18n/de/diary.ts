@@ -9,7 +9,7 @@ export const diary: typeof english = {
   writeToday: "Heutigen Eintrag schreiben",
   lastEntry: "Letzter Eintrag: {{date}}",
   entryCount_one: "1 Eintrag",
-  entryCount_other: "{{formattedCount}} Einträge",
+  entryCount_other: "{{count, number}} Einträge",
   photoAdded: "Foto zum heutigen Eintrag hinzugefügt",
   copyLast: "Vom letzten Eintrag kopieren",
   copied: "Vom {{date}} übernommen",
@@ -32,7 +32,7 @@ export const diary: typeof english = {
   workers: "Arbeitskräfte vor Ort",
   workersHint: "Die Summe aller Firmen, sofern Sie keine höhere Zahl eingeben.",
   workerCount_one: "1 Arbeitskraft",
-  workerCount_other: "{{count}} Arbeitskräfte",
+  workerCount_other: "{{count, number}} Arbeitskräfte",
   report: "Tagesbericht",
   workDone: "Ausgeführte Arbeiten",
   workDonePlaceholder: "Was wurde gebaut, geliefert oder geprüft?",
@@ -49,7 +49,7 @@ export const diary: typeof english = {
   deleteMessage_zero: "Das lässt sich nicht rückgängig machen.",
   deleteMessage_one: "Das Foto wird mitgelöscht. Das lässt sich nicht rückgängig machen.",
   deleteMessage_other:
-    "Die {{count}} Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
+    "Die {{count, number}} Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
   attendance: {
     title: "Arbeitskräfte je Firma",
     add: "Firma hinzufügen",
@@ -88,7 +88,7 @@ export const diary: typeof english = {
     text: "Ergänzung",
     hint: "Wird mit Datum und Uhrzeit gespeichert und ist danach nicht mehr änderbar.",
     count_one: "1 Ergänzung",
-    count_other: "{{count}} Ergänzungen",
+    count_other: "{{count, number}} Ergänzungen",
   },
   errors: {
     workDoneRequired: "Beschreiben Sie die Arbeiten dieses Tages.",

@@ -4,7 +4,7 @@ export const documents: typeof english = {
   add: "Dokument hinzufügen",
   addFirst: "Foto oder Datei hinzufügen",
   added_one: "Hinzugefügt",
-  added_other: "{{count}} Fotos hinzugefügt",
+  added_other: "{{count, number}} Fotos hinzugefügt",
   title: "Titel",
   editTitle: "Titel ändern",
   delete: "Datei löschen",

@@ -51,10 +51,12 @@ export const reports: typeof english = {
       app: "Hier nicht abgedruckt, aber beim Absender erhältlich: {{titles}}",
     },
     omittedPhotos: {
-      archive_one: "{{count}} Foto ist hier nicht abgedruckt. Es liegt im Projektarchiv.",
-      archive_other: "{{count}} Fotos sind hier nicht abgedruckt. Sie liegen im Projektarchiv.",
-      app_one: "{{count}} Foto ist hier nicht abgedruckt. Es ist beim Absender erhältlich.",
-      app_other: "{{count}} Fotos sind hier nicht abgedruckt. Sie sind beim Absender erhältlich.",
+      archive_one: "{{count, number}} Foto ist hier nicht abgedruckt. Es liegt im Projektarchiv.",
+      archive_other:
+        "{{count, number}} Fotos sind hier nicht abgedruckt. Sie liegen im Projektarchiv.",
+      app_one: "{{count, number}} Foto ist hier nicht abgedruckt. Es ist beim Absender erhältlich.",
+      app_other:
+        "{{count, number}} Fotos sind hier nicht abgedruckt. Sie sind beim Absender erhältlich.",
     },
   },
   project: {
@@ -96,20 +98,22 @@ export const reports: typeof english = {
     request_one:
       "Auf der Baustelle wurde der folgende Mangel festgestellt. Bitte beheben Sie ihn, beachten Sie eine angegebene Frist, bestätigen Sie die Behebung im Feld darunter und senden Sie diese Anzeige zurück.",
     request_other:
-      "Auf der Baustelle wurden die folgenden {{count}} Mängel festgestellt. Bitte beheben Sie diese, beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+      "Auf der Baustelle wurden die folgenden {{count, number}} Mängel festgestellt. Bitte beheben Sie diese, beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
     partialRequest_one:
-      "Von den folgenden Mängeln ist noch {{count}} zu beheben. Bitte beachten Sie eine angegebene Frist, bestätigen Sie die Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+      "Von den folgenden Mängeln ist noch {{count, number}} zu beheben. Bitte beachten Sie eine angegebene Frist, bestätigen Sie die Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
     partialRequest_other:
-      "Von den folgenden Mängeln sind noch {{count}} zu beheben. Bitte beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
+      "Von den folgenden Mängeln sind noch {{count, number}} zu beheben. Bitte beachten Sie die angegebenen Fristen, bestätigen Sie jede Behebung im zugehörigen Feld und senden Sie diese Anzeige zurück.",
     noRequest: "Alles hier Aufgeführte ist behoben. Diese Anzeige ist für Ihre Unterlagen.",
     repairedOn: "Behoben am",
     signature: "Name und Unterschrift",
     scopes: { company: "Eine Firma", filter: "Aktueller Filter" },
-    filterSummary_one: "{{count}} Mangel entspricht dem aktuellen Filter.",
-    filterSummary_other: "{{count}} Mängel entsprechen dem aktuellen Filter.",
+    filterSummary_one: "{{count, number}} Mangel entspricht dem aktuellen Filter.",
+    filterSummary_other: "{{count, number}} Mängel entsprechen dem aktuellen Filter.",
     severalCompanies: "Die Anzeige nennt {{companyCount}} Firmen und hat keinen Empfänger.",
-    companySummary_one: "Die Anzeige enthält {{count}} zu behebenden Mangel und keine Preise.",
-    companySummary_other: "Die Anzeige enthält {{count}} zu behebende Mängel und keine Preise.",
+    companySummary_one:
+      "Die Anzeige enthält {{count, number}} zu behebenden Mangel und keine Preise.",
+    companySummary_other:
+      "Die Anzeige enthält {{count, number}} zu behebende Mängel und keine Preise.",
     noCompanies:
       "Keine Firma hat zu behebende Mängel. Weisen Sie zuerst einem Mangel eine Firma zu.",
     chooseCompany: "Wählen Sie den Empfänger der Anzeige.",
@@ -124,8 +128,8 @@ export const reports: typeof english = {
     periods: { day: "Ein Tag", range: "Mehrere Tage" },
     startDate: "Von",
     endDate: "Bis",
-    summary_one: "Das PDF enthält {{count}} Eintrag.",
-    summary_other: "Das PDF enthält {{count}} Einträge.",
+    summary_one: "Das PDF enthält {{count, number}} Eintrag.",
+    summary_other: "Das PDF enthält {{count, number}} Einträge.",
     noEntries: "In diesem Zeitraum gibt es keine Einträge.",
     signedOn: "Unterschrieben am {{time}}",
     addition: "Ergänzung vom {{time}}",

@@ -7,7 +7,7 @@ export const search: typeof english = {
   promptMessage: "Geben Sie mindestens zwei Zeichen aus Name, Nummer, Titel oder Notiz ein.",
   noResultsTitle: "Keine Treffer für „{{query}}“",
   noResultsMessage: "Prüfen Sie die Schreibweise oder suchen Sie nach einem Teil des Wortes.",
-  truncated: "Nur die ersten {{count}} werden angezeigt. Grenzen Sie die Suche weiter ein.",
+  truncated: "Nur die ersten {{count, number}} werden angezeigt. Grenzen Sie die Suche weiter ein.",
   groups: {
     project: "Projekte",
     invoice: "Rechnungen",

@@ -3,8 +3,8 @@ export const archive = {
   sectionFooter:
     "Your projects exist only on this phone. Keep a backup somewhere else. Archives are not encrypted.",
   preparing: "Preparing…",
-  moreFiles_one: "and {{count}} more file",
-  moreFiles_other: "and {{count}} more files",
+  moreFiles_one: "and {{count, number}} more file",
+  moreFiles_other: "and {{count, number}} more files",
   export: {
     title: "Export project",
     description: "Data, files and PDF report in one zip",
@@ -14,8 +14,8 @@ export const archive = {
     saveToDirectory: "Save to a folder",
     savedToDirectory: "Saved to the folder that you chose.",
     deliveryFailed: "That did not work. Choose another place or free up space, and try again.",
-    skippedTitle_one: "{{count}} file was left out",
-    skippedTitle_other: "{{count}} files were left out",
+    skippedTitle_one: "{{count, number}} file was left out",
+    skippedTitle_other: "{{count, number}} files were left out",
     skippedMessage: "All records are in the archive. Missing or damaged:",
     failed: "Export failed – free up space and retry",
     tooLarge: "A project has more than 100 MB of records, which is the limit for an archive.",
@@ -48,7 +48,7 @@ export const archive = {
       older: "The copy on this phone is older (changed {{time}}).",
     },
     conflictTitle_one: "This project is already on this phone",
-    conflictTitle_other: "{{count}} projects are already on this phone",
+    conflictTitle_other: "{{count, number}} projects are already on this phone",
     conflictMessage:
       "“Keep both” adds a copy. “Replace” deletes the version on this phone, with its drafts.",
     conflictMessageNewer:
@@ -59,15 +59,15 @@ export const archive = {
     replaceNewerTitle: "Delete the newer changes?",
     replaceNewerMessage:
       "Every record and photo added or changed since the archive was created is lost for good in: {{names}}",
-    skippedTitle_one: "{{count}} file is missing or damaged",
-    skippedTitle_other: "{{count}} files are missing or damaged",
+    skippedTitle_one: "{{count, number}} file is missing or damaged",
+    skippedTitle_other: "{{count, number}} files are missing or damaged",
     skippedMessage: "Everything else can be imported. A placeholder will stand in for:",
     skippedMessageReplace:
       "Replacing also deletes this phone’s files, and the archive cannot bring back:",
     importRest: "Import the rest",
     replaceAnyway: "Replace anyway",
-    done_one: "{{count}} project imported",
-    done_other: "{{count}} projects imported",
+    done_one: "{{count, number}} project imported",
+    done_other: "{{count, number}} projects imported",
     failedTitle: "Nothing was imported",
     chooseAgain: "Choose a file",
     refusedProject:
@@ -103,10 +103,10 @@ export const archive = {
     checking: "Checking…",
     checkFailed: "The check could not finish. Restart the app and try again.",
     intactTitle: "No problems found",
-    intactMessage_one: "The database and {{count}} file are intact.",
-    intactMessage_other: "The database and {{count}} files are intact.",
-    faultsTitle_one: "{{count}} file has a problem",
-    faultsTitle_other: "{{count}} files have a problem",
+    intactMessage_one: "The database and {{count, number}} file are intact.",
+    intactMessage_other: "The database and {{count, number}} files are intact.",
+    faultsTitle_one: "{{count, number}} file has a problem",
+    faultsTitle_other: "{{count, number}} files have a problem",
     faultsMessage: "The records still open. Attach the files again, or restore a backup.",
     databaseDamagedTitle: "The database is damaged",
     databaseDamagedMessage:

@@ -10,7 +10,7 @@ export const attachments = {
   missingFile: "File missing or damaged",
   missingFileMessage: "Its record is not affected. A backup may still hold the file.",
   notAdded_one: "Not added",
-  notAdded_other: "{{count}} photos not added",
+  notAdded_other: "{{count, number}} photos not added",
   sources: { camera: "Take photo", gallery: "Choose photos", files: "Choose file" },
   failures: {
     camera_denied:

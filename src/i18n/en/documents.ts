@@ -2,7 +2,7 @@ export const documents = {
   add: "Add document",
   addFirst: "Add photo or file",
   added_one: "Added",
-  added_other: "{{count}} photos added",
+  added_other: "{{count, number}} photos added",
   title: "Title",
   editTitle: "Edit title",
   delete: "Delete file",

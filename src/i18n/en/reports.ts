@@ -45,10 +45,12 @@ export const reports = {
       app: "Not printed here, but available from the sender: {{titles}}",
     },
     omittedPhotos: {
-      archive_one: "{{count}} photo is not printed here. It is in the project archive.",
-      archive_other: "{{count}} photos are not printed here. They are in the project archive.",
-      app_one: "{{count}} photo is not printed here. It is available from the sender.",
-      app_other: "{{count}} photos are not printed here. They are available from the sender.",
+      archive_one: "{{count, number}} photo is not printed here. It is in the project archive.",
+      archive_other:
+        "{{count, number}} photos are not printed here. They are in the project archive.",
+      app_one: "{{count, number}} photo is not printed here. It is available from the sender.",
+      app_other:
+        "{{count, number}} photos are not printed here. They are available from the sender.",
     },
   },
   project: {
@@ -89,20 +91,22 @@ export const reports = {
     request_one:
       "The defect below was found on the site. Please repair it, by its deadline where one is given, confirm the repair in its box and return this notice.",
     request_other:
-      "The {{count}} defects below were found on the site. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
+      "The {{count, number}} defects below were found on the site. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
     partialRequest_one:
-      "{{count}} of the defects below still needs repair. Please repair it, by its deadline where one is given, confirm the repair in its box and return this notice.",
+      "{{count, number}} of the defects below still needs repair. Please repair it, by its deadline where one is given, confirm the repair in its box and return this notice.",
     partialRequest_other:
-      "{{count}} of the defects below still need repair. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
+      "{{count, number}} of the defects below still need repair. Please repair each one, by its deadline where one is given, confirm the repair in its box and return this notice.",
     noRequest: "Everything listed below has been fixed. This notice is for your records.",
     repairedOn: "Repaired on",
     signature: "Name and signature",
     scopes: { company: "One company", filter: "Current filter" },
-    filterSummary_one: "{{count}} defect matches the current filter.",
-    filterSummary_other: "{{count}} defects match the current filter.",
+    filterSummary_one: "{{count, number}} defect matches the current filter.",
+    filterSummary_other: "{{count, number}} defects match the current filter.",
     severalCompanies: "The notice names {{companyCount}} companies and has no recipient.",
-    companySummary_one: "The notice lists {{count}} defect to be fixed. It holds no prices.",
-    companySummary_other: "The notice lists {{count}} defects to be fixed. It holds no prices.",
+    companySummary_one:
+      "The notice lists {{count, number}} defect to be fixed. It holds no prices.",
+    companySummary_other:
+      "The notice lists {{count, number}} defects to be fixed. It holds no prices.",
     noCompanies: "No company has defects to be fixed. Assign a company to a defect first.",
     chooseCompany: "Choose the company that the notice is for.",
     noDefects: "This company has no defects to be fixed.",
@@ -116,8 +120,8 @@ export const reports = {
     periods: { day: "One day", range: "Several days" },
     startDate: "From",
     endDate: "To",
-    summary_one: "The PDF holds {{count}} entry.",
-    summary_other: "The PDF holds {{count}} entries.",
+    summary_one: "The PDF holds {{count, number}} entry.",
+    summary_other: "The PDF holds {{count, number}} entries.",
     noEntries: "There are no entries in this period.",
     signedOn: "Signed {{time}}",
     addition: "Addition of {{time}}",

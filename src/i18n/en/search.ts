@@ -5,7 +5,7 @@ export const search = {
   promptMessage: "Type at least two characters of a name, number, title or note.",
   noResultsTitle: "Nothing found for “{{query}}”",
   noResultsMessage: "Check the spelling, or try a shorter part of the word.",
-  truncated: "Only the first {{count}} are shown. Type more to narrow them down.",
+  truncated: "Only the first {{count, number}} are shown. Type more to narrow them down.",
   groups: {
     project: "Projects",
     invoice: "Invoices",

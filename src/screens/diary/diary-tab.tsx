@@ -15,14 +15,12 @@ import { Separator } from "@/components/ui/separator"
 import { createDiaryRowSource } from "@/database/repositories/diary-list-repository"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
 import type { ProjectTabProps } from "@/domain/project-tabs"
-import { useFormatters } from "@/hooks/use-formatters"
 import { useListExtentQuery, type PagedRows } from "@/hooks/use-paged-rows"
 
 const ESTIMATED_ROW_HEIGHT = 160
 
 export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProps): ReactElement {
   const { t } = useTranslation()
-  const { formatNumber } = useFormatters()
   const navigation = useNavigation()
   const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false)
   const rows: PagedRows<DiaryEntryDetails> = {
@@ -39,7 +37,6 @@ export function DiaryTab({ project: { id: projectId }, request }: ProjectTabProp
     <ListToolbar
       summary={t("diary.entryCount", {
         count: entryCount,
-        formattedCount: formatNumber(entryCount),
       })}
       action={{
         icon: FileText,
