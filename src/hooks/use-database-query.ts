@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+import { use } from "react"
 
 import type { Executor } from "@/database/database"
 import type { QueryDataByName, QueryKey, QueryName } from "@/hooks/query-keys"
-import { useIsVisible } from "@/hooks/use-is-visible"
+import { VisibilityRefContext } from "@/hooks/use-is-visible"
 import { useServiceContext } from "@/hooks/use-service-context"
 
 export type DatabaseQueryOptions<Data> = { enabled?: boolean } & Pick<
@@ -17,11 +18,11 @@ export function useDatabaseQuery<Name extends QueryName, Data extends QueryDataB
   { enabled = true, ...options }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const { database } = useServiceContext()
-  const isVisible = useIsVisible()
+  const isVisibleRef = use(VisibilityRefContext)
   return useQuery<Data>({
     ...options,
     queryKey,
     queryFn: () => database.runRead(readData),
-    enabled: enabled && isVisible,
+    enabled: () => enabled && isVisibleRef.current,
   })
 }

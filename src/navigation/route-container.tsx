@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 
+import { VisibilityProvider } from "@/components/providers/visibility-provider"
 import { ScreenErrorBoundary } from "@/components/recovery/screen-error-boundary"
-import { VisibilityContext } from "@/hooks/use-is-visible"
 
 interface RouteContainerProps {
   children: ReactNode
@@ -10,9 +10,9 @@ interface RouteContainerProps {
 
 function RouteContainer({ children }: RouteContainerProps): ReactElement {
   return (
-    <VisibilityContext value={useIsFocused()}>
+    <VisibilityProvider isVisible={useIsFocused()}>
       <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-    </VisibilityContext>
+    </VisibilityProvider>
   )
 }
 

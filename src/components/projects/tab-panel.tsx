@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
+import { VisibilityProvider } from "@/components/providers/visibility-provider"
 import { ScreenErrorBoundary } from "@/components/recovery/screen-error-boundary"
-import { useIsVisible, VisibilityContext } from "@/hooks/use-is-visible"
+import { useIsVisible } from "@/hooks/use-is-visible"
 
 export interface TabPanelProps {
   isSelected: boolean
@@ -20,9 +21,9 @@ export function TabPanel({ isSelected, children }: TabPanelProps): ReactElement 
         isSelected ? "absolute inset-0 z-10" : "pointer-events-none absolute inset-0 opacity-0"
       }
     >
-      <VisibilityContext value={isScreenVisible && isSelected}>
+      <VisibilityProvider isVisible={isScreenVisible && isSelected}>
         <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-      </VisibilityContext>
+      </VisibilityProvider>
     </View>
   )
 }

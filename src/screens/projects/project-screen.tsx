@@ -9,6 +9,7 @@ import { CapsuleTabs } from "@/components/ui/capsule-tabs"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { formatAddressLine } from "@/domain/address"
+import type { Project } from "@/domain/entities/project"
 import { PROJECT_TABS, type ProjectTab, type ProjectTabProps } from "@/domain/project-tabs"
 import { useProjectQuery } from "@/hooks/projects/use-project-queries"
 import { useTabSelection } from "@/hooks/projects/use-tab-selection"
@@ -21,15 +22,25 @@ import { OverviewTab } from "@/screens/projects/overview-tab"
 import { ScheduleTab } from "@/screens/schedule/schedule-tab"
 import type { StackScreenProps } from "@/navigation/routes"
 
-/** Memoized, so that selecting one tab does not render the other mounted tabs. */
+function areTabPropsEqual(previous: ProjectTabProps, next: ProjectTabProps): boolean {
+  // Saving a record changes these two fields, and no tab shows them.
+  const serializeProject = ({ updatedAt, lastDefectNumber, ...fields }: Project): string =>
+    JSON.stringify(fields)
+  return (
+    previous.request === next.request &&
+    serializeProject(previous.project) === serializeProject(next.project)
+  )
+}
+
+/** Memoized, so that selecting a tab or saving a record does not render every mounted tab. */
 const TAB_COMPONENTS: Record<ProjectTab, ComponentType<ProjectTabProps>> = {
-  overview: memo(OverviewTab),
-  finances: memo(FinancesTab),
-  defects: memo(DefectsTab),
-  diary: memo(DiaryTab),
-  companies: memo(CompaniesTab),
-  schedule: memo(ScheduleTab),
-  documents: memo(DocumentsTab),
+  overview: memo(OverviewTab, areTabPropsEqual),
+  finances: memo(FinancesTab, areTabPropsEqual),
+  defects: memo(DefectsTab, areTabPropsEqual),
+  diary: memo(DiaryTab, areTabPropsEqual),
+  companies: memo(CompaniesTab, areTabPropsEqual),
+  schedule: memo(ScheduleTab, areTabPropsEqual),
+  documents: memo(DocumentsTab, areTabPropsEqual),
 }
 
 export function ProjectScreen({ route, navigation }: StackScreenProps<"Project">): ReactElement {
