@@ -22,8 +22,14 @@ const NUMBER_PATTERN = /^([\d.,' ]*?)(?:([.,])(\d*|-{1,2}))?$/
 const GROUPED_INTEGER_PATTERN =
   /^(?:[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*|[1-9]\d?(?:,\d{2})+,\d{3})$/
 
+const decimalSeparatorsByLocale: Record<string, "," | "."> = {}
+
+/** Caches its results, because constructing an Intl format is a slow native call on Hermes. */
 export function getDecimalSeparator(locale: string): "," | "." {
-  return new Intl.NumberFormat(locale).format(1.5).includes(",") ? "," : "."
+  decimalSeparatorsByLocale[locale] ??= new Intl.NumberFormat(locale).format(1.5).includes(",")
+    ? ","
+    : "."
+  return decimalSeparatorsByLocale[locale]
 }
 
 function normalizeCharacters(text: string): string {

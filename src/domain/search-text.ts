@@ -32,11 +32,13 @@ function normalizeText(text: string): string {
 
 /** Returns "tur" and "tuer" for "Tür", and one spelling for a text without umlauts. */
 function listSpellings(text: string): string[] {
-  const digraphText = text
-    .normalize("NFC")
-    .toLowerCase()
-    .replace(/[äöüøå]/g, (letter) => UMLAUT_DIGRAPHS[letter] ?? letter)
-  const spellings = new Set([normalizeText(text), normalizeText(digraphText)])
+  const lowerCaseText = text.normalize("NFC").toLowerCase()
+  const digraphText = lowerCaseText.replace(
+    /[äöüøå]/g,
+    (letter) => UMLAUT_DIGRAPHS[letter] ?? letter,
+  )
+  const spellings = new Set([normalizeText(text)])
+  if (digraphText !== lowerCaseText) spellings.add(normalizeText(digraphText))
   return [...spellings].filter((spelling) => spelling !== "")
 }
 

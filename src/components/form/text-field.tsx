@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { useMemo, type ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { ScrollView } from "react-native"
 
@@ -8,7 +8,7 @@ import type { FieldProps } from "@/components/form/field-props"
 import { useField } from "@/components/form/use-field"
 import { Capsule } from "@/components/ui/capsule"
 import type { InputProps } from "@/components/ui/input"
-import { matchesQuery } from "@/domain/search-text"
+import { buildSearchTerms, buildSearchText } from "@/domain/search-text"
 
 const MAX_SUGGESTION_COUNT = 8
 
@@ -31,10 +31,22 @@ export interface TextFieldProps<TValues extends FieldValues, TOutput>
   suggestions?: readonly string[]
 }
 
-function filterSuggestions(suggestions: readonly string[], text: string): string[] {
-  const query = suggestions.includes(text) ? "" : text
+function useMatchingSuggestions(
+  suggestions: readonly string[] | undefined,
+  text: string,
+): string[] {
+  const searchTexts = useMemo(
+    () => suggestions?.map((suggestion) => buildSearchText([suggestion])) ?? [],
+    [suggestions],
+  )
+  if (suggestions === undefined) return []
+
+  const terms = suggestions.includes(text) ? [] : buildSearchTerms(text)
   return suggestions
-    .filter((suggestion) => suggestion !== text && matchesQuery([suggestion], query))
+    .filter(
+      (_, index) => terms.length === 0 || terms.some((term) => searchTexts[index]?.includes(term)),
+    )
+    .filter((suggestion) => suggestion !== text)
     .slice(0, MAX_SUGGESTION_COUNT)
 }
 
@@ -49,7 +61,7 @@ export function TextField<TValues extends FieldValues, TOutput>({
   ...inputProps
 }: TextFieldProps<TValues, TOutput>): ReactElement {
   const field = useField({ control, name, label, hint, onValueChange, className })
-  const matchingSuggestions = suggestions ? filterSuggestions(suggestions, field.value) : []
+  const matchingSuggestions = useMatchingSuggestions(suggestions, field.value)
 
   return (
     <FieldFrame {...field.frameProps}>
