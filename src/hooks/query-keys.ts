@@ -93,6 +93,7 @@ export type QueryName = keyof QueryDataByName
 export type QueryKey<Name extends QueryName = QueryName> = readonly [Name, ...unknown[]]
 
 type ListName =
+  | "companyDefectCounts"
   | "companyRows"
   | "contactRows"
   | "creditableInvoiceRows"

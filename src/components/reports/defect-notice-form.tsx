@@ -10,7 +10,7 @@ import type { DefectFilter } from "@/domain/defects/defect-filter"
 import { joinTexts } from "@/domain/join-texts"
 import { buildCompanyNoticeFilter } from "@/domain/reports/notice-filter"
 import type { FileCreator } from "@/hooks/reports/use-file-sharing"
-import type { NoticeCounts } from "@/hooks/reports/use-report-queries"
+import { useNoticeCompanyOptions, type NoticeCounts } from "@/hooks/reports/use-report-queries"
 
 const SCOPES = ["company", "filter"] as const
 
@@ -25,24 +25,27 @@ export interface DefectNoticeFormProps {
 }
 
 function selectInitialCompanyId({ counts, filter, companyId }: DefectNoticeFormProps): string {
-  const candidates = counts.companyCounts.filter(
-    (company) => !filter?.companyId || company.companyId === filter.companyId,
+  const candidates = counts.initialCompanies.filter(
+    (company) => !filter?.companyId || company.id === filter.companyId,
   )
   const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined
-  return companyId ?? onlyCandidate?.companyId ?? ""
+  return companyId ?? onlyCandidate?.id ?? ""
 }
 
 export function DefectNoticeForm(props: DefectNoticeFormProps): ReactElement {
   const { projectId, filter, onShared } = props
-  const { companyCounts, filteredDefectCount, filteredCompanyCount } = props.counts
+  const { initialCompanies, filteredDefectCount, filteredCompanyCount } = props.counts
   const { t } = useTranslation()
   const [scope, setScope] = useState<(typeof SCOPES)[number]>(
-    filter && companyCounts.length === 0 ? "filter" : "company",
+    filter && initialCompanies.length === 0 ? "filter" : "company",
   )
   const { control } = useForm({ defaultValues: { companyId: selectInitialCompanyId(props) } })
   const companyId = useWatch({ control, name: "companyId" })
+  const { rows: companies, paging } = useNoticeCompanyOptions(projectId, companyId || null)
 
-  const companyCount = companyCounts.find((company) => company.companyId === companyId)
+  const companyCount = [...companies, ...initialCompanies].find(
+    (company) => company.id === companyId,
+  )
   const defectCount = scope === "filter" ? filteredDefectCount : (companyCount?.defectCount ?? 0)
   const noticeFilter = scope === "filter" && filter ? filter : buildCompanyNoticeFilter(companyId)
 
@@ -81,9 +84,10 @@ export function DefectNoticeForm(props: DefectNoticeFormProps): ReactElement {
           name="companyId"
           label={t("companies.company")}
           emptyMessage={t("reports.notice.noCompanies")}
-          options={companyCounts.map((company) => ({
-            value: company.companyId,
-            label: company.companyName,
+          paging={paging}
+          options={companies.map((company) => ({
+            value: company.id,
+            label: company.name,
             sublabel: t("defects.unresolvedCount", { count: company.defectCount }),
           }))}
         />

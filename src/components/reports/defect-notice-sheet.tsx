@@ -44,7 +44,7 @@ export function DefectNoticeSheet({
 
 /** Mounted inside the sheet, so that the query runs only while the sheet is open. */
 function NoticeCountsLoader(props: Omit<DefectNoticeFormProps, "counts">): ReactElement {
-  const countsQuery = useNoticeCountsQuery(props.projectId, props.filter)
+  const countsQuery = useNoticeCountsQuery(props.projectId, props.filter, props.companyId)
   return (
     <QueryBoundary query={countsQuery}>
       {(counts) => <DefectNoticeForm {...props} counts={counts} />}

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, inArray, isNull, type SQL, sum } from "drizzle-orm"
+import { and, count, eq, getTableColumns, inArray, isNull, sql, type SQL, sum } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
 import { listCompanyContacts } from "@/database/repositories/contact-repository"
@@ -84,14 +84,15 @@ export function createCompanyRowSource(projectId: string): Required<RowSource<Co
     countRows: async (executor) => executor.$count(companies, isInProject),
     listRows: (executor, range) => listCompanySummaries(executor, isInProject, range),
     async findRowIndex(executor, companyId) {
-      const rows = await executor
-        .select({ id: companies.id })
+      const rowIndex = sql<number>`row_number() over (order by ${sql.join(COMPANY_ORDER, sql`, `)}) - 1`
+      const numberedRows = executor
+        .select({ id: companies.id, rowIndex: rowIndex.as("row_index") })
         .from(companies)
         .leftJoin(trades, eq(trades.id, companies.tradeId))
         .where(isInProject)
-        .orderBy(...COMPANY_ORDER)
-      const rowIndex = rows.findIndex(({ id }) => id === companyId)
-      return rowIndex === -1 ? null : rowIndex
+        .as("numbered_rows")
+      const [row] = await executor.select().from(numberedRows).where(eq(numberedRows.id, companyId))
+      return row?.rowIndex ?? null
     },
   }
 }

@@ -1,6 +1,7 @@
-import { and, between, count, eq } from "drizzle-orm"
+import { and, between, count, countDistinct, eq } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
+import { listOptionRows, type OptionRequest } from "@/database/option-rows"
 import {
   buildDefectCondition,
   type DefectSelection,
@@ -11,23 +12,41 @@ import { diaryEntries } from "@/database/schema/diary"
 import type { DiaryPeriod } from "@/domain/reports/diary-period"
 
 export interface CompanyDefectCount {
-  companyId: string
-  companyName: string
+  id: string
+  name: string
   defectCount: number
 }
 
 /** Returns the companies that have a selected defect, by name. */
-export async function listCompanyDefectCounts(
+export function listCompanyDefectCounts(
   executor: Executor,
   selection: DefectSelection,
+  request: OptionRequest,
 ): Promise<CompanyDefectCount[]> {
-  return executor
-    .select({ companyId: companies.id, companyName: companies.name, defectCount: count() })
+  return listOptionRows(request, {
+    id: companies.id,
+    searchTextColumns: [companies.nameSearchText],
+    selectRows: (condition, limit) =>
+      executor
+        .select({ id: companies.id, name: companies.name, defectCount: count() })
+        .from(defects)
+        .innerJoin(companies, eq(companies.id, defects.companyId))
+        .where(and(buildDefectCondition(selection), condition))
+        .groupBy(companies.id)
+        .orderBy(companies.nameSearchText)
+        .limit(limit),
+  })
+}
+
+export async function countDefectCompanies(
+  executor: Executor,
+  selection: DefectSelection,
+): Promise<number> {
+  const [row] = await executor
+    .select({ companyCount: countDistinct(defects.companyId) })
     .from(defects)
-    .innerJoin(companies, eq(companies.id, defects.companyId))
     .where(buildDefectCondition(selection))
-    .groupBy(companies.id)
-    .orderBy(companies.nameSearchText)
+  return row?.companyCount ?? 0
 }
 
 export async function countDiaryEntries(

@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, ScrollView, View } from "react-native"
+import { FlatList, Pressable, View } from "react-native"
 import { twMerge } from "tailwind-merge"
 
+import { useLayoutSize } from "@/components/attachments/use-layout-size"
 import { AmountRow } from "@/components/ui/amount-row"
 import { ListSection } from "@/components/ui/list-section"
 import { Text } from "@/components/ui/text"
@@ -11,6 +12,7 @@ import { useFormatters } from "@/hooks/use-formatters"
 
 const MAX_BAR_HEIGHT = 112
 const MIN_BAR_HEIGHT = 2
+const MIN_COLUMN_WIDTH = 48
 
 export interface SpendingChartProps {
   series: MonthlySpending[]
@@ -21,11 +23,13 @@ export interface SpendingChartProps {
 export function SpendingChart({ series, currency }: SpendingChartProps): ReactElement | null {
   const { t } = useTranslation()
   const { formatDate, formatMoney } = useFormatters()
-  const scrollViewRef = useRef<ScrollView>(null)
+  const [chartSize, handleChartLayout] = useLayoutSize()
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null)
   const selectedEntry = series.find(({ month }) => month === selectedMonth) ?? series.at(-1)
   if (selectedEntry === undefined) return null
   const maxCents = Math.max(1, ...series.map(({ spentCents }) => spentCents))
+  const columnWidth = Math.max(chartSize.width / series.length, MIN_COLUMN_WIDTH)
+  const latestFirstSeries = [...series].reverse()
 
   return (
     <ListSection title={t("finances.overview.spending")}>
@@ -36,25 +40,27 @@ export function SpendingChart({ series, currency }: SpendingChartProps): ReactEl
           amount={formatMoney(selectedEntry.spentCents, currency)}
           className="px-4"
         />
-        <ScrollView
-          ref={scrollViewRef}
+        <FlatList
           horizontal
+          inverted
+          data={latestFirstSeries}
+          keyExtractor={({ month }) => month}
+          initialNumToRender={12}
+          windowSize={3}
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow px-2"
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-        >
-          {series.map(({ month, spentCents }, index) => {
+          onLayout={handleChartLayout}
+          renderItem={({ item: { month, spentCents }, index }) => {
             const year = month.slice(0, 4)
-            const isFirstOfYear = !series[index - 1]?.month.startsWith(year)
+            const isFirstOfYear = !latestFirstSeries[index + 1]?.month.startsWith(year)
             const isSelected = month === selectedEntry.month
             const height = Math.max((spentCents / maxCents) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT)
             return (
               <Pressable
-                key={month}
                 role="button"
                 aria-label={formatDate(getMonthStartDate(month), "monthYear")}
                 aria-valuetext={formatMoney(spentCents, currency)}
-                className="min-w-12 grow items-center gap-1.5 px-1 active:opacity-70"
+                className="items-center gap-1.5 px-1 active:opacity-70"
+                style={{ minWidth: columnWidth }}
                 onPress={() => setSelectedMonth(month)}
               >
                 <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
@@ -77,8 +83,8 @@ export function SpendingChart({ series, currency }: SpendingChartProps): ReactEl
                 )}
               </Pressable>
             )
-          })}
-        </ScrollView>
+          }}
+        />
       </View>
     </ListSection>
   )
