@@ -76,7 +76,7 @@ export function AttachmentField({
         isAdding={picker.isPending}
         onRemove={handleRemove}
       >
-        <View className={twMerge("grow flex-row gap-2", acceptsFiles ? "basis-72" : "basis-44")}>
+        <View className={twMerge("grow flex-row gap-2", acceptsFiles ? "basis-72" : "basis-52")}>
           {sources.map((source) => (
             <ToolButton
               key={source}

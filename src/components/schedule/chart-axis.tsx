@@ -71,13 +71,13 @@ interface StickyLabelProps {
   scrollX: SharedValue<number>
 }
 
-/** Stays at the left edge of the viewport until the next cell pushes it out. */
+/** Stays at the left edge of the viewport until the next cell leaves no room for it. */
 function StickyLabel({ cell: { x, width }, label, scrollX }: StickyLabelProps): ReactElement {
-  const stickyStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: Math.max(0, Math.min(scrollX.get() - x, width - STICKY_LABEL_WIDTH)) },
-    ],
-  }))
+  const stickyStyle = useAnimatedStyle(() => {
+    const translateX = Math.max(0, scrollX.get() - x)
+    const isClipped = translateX > 0 && width - translateX < STICKY_LABEL_WIDTH
+    return { opacity: isClipped ? 0 : 1, transform: [{ translateX }] }
+  })
   return (
     <View className="absolute top-1.5 overflow-hidden" style={{ left: x, width }}>
       <Animated.View style={stickyStyle}>

@@ -16,6 +16,7 @@ import { useShortDateFormatter } from "@/hooks/use-short-date-formatter"
 import { useFormatters } from "@/hooks/use-formatters"
 import { useToday } from "@/hooks/use-today"
 import { formatInvoiceState } from "@/i18n/format-invoice-state"
+import { preventLineBreaks } from "@/i18n/formatters"
 
 export interface InvoiceRowProps {
   invoice: InvoiceSummary
@@ -37,7 +38,7 @@ export function InvoiceRow({ invoice, currency, onRecordPayment }: InvoiceRowPro
     companyName !== null && number,
     (companyName === null || kind !== "standard") && t(`finances.kinds.${kind}`),
     invoice.openCents > 0 && dueDate !== null
-      ? t("finances.list.due", { date: formatShortDate(dueDate) })
+      ? preventLineBreaks(t("finances.list.due", { date: formatShortDate(dueDate) }))
       : formatShortDate(invoice.invoiceDate),
   ]
 
