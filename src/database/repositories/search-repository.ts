@@ -18,8 +18,16 @@ import {
   type SearchResult,
 } from "@/domain/search/search-results"
 
+type SearchRow = [
+  recordId: string,
+  projectId: string,
+  projectName: string,
+  title: string,
+  valuesJson: string,
+]
+
 interface SearchStatement {
-  all: (termsByIndex: Record<string, string>) => Promise<SearchResult[]>
+  values: (termsByIndex: Record<string, string>) => Promise<unknown[][]>
 }
 
 /** Building the SQL text anew would add half to the duration of a search of 10,000 records. */
@@ -29,11 +37,12 @@ const owningProjects = alias(projects, "owning_projects")
 
 /** SQLite evaluates `exists` once, which spares each record its lookup when no related row matches. */
 function hasMatchingRelatedRow(relation: SearchRelation, terms: Placeholder[]): SQL {
-  const matchingKeys = sql`(
-    select ${relation.relatedKey} from ${relation.table}
-    where ${relation.searchText} <> '' and ${containsAnyTerm([relation.searchText], terms)}
+  const { table, searchText, recordKey, relatedKey } = relation
+  // The comparison with '' lets SQLite choose the partial index `commented_defect_events`.
+  const matches = sql`${table} where ${containsAnyTerm([searchText], terms)} and ${searchText} <> ''`
+  return sql`(
+    exists (select 1 from ${matches}) and ${recordKey} in (select ${relatedKey} from ${matches})
   )`
-  return sql`(exists ${matchingKeys} and ${relation.recordKey} in ${matchingKeys})`
 }
 
 function selectValueArray({ valueColumns }: SearchedColumns): SQL {
@@ -49,15 +58,24 @@ function selectRelatedValueArray(relation: SearchRelation, terms: Placeholder[])
 }
 
 /** Selects the text values of the record and of the first matching row of each relation. */
-function selectValues(source: SearchSource, terms: Placeholder[]): SQL<string[]> {
+function selectValues(source: SearchSource, terms: Placeholder[]): SQL {
   const valueArrays = [
     selectValueArray(source),
     ...source.relations.map((relation) => selectRelatedValueArray(relation, terms)),
   ]
-  return sql`json_array(${sql.join(valueArrays, sql`, `)})`.mapWith((json: string) => {
-    const values: unknown[] = JSON.parse(json)
-    return values.flat().filter((value) => typeof value === "string")
-  })
+  return sql`json_array(${sql.join(valueArrays, sql`, `)})`
+}
+
+function buildResult([
+  recordId,
+  projectId,
+  projectName,
+  title,
+  valuesJson,
+]: SearchRow): SearchResult {
+  const valueArrays: unknown[] = JSON.parse(valuesJson)
+  const values = valueArrays.flat().filter((value) => typeof value === "string")
+  return { recordId, projectId, projectName, title, values }
 }
 
 /** Selects the newest matches. The descending rowid order lets the scan stop at the limit. */
@@ -70,11 +88,11 @@ function prepareStatement(
   const relatedMatches = source.relations.map((relation) => hasMatchingRelatedRow(relation, terms))
   return executor
     .select({
-      recordId: sql<string>`${source.id}`,
-      projectId: sql<string>`${source.projectId}`,
-      projectName: sql<string>`${owningProjects.name}`,
-      title: sql<string>`${source.title}`,
-      values: selectValues(source, terms),
+      recordId: source.id,
+      projectId: source.projectId,
+      projectName: owningProjects.name,
+      title: source.title,
+      valuesJson: selectValues(source, terms),
     })
     .from(source.table)
     .leftJoin(owningProjects, eq(owningProjects.id, source.projectId))
@@ -86,7 +104,7 @@ function prepareStatement(
     .prepare()
 }
 
-function searchSource(
+async function searchSource(
   executor: Executor,
   source: SearchSource,
   terms: string[],
@@ -95,7 +113,8 @@ function searchSource(
   statementsByExecutor.set(executor, statements)
   const key = `${getTableName(source.table)}:${terms.length}`
   statements[key] ??= prepareStatement(executor, source, terms.length)
-  return statements[key].all(Object.fromEntries(terms.entries()))
+  const rows = await statements[key].values(Object.fromEntries(terms.entries()))
+  return (rows as SearchRow[]).map(buildResult)
 }
 
 /** Searches all projects and returns the groups that have results. */
