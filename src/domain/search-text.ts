@@ -1,5 +1,5 @@
-/** Separates fields. Normalization turns line breaks into spaces, so no term can contain it. */
-const FIELD_SEPARATOR = "\n"
+/** Ends each field. Normalization turns line breaks into spaces, so no term can contain it. */
+const FIELD_TERMINATOR = "\n"
 
 const UMLAUT_DIGRAPHS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" }
 
@@ -42,9 +42,14 @@ function listSpellings(text: string): string[] {
   return [...spellings].filter((spelling) => spelling !== "")
 }
 
+/** Applied to a term, this makes it match only at the end of a field. */
+export function appendFieldTerminator(text: string): string {
+  return text + FIELD_TERMINATOR
+}
+
 /** Builds the value of a `search_text` column. */
 export function buildSearchText(fields: string[]): string {
-  return fields.flatMap(listSpellings).join(FIELD_SEPARATOR)
+  return fields.flatMap(listSpellings).map(appendFieldTerminator).join("")
 }
 
 /** A record matches when its search text contains any of the returned terms. */

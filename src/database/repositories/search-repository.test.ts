@@ -104,3 +104,14 @@ test("a group of exactly 50 matches is complete", async () => {
 
   expect(await searchGroups("permit")).toMatchObject([{ isTruncated: false }])
 })
+
+test("a complete number is found although more than 50 newer numbers start with it", async () => {
+  await createInvoiceFixture(context, projectId, { number: "R-26" })
+  for (let suffix = 0; suffix < 51; suffix++) {
+    await createInvoiceFixture(context, projectId, { number: `R-26${suffix}` })
+  }
+
+  const [firstTitle] = await searchTitles("r-26")
+
+  expect(firstTitle).toBe("invoice: R-26")
+})

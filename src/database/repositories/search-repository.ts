@@ -10,7 +10,7 @@ import {
 } from "@/database/repositories/search-sources"
 import { projects } from "@/database/schema/projects"
 import { containsAnyTerm } from "@/database/sql-expressions"
-import { buildSearchTerms } from "@/domain/search-text"
+import { appendFieldTerminator, buildSearchTerms } from "@/domain/search-text"
 import {
   MAX_RESULTS_PER_TYPE,
   SEARCH_RESULT_TYPES,
@@ -117,6 +117,21 @@ async function searchSource(
   return (rows as SearchRow[]).map(buildResult)
 }
 
+/** Keeps "#26" or "R-26" from being cut off by the newer "#260" to "#2699". */
+async function searchWithCompleteNumbersFirst(
+  executor: Executor,
+  source: SearchSource,
+  terms: string[],
+): Promise<SearchResult[]> {
+  const results = await searchSource(executor, source, terms)
+  const endsWithDigit = terms.some((term) => /\d$/.test(term))
+  if (results.length <= MAX_RESULTS_PER_TYPE || !endsWithDigit) return results
+
+  const completeResults = await searchSource(executor, source, terms.map(appendFieldTerminator))
+  const completeIds = new Set(completeResults.map((result) => result.recordId))
+  return [...completeResults, ...results.filter((result) => !completeIds.has(result.recordId))]
+}
+
 /** Searches all projects and returns the groups that have results. */
 export async function searchRecords(executor: Executor, query: string): Promise<SearchGroup[]> {
   const terms = buildSearchTerms(query)
@@ -126,7 +141,7 @@ export async function searchRecords(executor: Executor, query: string): Promise<
   for (const type of SEARCH_RESULT_TYPES) {
     const results: SearchResult[] = []
     for (const source of SEARCH_SOURCES[type]) {
-      results.push(...(await searchSource(executor, source, terms)))
+      results.push(...(await searchWithCompleteNumbersFirst(executor, source, terms)))
     }
     const isTruncated = results.length > MAX_RESULTS_PER_TYPE
     groups.push({ type, results: results.slice(0, MAX_RESULTS_PER_TYPE), isTruncated })
