@@ -65,10 +65,13 @@ function mapOwnerLabels(records: ProjectRecords): Map<string | null, string> {
 /** Gives each attachment a unique, readable path, such as "defects/012-cracked-screed-1.jpg". */
 export function nameAttachments(records: ProjectRecords): NamedAttachment[] {
   const ownerLabels = mapOwnerLabels(records)
+  const slugsByLabel = new Map<string, string>()
   const fileCountsByStem = new Map<string, number>()
   return records.attachments.map((attachment) => {
     const label = ownerLabels.get(attachment.ownerId) ?? attachment.title ?? ""
-    const stem = OWNER_DIRECTORIES[attachment.ownerType] + (buildSlug(label) || attachment.kind)
+    const slug = slugsByLabel.get(label) ?? buildSlug(label)
+    slugsByLabel.set(label, slug)
+    const stem = OWNER_DIRECTORIES[attachment.ownerType] + (slug || attachment.kind)
     const fileNumber = (fileCountsByStem.get(stem) ?? 0) + 1
     fileCountsByStem.set(stem, fileNumber)
     return { attachment, path: `${stem}-${fileNumber}${getFileExtension(attachment.fileUri)}` }

@@ -10,6 +10,7 @@ const DATA_DESCRIPTOR_FLAG = 0x0008
 const DATA_DESCRIPTOR_BYTES = 16
 const PADDING_FIELD_ID = 0xd935
 const EMPTY_CHUNK = new Uint8Array(0)
+const PLACEHOLDER_BYTES = 1024 * 1024
 
 /** fflate rejects a modification time outside these years. */
 const MIN_TIME_MS = Date.UTC(1980, 0, 2)
@@ -56,49 +57,35 @@ function buildInputFile({ path, sizeBytes, crc32, modifiedAt }: StoredEntry): Zi
   }
 }
 
-/** Streams uncompressed entries whose size and CRC-32 are known, without inspecting their bytes. */
+/** Encodes the records around uncompressed entries. The caller writes them and the content. */
 export class ZipWriter {
+  private readonly placeholder = new Uint8Array(PLACEHOLDER_BYTES)
   private readonly outputChunks: Uint8Array[] = []
   private readonly zip = new Zip((error, chunk) => {
     if (error) throw error
     this.outputChunks.push(chunk)
   })
-  private readonly writeBytes: (bytes: Uint8Array) => Promise<void>
 
-  constructor(writeBytes: (bytes: Uint8Array) => Promise<void>) {
-    this.writeBytes = writeBytes
-  }
-
-  /** Calls `readChunk` with ascending offsets until it has returned `entry.sizeBytes` bytes. */
-  async addEntry(
-    entry: StoredEntry,
-    readChunk: (offsetBytes: number) => Promise<Uint8Array>,
-  ): Promise<void> {
-    const { path, sizeBytes } = entry
+  /** Returns the entry's local header, which exactly `entry.sizeBytes` bytes must follow. */
+  addEntry(entry: StoredEntry): Uint8Array {
     const file = buildInputFile(entry)
     this.zip.add(file)
-
-    let offsetBytes = 0
-    do {
-      const chunk = sizeBytes === 0 ? EMPTY_CHUNK : await readChunk(offsetBytes)
-      const isFirstChunk = offsetBytes === 0
-      offsetBytes += chunk.length
-      const isLastChunk = offsetBytes === sizeBytes
-      if (offsetBytes > sizeBytes || (chunk.length === 0 && !isLastChunk)) {
-        throw new Error(`"${path}" must have ${sizeBytes} bytes, got ${offsetBytes}`)
-      }
-
-      // fflate emits the local header before the first chunk, and a data descriptor after the last.
-      file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLastChunk)
-      const firstOutput = this.takeFirstOutput()
-      if (isFirstChunk) await this.writeBytes(completeLocalHeader(firstOutput, entry))
-      await this.writeBytes(chunk)
-    } while (offsetBytes < sizeBytes)
+    // fflate needs only the length of the content, to calculate the offset of the next entry.
+    for (
+      let remainingBytes = entry.sizeBytes;
+      remainingBytes > 0;
+      remainingBytes -= PLACEHOLDER_BYTES
+    ) {
+      file.ondata?.(null, this.placeholder.subarray(0, remainingBytes), false)
+    }
+    file.ondata?.(null, EMPTY_CHUNK, true)
+    return completeLocalHeader(this.takeFirstOutput(), entry)
   }
 
-  async writeCentralDirectory(): Promise<void> {
+  /** Returns the central directory, which ends the zip. */
+  finishZip(): Uint8Array {
     this.zip.end()
-    await this.writeBytes(this.takeFirstOutput())
+    return this.takeFirstOutput()
   }
 
   /** Returns the first chunk that fflate has emitted since the last call, and discards the others. */

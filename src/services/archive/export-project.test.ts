@@ -130,6 +130,18 @@ describe("skipped files", () => {
     ])
   })
 
+  test("names a file that delivers fewer bytes than its size", async () => {
+    const { context, projectId, fileStore, photoUri } = await createProjectWithPhoto()
+    const handle = await fileStore.openReadHandle(photoUri)
+    jest
+      .spyOn(fileStore, "openReadHandle")
+      .mockResolvedValueOnce({ ...handle, readBytes: async () => new Uint8Array(1) })
+
+    const { skippedPaths } = await exportProject(context, projectId, { includesReport: false })
+
+    expect(skippedPaths).toEqual(["documents/photo-1.jpg"])
+  })
+
   test("a read error inside one file leaves the following files readable", async () => {
     const { context, projectId, fileStore, photoUri } = await createProjectWithPhoto()
     await createDocumentFixture(context, projectId)

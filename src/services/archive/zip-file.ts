@@ -14,7 +14,10 @@ import {
 } from "@/services/files/progress-tracker"
 import { writeFileStream } from "@/services/files/write-file-stream"
 
-/** Opening files together is faster than between copies. iOS allows 256 open files per process. */
+/**
+ * Copying a photo evicts the CPU's caches, so opening files and encoding their headers is faster in
+ * batches. iOS allows 256 open files per process.
+ */
 const FILES_PER_BATCH = 32
 
 export interface FileEntry extends StoredEntry {
@@ -37,6 +40,7 @@ export interface ExportResult {
 export interface ZipOutput extends Pick<ExportResult, "exportedAt" | "skippedPaths"> {
   fileStore: FileStore
   writer: ZipWriter
+  writeBytes: (bytes: Uint8Array) => Promise<void>
   advanceProgress: AdvanceProgress
 }
 
@@ -57,63 +61,71 @@ export async function createZipFile(
   const skippedPaths: string[] = []
   const advanceProgress = createProgressTracker(clock, estimatedBytes, { signal, onProgress })
   const sizeBytes = await writeFileStream(fileStore, uri, async (writeBytes) => {
-    const writer = new ZipWriter(writeBytes)
-    await addEntries({ fileStore, writer, advanceProgress, exportedAt, skippedPaths })
-    await writer.writeCentralDirectory()
+    const writer = new ZipWriter()
+    await addEntries({ fileStore, writer, writeBytes, advanceProgress, exportedAt, skippedPaths })
+    await writeBytes(writer.finishZip())
     assertNotCancelled(signal)
   })
   return { uri, fileName, sizeBytes, exportedAt, skippedPaths }
 }
 
 export async function addBytesEntry(
-  { writer, advanceProgress, exportedAt }: ZipOutput,
+  { writer, writeBytes, advanceProgress, exportedAt }: ZipOutput,
   path: string,
   bytes: Uint8Array,
 ): Promise<void> {
   const crc32 = calculateCrc32(bytes) >>> 0
   const entry = { path, sizeBytes: bytes.length, crc32, modifiedAt: exportedAt }
-  await writer.addEntry(entry, async () => bytes)
+  await writeBytes(writer.addEntry(entry))
+  await writeBytes(bytes)
   await advanceProgress(0)
 }
 
 /** Returns false when a read fails. */
-async function copyIntoZip(
-  { writer, advanceProgress }: ZipOutput,
-  entry: StoredEntry,
+async function copyContent(
+  { writeBytes, advanceProgress }: ZipOutput,
   handle: FileReadHandle,
 ): Promise<boolean> {
   let isComplete = true
-  await writer.addEntry(entry, async (offsetBytes) => {
-    const lengthBytes = Math.min(CHUNK_SIZE_BYTES, entry.sizeBytes - offsetBytes)
+  for (let offsetBytes = 0; offsetBytes < handle.sizeBytes; offsetBytes += CHUNK_SIZE_BYTES) {
+    const lengthBytes = Math.min(CHUNK_SIZE_BYTES, handle.sizeBytes - offsetBytes)
+    const chunk = await handle.readBytes(offsetBytes, lengthBytes).catch(() => null)
+    const isRead = chunk?.length === lengthBytes
+    isComplete &&= isRead
+    // The header is already written. Zeros keep the other entries valid and fail this one's CRC.
+    await writeBytes(isRead ? chunk : new Uint8Array(lengthBytes))
     await advanceProgress(lengthBytes)
-    try {
-      return await handle.readBytes(offsetBytes, lengthBytes)
-    } catch {
-      // A started entry cannot be removed. Zeros keep the others valid and fail this one's CRC.
-      isComplete = false
-      return new Uint8Array(lengthBytes)
-    }
-  })
+  }
   return isComplete
+}
+
+async function addFileBatch(output: ZipOutput, entries: FileEntry[]): Promise<void> {
+  const { fileStore, writer, writeBytes, skippedPaths } = output
+  const handles = await Promise.all(
+    entries.map(({ sourceUri }) => fileStore.openReadHandle(sourceUri).catch(() => null)),
+  )
+  try {
+    const sources = entries.map((entry, index) => {
+      const handle = handles[index]
+      return handle?.sizeBytes === entry.sizeBytes
+        ? { handle, header: writer.addEntry(entry) }
+        : null
+    })
+    for (const [index, { path, isOptional }] of entries.entries()) {
+      const source = sources[index]
+      if (source) await writeBytes(source.header)
+      const isAdded = source && (await copyContent(output, source.handle))
+      if (!isAdded && !isOptional) skippedPaths.push(path)
+    }
+  } finally {
+    await Promise.allSettled(handles.flatMap((handle) => handle?.close() ?? []))
+  }
 }
 
 /** Skips each file that is missing, unreadable or not of the stated size. */
 export async function addFileEntries(output: ZipOutput, entries: FileEntry[]): Promise<void> {
   for (let startIndex = 0; startIndex < entries.length; startIndex += FILES_PER_BATCH) {
-    const batch = entries.slice(startIndex, startIndex + FILES_PER_BATCH)
-    const handles = await Promise.all(
-      batch.map(({ sourceUri }) => output.fileStore.openReadHandle(sourceUri).catch(() => null)),
-    )
-    try {
-      for (const [index, entry] of batch.entries()) {
-        const handle = handles[index]
-        const isAdded =
-          handle?.sizeBytes === entry.sizeBytes && (await copyIntoZip(output, entry, handle))
-        if (!isAdded && !entry.isOptional) output.skippedPaths.push(entry.path)
-      }
-    } finally {
-      await Promise.allSettled(handles.flatMap((handle) => handle?.close() ?? []))
-    }
+    await addFileBatch(output, entries.slice(startIndex, startIndex + FILES_PER_BATCH))
   }
 }
 
