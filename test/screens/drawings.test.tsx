@@ -107,7 +107,7 @@ test("a pin is moved from its sheet", async () => {
 test("the pins follow the status filter", async () => {
   const drawingId = await createPinnedDefect()
   const defectId = await createDefectFixture(context, projectId, { status: "fixed" })
-  await createPinFixture(context, { defectId, drawingId })
+  await createPinFixture(context, { defectId, drawingId, xFraction: 0.9 })
   await openDrawingView()
   await measureCanvas()
   await screen.findByRole("button", { name: "Pin #1" })
