@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { hashKey } from "@tanstack/react-query"
-import { useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 
 import { QueryBoundary } from "@/components/query/query-boundary"
@@ -16,6 +16,13 @@ import {
 } from "@/hooks/use-paged-rows"
 
 const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE }
+
+/**
+ * A list that opens at a row starts this many rows before it, and prepends the others as the user
+ * scrolls up. FlashList estimates the height of each unmeasured row, so thousands of them before the
+ * target would move it off the screen whenever that estimate changes.
+ */
+const MAX_LEADING_ROW_COUNT = 15
 
 export interface PagedRowInfo<Row> {
   row: Row
@@ -65,27 +72,45 @@ function VirtualizedRows<Row>({
   header,
   ...rowProps
 }: PagedListProps<Row> & ListExtent): ReactElement {
+  const [initialIndex] = useState(targetIndex ?? 0)
+  const leadingRowCount = Math.min(initialIndex, MAX_LEADING_ROW_COUNT)
+  const [skippedRowCount, setSkippedRowCount] = useState(initialIndex - leadingRowCount)
+  const firstIndex = Math.min(skippedRowCount, rowCount - 1)
+  const nextFirstIndex = Math.max(firstIndex - PAGE_ROW_COUNT, 0)
   const rowIndexes = useMemo(
-    () => Array.from({ length: rowCount }, (_, index) => index),
-    [rowCount],
+    () => Array.from({ length: rowCount - firstIndex }, (_, index) => firstIndex + index),
+    [rowCount, firstIndex],
   )
-  const [initialIndex] = useState(targetIndex)
   // FlashList measures the rows around the initial one, and would lose it if they grew afterwards.
-  const initialRow = usePagedRow(rowProps.rows, initialIndex ?? 0)
-  const earlierRow = usePagedRow(rowProps.rows, Math.max((initialIndex ?? 0) - PAGE_ROW_COUNT, 0))
-  if (earlierRow.query.isPending) return <LoadingState />
+  const initialRow = usePagedRow(rowProps.rows, initialIndex)
+  const leadingRow = usePagedRow(rowProps.rows, initialIndex - leadingRowCount)
+  // Loads the rows that are prepended next, for the same reason.
+  usePagedRow(rowProps.rows, nextFirstIndex)
+  const listRef = useRef<FlashListRef<number>>(null)
+  if (leadingRow.query.isPending) return <LoadingState />
+  // Scrolling to the first row would only hide the header.
+  const scrollIndex = leadingRowCount === 0 ? null : leadingRowCount
+
+  /** `initialScrollIndex` uses estimated heights, whereas `scrollToIndex` measures the rows. */
+  function correctInitialScroll(): void {
+    if (scrollIndex === null) return
+    void listRef.current?.scrollToIndex({ index: scrollIndex, animated: false })
+  }
 
   return (
     <QueryBoundary query={initialRow.query}>
       {() => (
         <FlashList
+          ref={listRef}
           data={rowIndexes}
           keyExtractor={String}
-          // Scrolling to the first row would only hide the header.
-          initialScrollIndex={initialIndex === 0 ? null : initialIndex}
+          initialScrollIndex={scrollIndex}
           ListHeaderComponent={header}
           contentContainerStyle={CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
+          onLoad={correctInitialScroll}
+          onStartReached={() => setSkippedRowCount(nextFirstIndex)}
+          onStartReachedThreshold={0.5}
           renderItem={({ item: rowIndex }) => (
             <PagedRow {...rowProps} rowIndex={rowIndex} isTarget={rowIndex === targetIndex} />
           )}
