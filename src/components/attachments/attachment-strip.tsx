@@ -6,7 +6,7 @@ import { AttachmentTile } from "@/components/attachments/attachment-tile"
 import { formatTileLabel } from "@/components/attachments/tile-label"
 import { isPhoto } from "@/domain/attachments/photo"
 import type { Attachment } from "@/domain/entities/attachment"
-import { clamp, type Size } from "@/domain/geometry"
+import { clampToRange, type Size } from "@/domain/geometry"
 import { useOpenAttachment } from "@/hooks/attachments/use-open-attachment"
 
 const TILE_HEIGHTS = { small: 80, medium: 96, large: 200 }
@@ -37,7 +37,7 @@ function calculateTileSize(
   const rowHeight = TILE_HEIGHTS[size]
   if (size !== "large" || !isPhoto(attachment)) return { width: rowHeight, height: rowHeight }
   const { widthPixels, heightPixels } = attachment
-  const aspectRatio = clamp(widthPixels / heightPixels, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
+  const aspectRatio = clampToRange(widthPixels / heightPixels, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
   const height =
     singleTileWidth === null
       ? rowHeight

@@ -9,7 +9,7 @@ import { createDocumentRowSource } from "@/database/repositories/document-reposi
 import { isPhoto, type DocumentFilter } from "@/domain/attachments/photo"
 import type { AttachmentDetails } from "@/domain/documents/attachment-details"
 import type { GridLine } from "@/domain/documents/document-grid"
-import { clamp } from "@/domain/geometry"
+import { clampToRange } from "@/domain/geometry"
 
 const MIN_COLUMN_WIDTH = 120
 const MIN_COLUMN_COUNT = 2
@@ -27,7 +27,7 @@ export interface DocumentGridProps {
 function useColumnCount(): number {
   const { width, fontScale } = useWindowDimensions()
   const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale))
-  return clamp(fittingCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT)
+  return clampToRange(fittingCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT)
 }
 
 export function DocumentGrid({

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system"
 import type { FileReadHandle, FileStore, FileWriteHandle } from "@/device/file-store"
 
 /** plugins/with-ios-backup-exclusion.js excludes this subdirectory of Documents from backups. */
-export const DATA_DIRECTORY_NAME = "baufolio"
+const DATA_DIRECTORY_NAME = "baufolio"
 
 function prepareDestinationFile(uri: string): File {
   const file = new File(uri)

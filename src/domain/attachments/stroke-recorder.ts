@@ -1,9 +1,9 @@
-import { calculateDistance, clamp, type Point } from "@/domain/geometry"
+import { calculateDistance, clampToRange, type Point } from "@/domain/geometry"
 
 const MIN_POINT_DISTANCE_FRACTION = 0.003
 
 function normalizeFraction(value: number): number {
-  return Math.round(clamp(value, 0, 1) * 10_000) / 10_000
+  return Math.round(clampToRange(value, 0, 1) * 10_000) / 10_000
 }
 
 /** Collects the points of one stroke at a time, as fractions of the drawing surface. */

@@ -1,8 +1,8 @@
 import type { PixelSize } from "@/domain/drawings/drawing-image"
 import type { PinPosition } from "@/domain/entities/drawing"
-import { clamp } from "@/domain/geometry"
+import { clampToRange } from "@/domain/geometry"
 
-export const EXCERPT_ASPECT_RATIO = 4 / 3
+const EXCERPT_ASPECT_RATIO = 4 / 3
 
 /** An excerpt's width as a fraction of the drawing's long edge. */
 const EXCERPT_WIDTH_FRACTION = 0.3
@@ -15,7 +15,7 @@ export interface DrawingExcerpt {
 }
 
 function calculateOffset(centerPixels: number, lengthPixels: number, totalPixels: number): number {
-  return clamp(Math.round(centerPixels - lengthPixels / 2), 0, totalPixels - lengthPixels)
+  return clampToRange(Math.round(centerPixels - lengthPixels / 2), 0, totalPixels - lengthPixels)
 }
 
 /** Returns the region around `pin`. `aspectRatio` is the region's width divided by its height. */

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Size } from "@/domain/geometry"
+import { clampToRange, type Point, type Size } from "@/domain/geometry"
 import type { VectorGraphic } from "@/domain/vector-graphic"
 import { html, type Html } from "@/formats/pdf/html"
 import { COLORS, type ColorName } from "@/formats/pdf/styles"
@@ -22,7 +22,7 @@ export function renderRectangle(
 
 /** `fraction` is clamped to the range 0 to 1. */
 export function renderProgressBar(track: Point & Size, fraction: number, color: ColorName): Html {
-  const bar = { ...track, width: track.width * clamp(fraction, 0, 1) }
+  const bar = { ...track, width: track.width * clampToRange(fraction, 0, 1) }
   const rectangles = [
     renderRectangle(track, "separator", BAR_RADIUS_PX),
     renderRectangle(bar, color, BAR_RADIUS_PX),

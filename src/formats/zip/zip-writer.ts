@@ -1,6 +1,6 @@
 import { Zip, type ZipInputFile } from "fflate"
 
-import { clamp } from "@/domain/geometry"
+import { clampToRange } from "@/domain/geometry"
 import { LOCAL_HEADER, RecordView } from "@/formats/zip/zip-records"
 
 /** Without a Unix origin, Info-ZIP ignores the UTF-8 flag of an entry's name. */
@@ -53,7 +53,7 @@ function buildInputFile({ path, sizeBytes, crc32, modifiedAt }: StoredEntry): Zi
     compression: 0,
     os: UNIX_ORIGIN,
     attrs: REGULAR_FILE_ATTRIBUTES,
-    mtime: clamp(Date.parse(modifiedAt), MIN_TIME_MS, MAX_TIME_MS),
+    mtime: clampToRange(Date.parse(modifiedAt), MIN_TIME_MS, MAX_TIME_MS),
   }
 }
 
