@@ -3,4 +3,4 @@
 performance.now = () => Date.now()
 
 // It also captures a stack trace for every element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10
+Error.stackTraceLimit = 4
