@@ -3,4 +3,5 @@
 performance.now = () => Date.now()
 
 // It also captures a stack trace for every element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 4
+// jest-expo finds the mock of a native module through the stack trace, and fails with 4 frames.
+Error.stackTraceLimit = 10
