@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { createTestContext } from "@test/create-test-context"
 import { createDefectFixture } from "@test/fixtures/defect-fixture"
@@ -171,7 +171,7 @@ test("a search result opens its list at a row beyond the first pages", async () 
   await searchAllProjects("socket")
   await pressButton("#1 Loose socket, Haus Lindenweg")
 
-  expect(await screen.findByTestId("target-row")).toHaveTextContent(/Loose socket/)
+  await waitFor(() => expect(screen.getByTestId("target-row")).toHaveTextContent(/Loose socket/))
 })
 
 describe("deleting a project", () => {

@@ -87,14 +87,16 @@ function VirtualizedRows<Row>({
   // Loads the rows that are prepended next, for the same reason.
   usePagedRow(rowProps.rows, nextFirstIndex)
   const listRef = useRef<FlashListRef<number>>(null)
+  const [isInitialScrollDone, setIsInitialScrollDone] = useState(false)
   if (leadingRow.query.isPending) return <LoadingState />
   // Scrolling to the first row would only hide the header.
   const scrollIndex = leadingRowCount === 0 ? null : leadingRowCount
 
   /** `initialScrollIndex` uses estimated heights, whereas `scrollToIndex` measures the rows. */
-  function correctInitialScroll(): void {
+  async function correctInitialScroll(): Promise<void> {
     if (scrollIndex === null) return
-    void listRef.current?.scrollToIndex({ index: scrollIndex, animated: false })
+    await listRef.current?.scrollToIndex({ index: scrollIndex, animated: false })
+    setIsInitialScrollDone(true)
   }
 
   return (
@@ -109,7 +111,10 @@ function VirtualizedRows<Row>({
           contentContainerStyle={CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
           onLoad={correctInitialScroll}
-          onStartReached={() => setSkippedRowCount(nextFirstIndex)}
+          // Prepending rows any earlier would make `scrollIndex` refer to another row.
+          onStartReached={
+            isInitialScrollDone ? () => setSkippedRowCount(nextFirstIndex) : undefined
+          }
           onStartReachedThreshold={0.5}
           renderItem={({ item: rowIndex }) => (
             <PagedRow {...rowProps} rowIndex={rowIndex} isTarget={rowIndex === targetIndex} />
