@@ -87,7 +87,7 @@ export function DeviceControls(): ReactElement {
   return (
     <>
       <h2>Device controls</h2>
-      <p>These simulate the phone and are no part of the app.</p>
+      <p>These simulate the phone and are not part of the app.</p>
       <button className="close-button" onClick={() => location.replace("#")}>
         Return to the app
       </button>
