@@ -19,11 +19,23 @@ function createAmountColumn(
   ]
 }
 
-/** Dates stay in ISO 8601, the one form that spreadsheets read alike in every region. */
+function createDateColumn(
+  header: string,
+  getDate: (row: FinanceRow) => string | null | undefined,
+): CsvColumn {
+  return [
+    header,
+    (row) => {
+      const date = getDate(row)
+      return date ? { date } : null
+    },
+  ]
+}
+
 function listFixedColumns({ t, project }: DocumentContext): CsvColumn[] {
   return [
     [t("reports.columns.type"), (row) => row.type],
-    [t("reports.columns.date"), (row) => row.date],
+    createDateColumn(t("reports.columns.date"), (row) => row.date),
     [t("finances.fields.number"), (row) => row.number],
     [t("companies.company"), (row) => row.companyName],
     [t("trades.trade"), (row) => row.tradeName],
@@ -33,9 +45,9 @@ function listFixedColumns({ t, project }: DocumentContext): CsvColumn[] {
     ),
     [t("projects.fields.currency"), () => project.currency],
     [t("reports.columns.status"), (row) => row.status],
-    [t("finances.fields.dueDate"), (row) => row.dueDate],
-    [t("finances.fields.discountDeadline"), (row) => row.discountDeadline],
-    [t("finances.fields.retentionDueDate"), (row) => row.retentionDueDate],
+    createDateColumn(t("finances.fields.dueDate"), (row) => row.dueDate),
+    createDateColumn(t("finances.fields.discountDeadline"), (row) => row.discountDeadline),
+    createDateColumn(t("finances.fields.retentionDueDate"), (row) => row.retentionDueDate),
     [t("finances.fields.deductionReason"), (row) => row.deductionReason],
     [t("finances.fields.note"), (row) => row.note],
     createAmountColumn(t("finances.steps.vatAdjustment"), (row) => row.roundingCents),

@@ -12,23 +12,41 @@ const DIALECTS: Record<CsvDialectName, { delimiter: string; numberLocale: string
   swiss: { delimiter: ";", numberLocale: "en" },
 }
 
-/** Papa Parse's own pattern would also turn a negative amount into text. */
-const FORMULA_PATTERN = /^(?!-\d+[.,]\d\d$)\s*[=+\-@\t\r]/
+const FORMULA_PATTERN = /^\s*[=+\-@\t\r]/
+/** Such as 00417, 2027.10, 12/2026 or 27E4. */
+const NUMERIC_PATTERN = /^[\d.,(€$£][\d\s.,:/%()€$£+e-]*$/i
+/** Numeric text that a spreadsheet displays unchanged, such as 417 or 2027-0417. */
+const STABLE_NUMERIC_PATTERN = /^([1-9]\d{0,10}|\d{3,}[-/]\d{3,})$/
+/** An English or German month abbreviation and a number, such as MAR-12. */
+const MONTH_PATTERN =
+  /^(jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz])[\d\s./-]+$/i
 
-export type CsvCell = string | { cents: number } | null
+export type CsvCell = string | { cents: number } | { date: string } | null
+
+/** Without an apostrophe, a spreadsheet converts even quoted text to a formula, number or date. */
+function escapeText(text: string): string {
+  const isConverted =
+    FORMULA_PATTERN.test(text) ||
+    MONTH_PATTERN.test(text) ||
+    (NUMERIC_PATTERN.test(text) && !STABLE_NUMERIC_PATTERN.test(text))
+  return isConverted ? `'${text}` : text
+}
+
+function formatCell(cell: CsvCell, numberLocale: string): string | null {
+  if (cell === null) return null
+  if (typeof cell === "string") return escapeText(cell)
+  // ISO 8601 is the one date format that spreadsheets read alike in every region.
+  return "date" in cell ? cell.date : formatAmountInput(cell.cents, numberLocale)
+}
 
 export function formatCsv(rows: CsvCell[][], dialectName: CsvDialectName): string {
   const { delimiter, numberLocale } = DIALECTS[dialectName]
-  const formatCell = (cell: CsvCell): string | null =>
-    cell === null || typeof cell === "string" ? cell : formatAmountInput(cell.cents, numberLocale)
-
   const csv = unparse(
-    rows.map((row) => row.map(formatCell)),
+    rows.map((row) => row.map((cell) => formatCell(cell, numberLocale))),
     {
       delimiter,
-      escapeFormulae: FORMULA_PATTERN,
       // LibreOffice also splits at semicolons and tabs by default.
-      quotes: (text: string) => /[;\t]/.test(text),
+      quotes: (text: string) => /^'|[;\t]/.test(text),
     },
   )
   return `${BYTE_ORDER_MARK}${csv}\r\n`
