@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { AddressBookButton } from "@/components/companies/address-book-button"
 import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
 import { FormSection } from "@/components/form/form-section"
+import { PhoneAndEmailFields } from "@/components/form/phone-and-email-fields"
 import { TextField } from "@/components/form/text-field"
 import { DeleteRecordButton } from "@/components/records/delete-record-button"
 import { deleteContact, saveContact } from "@/database/repositories/contact-repository"
@@ -76,21 +77,7 @@ export function ContactForm({
           label={t("companies.contact.role")}
           placeholder={t("companies.contact.rolePlaceholder")}
         />
-        <TextField
-          control={control}
-          name="phone"
-          label={t("companies.contact.phone")}
-          keyboardType="phone-pad"
-        />
-        <TextField
-          control={control}
-          name="email"
-          label={t("companies.contact.email")}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
+        <PhoneAndEmailFields control={control} phoneName="phone" emailName="email" />
       </FormSection>
     </DraftFormScreen>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { DraftFormScreen } from "@/components/drafts/draft-form-screen"
 import { FormSection } from "@/components/form/form-section"
+import { PhoneAndEmailFields } from "@/components/form/phone-and-email-fields"
 import { TextField } from "@/components/form/text-field"
 import { Text } from "@/components/ui/text"
 import { updateSettings } from "@/database/repositories/settings-repository"
@@ -54,21 +55,7 @@ export function SenderForm({ session }: SenderFormProps): ReactElement {
           label={t("settings.sender.address")}
           multiline
         />
-        <TextField
-          control={control}
-          name="phone"
-          label={t("settings.sender.phone")}
-          keyboardType="phone-pad"
-        />
-        <TextField
-          control={control}
-          name="email"
-          label={t("settings.sender.email")}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
+        <PhoneAndEmailFields control={control} phoneName="phone" emailName="email" />
       </FormSection>
     </DraftFormScreen>
   )

@@ -33,8 +33,6 @@ export const companies: typeof english = {
     name: "Name",
     role: "Funktion",
     rolePlaceholder: "Polier, Büro, Inhaberin …",
-    phone: "Telefon",
-    email: "E-Mail",
     call: "{{name}} anrufen",
     sendEmail: "E-Mail an {{name}}",
     callFailed: "Der Anruf wurde nicht gestartet. Die Nummer lautet {{phone}}.",

@@ -43,7 +43,5 @@ export const settings: typeof english = {
     name: "Name",
     companyName: "Firma",
     address: "Adresse",
-    phone: "Telefon",
-    email: "E-Mail",
   },
 }

@@ -30,8 +30,6 @@ export const companies = {
     name: "Name",
     role: "Role",
     rolePlaceholder: "Foreman, office, owner…",
-    phone: "Phone",
-    email: "E-mail",
     call: "Call {{name}}",
     sendEmail: "E-mail {{name}}",
     callFailed: "The call was not started. The number is {{phone}}.",

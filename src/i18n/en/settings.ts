@@ -40,7 +40,5 @@ export const settings = {
     name: "Name",
     companyName: "Company",
     address: "Address",
-    phone: "Phone",
-    email: "E-mail",
   },
 }
