@@ -21,14 +21,14 @@ export function ZoomControls({ zoom, hint }: ZoomControlsProps): ReactElement {
   const { t } = useTranslation()
   return (
     <>
-      <View className="pointer-events-none absolute right-18 bottom-4 left-4 min-h-12 flex-row items-center">
+      <View className="pointer-events-none absolute right-46 bottom-4 left-4 min-h-12 flex-row items-center">
         <View className="shrink rounded-3xl border border-border bg-card px-3 py-1.5">
           <Text variant="caption" tone="muted">
             {hint}
           </Text>
         </View>
       </View>
-      <View className="absolute right-4 bottom-4 gap-2">
+      <View className="absolute right-4 bottom-4 flex-row gap-2">
         <IconButton
           icon={Plus}
           label={t("drawings.zoomIn")}

@@ -13,7 +13,7 @@ export const drawings: typeof english = {
   zoomIn: "Vergrößern",
   zoomOut: "Verkleinern",
   zoomToFit: "Ganzen Plan anzeigen",
-  tapHint: "Neuer Mangel: in den Plan tippen",
+  tapHint: "Tippen für neuen Mangel",
   rename: "Plan umbenennen",
   delete: "Plan löschen",
   deleteMessage:
@@ -26,7 +26,7 @@ export const drawings: typeof english = {
     label: "Markierung #{{number}}",
     title: "Markierung",
     place: "Im Plan markieren",
-    placeHint: "Tippen oder Markierung ziehen",
+    placeHint: "Tippen oder ziehen",
     move: "Markierung verschieben",
     remove: "Markierung entfernen",
     removeTitle: "Diese Markierung löschen?",
