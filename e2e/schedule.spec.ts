@@ -43,3 +43,13 @@ test("the chart opens at today, scrolls to a pressed row's bar, and returns", as
   await pressButton(page, "Today")
   await expect(page.getByTestId("phase-bar")).toBeInViewport()
 })
+
+test("the chart scrolls to a new phase that lies beyond its previous range", async ({ page }) => {
+  await pressButton(page, "New phase")
+  await fillField(page, "Name", "Garden")
+  await pressButton(page, "Start")
+  await pickDate(page, "2045-06-01")
+  await pressButton(page, "Save")
+
+  await expect(page.getByText("May 2045", { exact: true })).toBeInViewport()
+})

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { fireEvent, screen, within } from "@testing-library/react-native"
 
 import { addCalendarDays } from "@/domain/calendar-date"
 import { createTestContext, type TestContext } from "@test/create-test-context"
@@ -35,6 +35,19 @@ async function openScheduleTab() {
 async function measureChart() {
   const section = await screen.findByTestId("schedule-chart-section")
   await fireEvent(section, "layout", { nativeEvent: { layout: { width: 390 } } })
+}
+
+/** Creates 200 unstarted phases, nine days apart. "Phase 100" starts today. */
+async function createLongSchedule() {
+  for (let index = 0; index < 200; index += 1) {
+    const start = addCalendarDays("2027-03-15", (index - 100) * 9)
+    await createPhaseFixture(context, projectId, { name: `Phase ${index}`, start })
+  }
+}
+
+async function findChartRow(phaseName: string) {
+  const chart = await screen.findByRole("img", { name: /^Bar chart/ })
+  return within(chart).findByText(phaseName, CHART_QUERY_OPTIONS)
 }
 
 test("a new phase takes the trade of its company", async () => {
@@ -133,10 +146,7 @@ test("a five-year bar is drawn on a surface four viewports wide", async () => {
 })
 
 test("a chart of 200 phases renders only the rows around today", async () => {
-  for (let index = 0; index < 200; index += 1) {
-    const start = addCalendarDays("2027-03-15", (index - 100) * 9)
-    await createPhaseFixture(context, projectId, { name: `Phase ${index}`, start })
-  }
+  await createLongSchedule()
   await openScheduleTab()
 
   await measureChart()
@@ -153,4 +163,29 @@ test("a next phase on the overview opens the schedule", async () => {
   await pressButton("Roof")
 
   expect(await screen.findByRole("tab", { name: "Schedule", selected: true })).toBeOnTheScreen()
+})
+
+test("the chart opens at the row of a phase that was pressed on the overview", async () => {
+  await createLongSchedule()
+  await renderApp(context.adapters)
+  await pressButton("Haus Lindenweg")
+
+  await pressButton("Phase 2")
+  await measureChart()
+
+  expect(await findChartRow("Phase 2")).toBeOnTheScreen()
+})
+
+test("the chart opens at the row of a new phase", async () => {
+  await createLongSchedule()
+  await openScheduleTab()
+
+  await pressButton("New phase")
+  await fillField("Name", "Garden")
+  await pickDate(context.adapters, "Start", "2031-06-01")
+  await pressButton("Save")
+  await screen.findByText("201")
+  await measureChart()
+
+  expect(await findChartRow("Garden")).toBeOnTheScreen()
 })

@@ -7,6 +7,7 @@ import { QueryBoundary } from "@/components/query/query-boundary"
 import { ErrorState } from "@/components/ui/error-state"
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button"
 import { LoadingState } from "@/components/ui/loading-state"
+import { RowHighlight } from "@/components/ui/row-highlight"
 import {
   PAGE_ROW_COUNT,
   useListExtentQuery,
@@ -140,9 +141,7 @@ function PagedRow<Row>({
   return (
     <View testID={isTarget ? "target-row" : undefined}>
       {renderRow({ row, previousRow, isTarget })}
-      {isTarget && hasRowHighlight && (
-        <View className="pointer-events-none absolute top-0 right-1 bottom-0 left-1 rounded-xl border-2 border-primary" />
-      )}
+      {isTarget && hasRowHighlight && <RowHighlight />}
     </View>
   )
 }

@@ -18,6 +18,7 @@ import {
 import { phaseFormSchema, type PhaseFormValues } from "@/domain/schedule/phase-form"
 import { useDraftForm } from "@/hooks/drafts/use-draft-form"
 import type { FormSession } from "@/hooks/drafts/use-form-session-query"
+import { useCloseSavedForm } from "@/hooks/projects/use-close-saved-form"
 
 export interface PhaseFormProps {
   projectId: string
@@ -35,12 +36,14 @@ export function PhaseForm({ projectId, session }: PhaseFormProps): ReactElement 
       return saveSchedulePhase(transaction, phaseId, { ...input, projectId })
     },
   })
+  const closeSavedForm = useCloseSavedForm(session.identity, "schedule")
   const { control } = draftForm.form
 
   return (
     <DraftFormScreen
       draftForm={draftForm}
       title={phaseId === null ? t("schedule.newTitle") : t("schedule.editTitle")}
+      onSaved={closeSavedForm}
       headerRight={
         phaseId !== null && (
           <DeleteRecordButton

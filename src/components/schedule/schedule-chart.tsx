@@ -10,6 +10,7 @@ import { ChartRows } from "@/components/schedule/chart-rows"
 import { useTimelineScroll } from "@/components/schedule/use-timeline-scroll"
 import { Icon } from "@/components/ui/icon"
 import { PressableScale } from "@/components/ui/pressable-scale"
+import { RowHighlight } from "@/components/ui/row-highlight"
 import { Text } from "@/components/ui/text"
 import type { ScheduleSummary } from "@/database/repositories/schedule-list-repository"
 import {
@@ -30,8 +31,8 @@ const MIN_NAME_COLUMN_WIDTH = 132
 const MAX_NAME_COLUMN_WIDTH = 200
 /** The rendered rows move in steps, and reach at least one step beyond the visible ones. */
 const WINDOW_STEP_ROW_COUNT = 4
-/** The number of started phases that are in view when the chart opens. */
-const LEADING_STARTED_ROW_COUNT = 4
+/** The number of rows that stay in view above the row that the chart scrolls to. */
+const LEADING_ROW_COUNT = 3
 
 export interface ScheduleChartProps {
   projectId: string
@@ -52,7 +53,10 @@ function getWindowOffset(scrollY: number): number {
   return Math.max(0, stepIndex - 1) * WINDOW_STEP_ROW_COUNT
 }
 
-/** A Gantt chart that loads and draws only the rows and days around its viewport. */
+/**
+ * A Gantt chart that loads and draws only the rows and days around its viewport. It opens at
+ * `summary.target` and highlights it, or else at today.
+ */
 export function ScheduleChart({
   projectId,
   summary,
@@ -63,6 +67,7 @@ export function ScheduleChart({
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const today = useToday()
+  const { target } = summary
 
   const nameColumnWidth = clamp(
     Math.round(width * NAME_COLUMN_FRACTION),
@@ -71,36 +76,35 @@ export function ScheduleChart({
   )
   const viewportWidth = width - nameColumnWidth
   const timeline = createTimeline(extendRangeToToday(summary, today), zoom, viewportWidth)
-  const scroll = useTimelineScroll(timeline, viewportWidth, today)
+  const scroll = useTimelineScroll(timeline, viewportWidth, target?.start ?? today)
   const axis = buildTimelineAxis(timeline, scroll.renderSpan)
 
   const visibleRowCount = getVisibleRowCount(summary.phaseCount, useWindowDimensions().height)
-  const todayScrollY =
-    ROW_HEIGHT *
-    clamp(
-      summary.startedPhaseCount - LEADING_STARTED_ROW_COUNT,
-      0,
-      Math.floor(summary.phaseCount - visibleRowCount),
-    )
+  const lastStartedRowIndex = summary.startedPhaseCount - 1
+  const initialRowIndex = target?.rowIndex ?? lastStartedRowIndex
   const rowScrollViewRef = useRef<ScrollView>(null)
   const hasMeasuredRowsRef = useRef(false)
-  const [windowOffset, setWindowOffset] = useState(getWindowOffset(todayScrollY))
+  const [windowOffset, setWindowOffset] = useState(getWindowOffset(getScrollY(initialRowIndex)))
   const phaseWindow = usePhaseWindowQuery(projectId, {
     offset: windowOffset,
     limit: Math.ceil(visibleRowCount) + 3 * WINDOW_STEP_ROW_COUNT,
   }).data
 
-  function scrollRowsToToday(): void {
-    rowScrollViewRef.current?.scrollTo({ y: todayScrollY, animated: false })
+  function getScrollY(rowIndex: number): number {
+    return ROW_HEIGHT * clamp(rowIndex - LEADING_ROW_COUNT, 0, summary.phaseCount - visibleRowCount)
+  }
+
+  function scrollToRow(rowIndex: number): void {
+    rowScrollViewRef.current?.scrollTo({ y: getScrollY(rowIndex), animated: false })
   }
 
   function handleRowsMeasured(): void {
-    if (!hasMeasuredRowsRef.current) scrollRowsToToday()
+    if (!hasMeasuredRowsRef.current) scrollToRow(initialRowIndex)
     hasMeasuredRowsRef.current = true
   }
 
   function handleTodayPress(): void {
-    scrollRowsToToday()
+    scrollToRow(lastStartedRowIndex)
     scroll.scrollToDate(today)
   }
 
@@ -154,6 +158,14 @@ export function ScheduleChart({
               viewportWidth={viewportWidth}
               onOpenPhase={onOpenPhase}
             />
+            {target && (
+              <View
+                className="pointer-events-none absolute right-0 left-0"
+                style={{ top: target.rowIndex * ROW_HEIGHT, height: ROW_HEIGHT }}
+              >
+                <RowHighlight />
+              </View>
+            )}
           </View>
         </ScrollView>
       </View>

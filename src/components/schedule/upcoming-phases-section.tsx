@@ -19,8 +19,8 @@ export function UpcomingPhasesSection({ project }: UpcomingPhasesSectionProps): 
   const openProjectTab = useOpenProjectTab()
   const phasesQuery = useUpcomingPhasesQuery(project.id)
 
-  function openSchedule(): void {
-    openProjectTab(project.id, { tab: "schedule" })
+  function openSchedule(phaseId?: string): void {
+    openProjectTab(project.id, { tab: "schedule", recordId: phaseId })
   }
 
   return (
@@ -28,13 +28,13 @@ export function UpcomingPhasesSection({ project }: UpcomingPhasesSectionProps): 
       {(phases) => (
         <ListSection title={t("schedule.upcomingTitle")}>
           {phases.map((phase) => (
-            <PhaseListRow key={phase.id} phase={phase} onPress={openSchedule} />
+            <PhaseListRow key={phase.id} phase={phase} onPress={() => openSchedule(phase.id)} />
           ))}
           {phases.length === 0 && (
             <ListRow
               icon={CalendarRange}
               label={t("schedule.noUpcomingPhases")}
-              onPress={openSchedule}
+              onPress={() => openSchedule()}
             />
           )}
         </ListSection>

@@ -22,9 +22,9 @@ function listRows(offset = 0, limit = 10) {
   )
 }
 
-function findSummary() {
+function findSummary(targetPhaseId?: string) {
   return context.database.runRead((executor) =>
-    findScheduleSummary(executor, projectId, "2027-03-15"),
+    findScheduleSummary(executor, projectId, "2027-03-15", targetPhaseId),
   )
 }
 
@@ -98,4 +98,17 @@ test("there is no summary when only another project has phases", async () => {
   await createPhaseFixture(context, await createProjectFixture(context))
 
   expect(await findSummary()).toBeNull()
+})
+
+test("the target's row index counts the earlier phases of its own project", async () => {
+  const otherProjectId = await createProjectFixture(context)
+  await createPhaseFixture(context, otherProjectId, { start: "2027-01-01" })
+  await createPhaseFixture(context, projectId, { start: "2027-03-01" })
+  await createPhaseFixture(context, projectId, { start: "2027-04-01" })
+  const phaseId = await createPhaseFixture(context, projectId, {
+    start: "2027-03-01",
+    end: "2027-05-01",
+  })
+
+  expect((await findSummary(phaseId))?.target).toEqual({ rowIndex: 1, start: "2027-03-01" })
 })

@@ -1,6 +1,7 @@
-import { and, count, eq, getTableColumns, lt, lte, max, min, type SQL } from "drizzle-orm"
+import { and, count, eq, getTableColumns, lt, lte, max, min, sql, type SQL } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
+import { findSchedulePhase } from "@/database/repositories/schedule-phase-repository"
 import type { RowRange, RowSource } from "@/database/row-source"
 import { companies, trades } from "@/database/schema/companies"
 import { schedulePhases } from "@/database/schema/schedule"
@@ -9,6 +10,7 @@ import { COMPLETE_PERCENT } from "@/domain/schedule/phase-status"
 import type { DateRange } from "@/domain/schedule/timeline"
 
 const UPCOMING_PHASE_COUNT = 3
+const PHASE_ORDER = [schedulePhases.start, schedulePhases.end, schedulePhases.id]
 
 export interface PhaseListItem extends SchedulePhase {
   tradeName: string | null
@@ -19,6 +21,14 @@ export interface ScheduleSummary extends DateRange {
   phaseCount: number
   /** The number of phases that start on or before today. */
   startedPhaseCount: number
+  /** The position of the phase with `targetPhaseId`. */
+  target: PhasePosition | null
+}
+
+/** Where a phase's bar begins in the chart. */
+interface PhasePosition {
+  rowIndex: number
+  start: string
 }
 
 async function listPhases(
@@ -36,7 +46,7 @@ async function listPhases(
     .leftJoin(trades, eq(trades.id, schedulePhases.tradeId))
     .leftJoin(companies, eq(companies.id, schedulePhases.companyId))
     .where(condition)
-    .orderBy(schedulePhases.start, schedulePhases.end, schedulePhases.id)
+    .orderBy(...PHASE_ORDER)
     .limit(limit)
     .offset(offset)
 }
@@ -48,6 +58,21 @@ export function createPhaseRowSource(projectId: string): RowSource<PhaseListItem
     countRows: async (executor) => executor.$count(schedulePhases, isInProject),
     listRows: (executor, range) => listPhases(executor, isInProject, range),
   }
+}
+
+async function findPhasePosition(
+  executor: Executor,
+  phaseId: string,
+): Promise<PhasePosition | null> {
+  const phase = await findSchedulePhase(executor, phaseId)
+  if (phase === null) return null
+
+  const isEarlier = sql`${PHASE_ORDER} < ${[phase.start, phase.end, phase.id]}`
+  const rowIndex = await executor.$count(
+    schedulePhases,
+    and(eq(schedulePhases.projectId, phase.projectId), isEarlier),
+  )
+  return { rowIndex, start: phase.start }
 }
 
 /** Returns the three unfinished phases with the earliest start. */
@@ -67,6 +92,7 @@ export async function findScheduleSummary(
   executor: Executor,
   projectId: string,
   today: string,
+  targetPhaseId?: string,
 ): Promise<ScheduleSummary | null> {
   const isInProject = eq(schedulePhases.projectId, projectId)
   const [totals] = await executor
@@ -79,5 +105,6 @@ export async function findScheduleSummary(
     schedulePhases,
     and(isInProject, lte(schedulePhases.start, today)),
   )
-  return { start: totals.start, end: totals.end, phaseCount: totals.phaseCount, startedPhaseCount }
+  const target = targetPhaseId ? await findPhasePosition(executor, targetPhaseId) : null
+  return { ...totals, start: totals.start, end: totals.end, startedPhaseCount, target }
 }

@@ -17,10 +17,13 @@ export interface PhaseWindow {
   phases: PhaseListItem[]
 }
 
-export function useScheduleSummaryQuery(projectId: string): UseQueryResult<ScheduleSummary | null> {
+export function useScheduleSummaryQuery(
+  projectId: string,
+  targetPhaseId: string | undefined,
+): UseQueryResult<ScheduleSummary | null> {
   const today = useToday()
-  return useDatabaseQuery(["scheduleSummary", projectId, today], (executor) =>
-    findScheduleSummary(executor, projectId, today),
+  return useDatabaseQuery(["scheduleSummary", projectId, today, targetPhaseId], (executor) =>
+    findScheduleSummary(executor, projectId, today, targetPhaseId),
   )
 }
 

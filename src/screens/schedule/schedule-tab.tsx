@@ -18,11 +18,14 @@ import { useFormatters } from "@/hooks/use-formatters"
 
 const ESTIMATED_ROW_HEIGHT = 92
 
-export function ScheduleTab({ project: { id: projectId } }: ProjectTabProps): ReactElement {
+export function ScheduleTab({
+  project: { id: projectId },
+  request,
+}: ProjectTabProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatNumber } = useFormatters()
-  const summaryQuery = useScheduleSummaryQuery(projectId)
+  const summaryQuery = useScheduleSummaryQuery(projectId, request?.recordId)
 
   function openForm(phaseId?: string): void {
     navigation.navigate("PhaseForm", { projectId, phaseId })
