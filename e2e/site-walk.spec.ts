@@ -1,9 +1,16 @@
 import { readFile } from "node:fs/promises"
 
-import type { Locator, Page } from "@playwright/test"
+import type { Page } from "@playwright/test"
 
 import { chooseFiles, createPhotoFile, openApp, receiveSharedFile } from "./support/device-actions"
 import { expect, test } from "./support/fixtures"
+import {
+  dragMouse,
+  drawStroke,
+  getBoundingBox,
+  getScreenPoint,
+  type Position,
+} from "./support/mouse-actions"
 import { readPdfContent } from "./support/pdf-content"
 import {
   fillField,
@@ -14,11 +21,6 @@ import {
 } from "./support/user-actions"
 
 const PIN_TOLERANCE = 0.005
-
-interface Position {
-  xFraction: number
-  yFraction: number
-}
 
 async function openNewProject(page: Page) {
   await openApp(page)
@@ -47,28 +49,6 @@ async function saveAndTakeNextPhoto(page: Page) {
     await createPhotoFile(page, "teal"),
   )
   await getControl(page, "button", "Photo 1").waitFor()
-}
-
-async function getBoundingBox(locator: Locator) {
-  const box = await locator.filter({ visible: true }).boundingBox()
-  if (box === null) throw new Error("The locator has no bounding box")
-  return box
-}
-
-async function getScreenPoint(area: Locator, { xFraction, yFraction }: Position) {
-  const { x, y, width, height } = await getBoundingBox(area)
-  return [x + xFraction * width, y + yFraction * height] as const
-}
-
-async function dragMouse(
-  page: Page,
-  from: readonly [number, number],
-  to: readonly [number, number],
-) {
-  await page.mouse.move(...from)
-  await page.mouse.down()
-  await page.mouse.move(...to, { steps: 12 })
-  await page.mouse.up()
 }
 
 async function addPlanFromPdf(page: Page) {
@@ -147,12 +127,7 @@ test("an arrow drawn on a photo appears on the defect's thumbnail", async ({ pag
   await pressButton(page, "Photo 1")
   await pressButton(page, "Mark up")
   await getControl(page, "radio", "Arrow").click()
-  const drawingArea = page.getByLabel("Drawing area")
-  await dragMouse(
-    page,
-    await getScreenPoint(drawingArea, { xFraction: 0.3, yFraction: 0.3 }),
-    await getScreenPoint(drawingArea, { xFraction: 0.6, yFraction: 0.6 }),
-  )
+  await drawStroke(page, page.getByLabel("Drawing area"))
   await pressButton(page, "Save")
   await getControl(page, "button", "Mark up").waitFor()
   await pressButton(page, "Back")
