@@ -9,7 +9,7 @@ const { getCacheVersion } = require("../plugins/metro-cache-version")
 const { handlePrintRequest } = tsx.require("./server/print-middleware.ts", __filename)
 
 const config = getDefaultConfig(__dirname)
-config.cacheVersion = getCacheVersion(__dirname)
+config.cacheVersion = getCacheVersion(path.join(__dirname, ".."))
 
 // Expo watches the workspaces, and the repository root is not one of them.
 config.watchFolders.push(path.join(__dirname, "../src"), path.join(__dirname, "../assets"))

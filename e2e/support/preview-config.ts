@@ -13,7 +13,8 @@ const STATIC_PREVIEW_SERVER = {
     `tsx dev/server/serve-static-preview.ts dev/dist ${STATIC_PREVIEW_PORT}`,
   ].join(" && "),
   cwd: path.join(__dirname, "../.."),
-  env: { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
+  // Babel spends less time in garbage collection with a larger young generation.
+  env: { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", NODE_OPTIONS: "--max-semi-space-size=64" },
   port: STATIC_PREVIEW_PORT,
   timeout: 600_000,
 }
