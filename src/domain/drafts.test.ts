@@ -38,6 +38,17 @@ test("an edited amount survives a change of the decimal separator", () => {
   expect(restoreDraftValues({ net: "100.00" }, draft)).toEqual({ net: "250" })
 })
 
+test("edited rows survive a change of the decimal separator", () => {
+  const draft = createDraft({
+    baseValues: { lines: [{ amount: "-1000.00", vatRate: "8.1" }] },
+    editedValues: { lines: [{ amount: "-1081.00", vatRate: "8.1" }] },
+  })
+
+  expect(restoreDraftValues({ lines: [{ amount: "-1000,00", vatRate: "8,1" }] }, draft)).toEqual({
+    lines: [{ amount: "-1081.00", vatRate: "8.1" }],
+  })
+})
+
 test("the draft of a new record keeps yesterday's default date", () => {
   const draft = createDraft({
     recordId: null,

@@ -6,11 +6,22 @@ export function buildDraftKey({ formName, projectId, recordId }: DraftIdentity):
 }
 
 /** Returns the fields of `values` that differ from `baseValues`. */
-function pickChangedValues(baseValues: FormValues, values: FormValues): FormValues {
+function pickChangedValues(
+  baseValues: FormValues,
+  values: FormValues,
+  serializeValue: (value: unknown) => string = JSON.stringify,
+): FormValues {
   return Object.fromEntries(
     Object.entries(values).filter(
-      ([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[fieldName]),
+      ([fieldName, value]) => serializeValue(value) !== serializeValue(baseValues[fieldName]),
     ),
+  )
+}
+
+/** Serializes "500,00" like "500.00", because a change of language reformats every saved number. */
+function serializeWithDecimalPoint(value: unknown): string {
+  return JSON.stringify(value, (_key, child: unknown) =>
+    typeof child === "string" ? child.replace(/^(-?\d+),(\d+)$/, "$1.$2") : child,
   )
 }
 
@@ -32,7 +43,8 @@ export function restoreDraftValues<Values extends FormValues>(
   savedValues: Values,
   { recordId, baseValues, editedValues }: Draft,
 ): Values {
-  const laterSavedValues = recordId === null ? {} : pickChangedValues(baseValues, savedValues)
+  const laterSavedValues =
+    recordId === null ? {} : pickChangedValues(baseValues, savedValues, serializeWithDecimalPoint)
   const editedTexts = Object.entries(pickChangedValues(baseValues, editedValues)).filter(
     ([, value]) => typeof value === "string",
   )
