@@ -37,11 +37,12 @@ async function measureChart() {
   await fireEvent(section, "layout", { nativeEvent: { layout: { width: 390 } } })
 }
 
-/** Creates 200 unstarted phases, nine days apart. "Phase 100" starts today. */
+/** Creates 200 phases, nine days apart. The first 50 are done, and "Phase 100" starts today. */
 async function createLongSchedule() {
   for (let index = 0; index < 200; index += 1) {
     const start = addCalendarDays("2027-03-15", (index - 100) * 9)
-    await createPhaseFixture(context, projectId, { name: `Phase ${index}`, start })
+    const percentDone = index < 50 ? 100 : 0
+    await createPhaseFixture(context, projectId, { name: `Phase ${index}`, start, percentDone })
   }
 }
 
@@ -170,10 +171,10 @@ test("the chart opens at the row of a phase that was pressed on the overview", a
   await renderApp(context.adapters)
   await pressButton("Haus Lindenweg")
 
-  await pressButton("Phase 2")
+  await pressButton("Phase 50")
   await measureChart()
 
-  expect(await findChartRow("Phase 2")).toBeOnTheScreen()
+  expect(await findChartRow("Phase 50")).toBeOnTheScreen()
 })
 
 test("the chart opens at the row of a new phase", async () => {
@@ -188,4 +189,29 @@ test("the chart opens at the row of a new phase", async () => {
   await measureChart()
 
   expect(await findChartRow("Garden")).toBeOnTheScreen()
+})
+
+test("the chart highlights the row that it opens at", async () => {
+  await createPhaseFixture(context, projectId)
+  await createPhaseFixture(context, projectId, { name: "Screed", start: "2027-04-01" })
+  await renderApp(context.adapters)
+  await pressButton("Haus Lindenweg")
+
+  await pressButton("Screed")
+  await measureChart()
+
+  expect(await screen.findByTestId("target-row")).toHaveStyle({ top: 48, height: 48 })
+})
+
+test("adding a phase keeps the chart's scale", async () => {
+  await createPhaseFixture(context, projectId)
+  await openScheduleTab()
+  await selectOption("Months")
+
+  await pressButton("New phase")
+  await fillField("Name", "Garden")
+  await pressButton("Save")
+  await screen.findByRole("button", { name: "Garden" })
+
+  expect(screen.getByRole("radio", { name: "Months" })).toBeChecked()
 })

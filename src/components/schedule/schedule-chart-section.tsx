@@ -1,17 +1,18 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, use, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ScheduleChart, type ScheduleChartProps } from "@/components/schedule/schedule-chart"
+import { ScheduleZoomContext } from "@/components/schedule/schedule-zoom-provider"
 import { FilterCapsules } from "@/components/ui/filter-capsules"
-import { getInitialZoom, TIMELINE_ZOOMS, type TimelineZoom } from "@/domain/schedule/timeline"
+import { getInitialZoom, TIMELINE_ZOOMS } from "@/domain/schedule/timeline"
 
 export type ScheduleChartSectionProps = Omit<ScheduleChartProps, "zoom" | "width">
 
 /** The chart under its zoom control. */
 export function ScheduleChartSection(props: ScheduleChartSectionProps): ReactElement {
   const { t } = useTranslation()
-  const [chosenZoom, setChosenZoom] = useState<TimelineZoom | null>(null)
+  const [chosenZoom, setChosenZoom] = use(ScheduleZoomContext)
   const [width, setWidth] = useState(0)
   const zoom = chosenZoom ?? getInitialZoom(props.summary)
 

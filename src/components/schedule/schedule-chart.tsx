@@ -160,6 +160,7 @@ export function ScheduleChart({
             />
             {target && (
               <View
+                testID="target-row"
                 className="pointer-events-none absolute right-0 left-0"
                 style={{ top: target.rowIndex * ROW_HEIGHT, height: ROW_HEIGHT }}
               >

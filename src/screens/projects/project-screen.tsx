@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { ProjectMenu } from "@/components/projects/project-menu"
 import { TabPanel } from "@/components/projects/tab-panel"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
+import { ScheduleZoomProvider } from "@/components/schedule/schedule-zoom-provider"
 import { CapsuleTabs } from "@/components/ui/capsule-tabs"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -64,21 +65,23 @@ export function ProjectScreen({ route, navigation }: StackScreenProps<"Project">
             className="mx-4 mt-1 mb-2"
             onChange={selectTab}
           />
-          <View className="flex-1">
-            {PROJECT_TABS.map((tab) => {
-              const mountedTab = mountedTabs[tab]
-              const TabContent = TAB_COMPONENTS[tab]
-              if (mountedTab === undefined) return null
-              return (
-                <TabPanel
-                  key={`${tab}:${mountedTab.requestCount}`}
-                  isSelected={tab === selectedTab}
-                >
-                  <TabContent project={project} request={mountedTab.request} />
-                </TabPanel>
-              )
-            })}
-          </View>
+          <ScheduleZoomProvider>
+            <View className="flex-1">
+              {PROJECT_TABS.map((tab) => {
+                const mountedTab = mountedTabs[tab]
+                const TabContent = TAB_COMPONENTS[tab]
+                if (mountedTab === undefined) return null
+                return (
+                  <TabPanel
+                    key={`${tab}:${mountedTab.requestCount}`}
+                    isSelected={tab === selectedTab}
+                  >
+                    <TabContent project={project} request={mountedTab.request} />
+                  </TabPanel>
+                )
+              })}
+            </View>
+          </ScheduleZoomProvider>
         </Screen>
       )}
     </ScreenQueryBoundary>
