@@ -35,6 +35,8 @@ test.each([
   "4/17",
   "12/2026",
   "MAR-12",
+  "März 2027",
+  "1. Mai",
   "417-",
   "(417)",
   "5%",
@@ -51,6 +53,7 @@ test.each([
   "R-00417",
   "E-417",
   "Marino 3",
+  "May",
   "3. Abschlag",
 ])("the text %j, which a spreadsheet displays as it is, gets no apostrophe", (text) => {
   expect(formatCsv([[text]], "german")).toBe(`\uFEFF${text}\r\n`)

@@ -17,9 +17,12 @@ const FORMULA_PATTERN = /^\s*[=+\-@\t\r]/
 const NUMERIC_PATTERN = /^[\d.,(€$£][\d\s.,:/%()€$£+e-]*$/i
 /** Numeric text that a spreadsheet displays unchanged, such as 417 or 2027-0417. */
 const STABLE_NUMERIC_PATTERN = /^([1-9]\d{0,10}|\d{3,}[-/]\d{3,})$/
-/** An English or German month abbreviation and a number, such as MAR-12. */
-const MONTH_PATTERN =
-  /^(jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz])[\d\s./-]+$/i
+const MONTH_NAME = [
+  "jan(uary?)?|feb(ruary?)?|m[aä]r(ch|z)?|mrz|apr(il)?|ma[iy]|jun[ei]?|jul[iy]?",
+  "aug(ust)?|sep(t|tember)?|o[ck]t(ober)?|nov(ember)?|de[cz](ember)?",
+].join("|")
+/** An English or German month with numbers, such as MAR-12 or 1. Mai. */
+const MONTH_PATTERN = new RegExp(`^(?=.*\\d)[\\d\\s./-]*(${MONTH_NAME})[\\d\\s.,/-]*$`, "i")
 
 export type CsvCell = string | { cents: number } | { date: string } | null
 
