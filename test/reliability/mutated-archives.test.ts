@@ -4,7 +4,7 @@ import fc from "fast-check"
 
 import { deleteProject } from "@/database/repositories/project-repository"
 import type { ProjectManifest } from "@/formats/archive/manifest-schemas"
-import { classifyImportError } from "@/services/archive/import-failure"
+import { classifyArchiveImportError } from "@/services/archive/import-failure"
 import {
   createExportedProject,
   createSecondDevice,
@@ -71,7 +71,7 @@ test("each of 1,000 mutated archives ends in a clean refusal or a correct import
   })) {
     const bytes = applyMutation(mutation.isDeflated ? deflatedBytes : storedBytes, mutation)
 
-    const outcome = await importBytes(target, bytes).catch(classifyImportError)
+    const outcome = await importBytes(target, bytes).catch(classifyArchiveImportError)
 
     const isRefused = typeof outcome === "string"
     const expectedState = isRefused

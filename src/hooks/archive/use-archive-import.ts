@@ -4,7 +4,7 @@ import type { ImportPreview, ImportSelection } from "@/domain/archive/import-pre
 import { BackupProjectError } from "@/formats/archive/archive-error"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import type { ImportResult, SkippedFiles } from "@/services/archive/import-archive"
-import { classifyImportError, type ImportFailure } from "@/services/archive/import-failure"
+import { classifyArchiveImportError, type ImportFailure } from "@/services/archive/import-failure"
 import { assertNotCancelled, CancellationError } from "@/services/files/progress-tracker"
 import type { ServiceContext } from "@/services/service-context"
 
@@ -25,7 +25,7 @@ export interface ArchiveImport {
 
 function buildFailedStep(error: unknown): ImportStep {
   const projectDirectory = error instanceof BackupProjectError ? error.directory : null
-  return { name: "failed", failure: classifyImportError(error), projectDirectory }
+  return { name: "failed", failure: classifyArchiveImportError(error), projectDirectory }
 }
 
 export function useArchiveImport(onImported: (result: ImportResult) => void): ArchiveImport {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react"
 import { useServiceMutation } from "@/hooks/use-service-mutation"
 import type { AttachmentSource } from "@/services/attachments/pickers"
 import {
-  classifyImportError,
+  classifyDrawingImportError,
   type DrawingImportFailure,
 } from "@/services/drawings/drawing-import-error"
 import { pickDrawings } from "@/services/drawings/pick-drawings"
@@ -97,7 +97,7 @@ export function useDrawingImport({
       },
       onError: (error, { controller }) => {
         if (!controller.signal.aborted)
-          setStep({ name: "failed", failure: classifyImportError(error) })
+          setStep({ name: "failed", failure: classifyDrawingImportError(error) })
       },
     },
   )

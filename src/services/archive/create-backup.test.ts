@@ -8,7 +8,7 @@ import { listProjects, markProjectUpdated } from "@/database/repositories/projec
 import { getSettings, updateSettings } from "@/database/repositories/settings-repository"
 import type { Settings } from "@/domain/entities/settings"
 import { createBackup } from "@/services/archive/create-backup"
-import { classifyImportError } from "@/services/archive/import-failure"
+import { classifyArchiveImportError } from "@/services/archive/import-failure"
 import {
   createBackupBytes,
   createExportedProject,
@@ -105,7 +105,7 @@ describe("restore", () => {
 
     const error = await importBytes(context, bytes).catch((reason: unknown) => reason)
 
-    expect(classifyImportError(error)).toBe("damaged_json")
+    expect(classifyArchiveImportError(error)).toBe("damaged_json")
     expect(error).toMatchObject({ directory: "001-garage/" })
   })
 

@@ -2,7 +2,7 @@ import { Buffer } from "node:buffer"
 
 import type { ProjectManifest } from "@/formats/archive/manifest-schemas"
 import { CENTRAL_HEADER } from "@/formats/zip/zip-records"
-import { classifyImportError, type ImportFailure } from "@/services/archive/import-failure"
+import { classifyArchiveImportError, type ImportFailure } from "@/services/archive/import-failure"
 import {
   corruptEntry,
   createExportedProject,
@@ -113,7 +113,7 @@ test.each<[string, ImportFailure, Mutation]>([
 
   const outcome = await importBytes(source, await mutateArchive(bytes), {
     conflictResolution: "replace",
-  }).catch(classifyImportError)
+  }).catch(classifyArchiveImportError)
 
   expect(outcome).toBe(expectedFailure)
   expect(readDataState(source.adapters)).toEqual(stateBefore)
@@ -127,5 +127,7 @@ test.each([
   const { source, bytes } = await createExportedProject()
   source.adapters.fileStore.setAvailableBytes(bytes.length + spareBytes)
 
-  expect(await importBytes(source, bytes).catch(classifyImportError)).toBe("insufficient_storage")
+  expect(await importBytes(source, bytes).catch(classifyArchiveImportError)).toBe(
+    "insufficient_storage",
+  )
 })

@@ -11,8 +11,8 @@ export type ImportFailure =
   | Exclude<ArchiveFailure, "report_failed">
   | "io_error"
 
-export function classifyImportError(error: unknown): ImportFailure {
-  if (error instanceof BackupProjectError) return classifyImportError(error.cause)
+export function classifyArchiveImportError(error: unknown): ImportFailure {
+  if (error instanceof BackupProjectError) return classifyArchiveImportError(error.cause)
   // A damaged attachment is skipped, so a damaged entry that ends an import is a manifest.
   if (error instanceof ZipError) {
     return error.reason === "damaged_entry" ? "damaged_json" : error.reason

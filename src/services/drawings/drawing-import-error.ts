@@ -19,7 +19,7 @@ export class DrawingImportError extends Error {
   }
 }
 
-export function classifyImportError(error: unknown): DrawingImportFailure {
+export function classifyDrawingImportError(error: unknown): DrawingImportFailure {
   if (error instanceof DrawingImportError) return error.failure
   return {
     reason: error instanceof PdfRasterizerError ? error.reason : classifyAttachmentError(error),

@@ -11,7 +11,10 @@ import { PDF_MIME_TYPE } from "@/domain/entities/attachment"
 import { buildTitleFromFileName, getFileExtension } from "@/domain/file-names"
 import { runWithLocalCopy } from "@/services/attachments/picked-document"
 import { buildImagePage } from "@/services/drawings/add-drawings-from-photos"
-import { classifyImportError, DrawingImportError } from "@/services/drawings/drawing-import-error"
+import {
+  classifyDrawingImportError,
+  DrawingImportError,
+} from "@/services/drawings/drawing-import-error"
 import { selectPdfPages, type PageSelector } from "@/services/drawings/select-pdf-pages"
 import {
   storeDrawings,
@@ -36,7 +39,7 @@ async function rasterizePage(
   try {
     return await pdfRasterizer.rasterizePage(pageNumber, DRAWING_LONG_EDGE_PIXELS)
   } catch (error) {
-    throw new DrawingImportError({ ...classifyImportError(error), pageNumber }, error)
+    throw new DrawingImportError({ ...classifyDrawingImportError(error), pageNumber }, error)
   }
 }
 

@@ -2,7 +2,7 @@ import { findAttachment } from "@/database/repositories/attachment-repository"
 import { listDrawings } from "@/database/repositories/drawing-repository"
 import { readImageMetadata } from "@/formats/image/read-image-metadata"
 import type { AttachmentSource } from "@/services/attachments/pickers"
-import { classifyImportError } from "@/services/drawings/drawing-import-error"
+import { classifyDrawingImportError } from "@/services/drawings/drawing-import-error"
 import { pickDrawings, type DrawingPickOptions } from "@/services/drawings/pick-drawings"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import type { FakeDocument } from "@test/fakes/fake-document-picker"
@@ -108,7 +108,7 @@ describe("from a PDF", () => {
     }
 
     const failure = await pickFile({}, { onProgress: failAfterFirstPage }).catch(
-      classifyImportError,
+      classifyDrawingImportError,
     )
 
     expect(failure).toEqual({ reason: "blank", pageNumber: 3 })
@@ -120,14 +120,14 @@ describe("from a PDF", () => {
       if (operation === "move" && uri.endsWith(".pdf")) throw new Error("ENOSPC")
     }
 
-    expect(await pickFile().catch(classifyImportError)).toEqual({ reason: "write_failed" })
+    expect(await pickFile().catch(classifyDrawingImportError)).toEqual({ reason: "write_failed" })
     expect(listStoredFiles()).toEqual([])
   })
 
   test("a failed insert leaves no file", async () => {
     context.adapters.sqlDriver.failNextStatement(/insert into "drawings"/)
 
-    expect(await pickFile().catch(classifyImportError)).toEqual({ reason: "write_failed" })
+    expect(await pickFile().catch(classifyDrawingImportError)).toEqual({ reason: "write_failed" })
     expect(listStoredFiles()).toEqual([])
   })
 
@@ -136,7 +136,7 @@ describe("from a PDF", () => {
     async (reason) => {
       context.adapters.pdfRasterizer.failure = reason
 
-      expect(await pickFile().catch(classifyImportError)).toEqual({ reason })
+      expect(await pickFile().catch(classifyDrawingImportError)).toEqual({ reason })
     },
   )
 
@@ -149,11 +149,11 @@ describe("from a PDF", () => {
   test("51 pages are refused", async () => {
     context.adapters.pdfRasterizer.pageCount = 51
 
-    expect(await pickFile().catch(classifyImportError)).toEqual({ reason: "too_many_pages" })
+    expect(await pickFile().catch(classifyDrawingImportError)).toEqual({ reason: "too_many_pages" })
   })
 
   test("a file over 50 MB is refused", async () => {
-    expect(await pickFile({ sizeBytes: 52_428_801 }).catch(classifyImportError)).toEqual({
+    expect(await pickFile({ sizeBytes: 52_428_801 }).catch(classifyDrawingImportError)).toEqual({
       reason: "too_large",
     })
   })
@@ -178,7 +178,7 @@ describe("from an image", () => {
   })
 
   test("a file that is neither a PDF nor an image is refused", async () => {
-    expect(await pickFile({ fileName: "Attic.dwg" }).catch(classifyImportError)).toEqual({
+    expect(await pickFile({ fileName: "Attic.dwg" }).catch(classifyDrawingImportError)).toEqual({
       reason: "unreadable_image",
     })
   })
@@ -194,7 +194,7 @@ describe("from an image", () => {
   test("one unreadable gallery image stores none of them", async () => {
     context.adapters.photoPicker.queuePhotos([{}, { bytes: PDF_BYTES }])
 
-    expect(await pickFromSource("gallery").catch(classifyImportError)).toEqual({
+    expect(await pickFromSource("gallery").catch(classifyDrawingImportError)).toEqual({
       reason: "unreadable_image",
     })
     expect(listStoredFiles()).toEqual([])
@@ -203,7 +203,7 @@ describe("from an image", () => {
   test("denied camera access is reported", async () => {
     context.adapters.photoPicker.queueDenial()
 
-    expect(await pickFromSource("camera").catch(classifyImportError)).toEqual({
+    expect(await pickFromSource("camera").catch(classifyDrawingImportError)).toEqual({
       reason: "camera_denied",
     })
   })
