@@ -11,7 +11,7 @@ export interface DefectSelection {
   today: string
 }
 
-function buildStatusCondition(status: DefectStatusFilter, today: string): SQL | undefined {
+export function buildStatusCondition(status: DefectStatusFilter, today: string): SQL | undefined {
   const isUnresolved = inArray(defects.status, OPEN_DEFECT_STATUSES)
   switch (status) {
     case "all":

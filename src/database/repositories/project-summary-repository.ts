@@ -1,7 +1,8 @@
-import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm"
+import { and, eq, sql, type SQL } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
 import { IS_OPEN_INVOICE, isOverdueInvoice } from "@/database/invoice-conditions"
+import { buildStatusCondition } from "@/database/repositories/defect-conditions"
 import { PROJECT_ORDER } from "@/database/repositories/project-repository"
 import { attachments } from "@/database/schema/attachments"
 import { companies } from "@/database/schema/companies"
@@ -10,7 +11,6 @@ import { diaryEntries } from "@/database/schema/diary"
 import { costItems, invoices } from "@/database/schema/finances"
 import { projects } from "@/database/schema/projects"
 import { schedulePhases } from "@/database/schema/schedule"
-import { OPEN_DEFECT_STATUSES } from "@/domain/entities/defect"
 import type { Project } from "@/domain/entities/project"
 
 export interface ProjectSummary extends Pick<
@@ -29,10 +29,9 @@ export async function listProjectSummaries(
   today: string,
 ): Promise<ProjectSummary[]> {
   const isOpenInvoice = and(eq(invoices.projectId, projects.id), IS_OPEN_INVOICE)
-  const isOpenDefect = and(
-    eq(defects.projectId, projects.id),
-    inArray(defects.status, OPEN_DEFECT_STATUSES),
-  )
+  const isProjectDefect = eq(defects.projectId, projects.id)
+  const isOpenDefect = and(isProjectDefect, buildStatusCondition("unresolved", today))
+  const isOverdueDefect = and(isProjectDefect, buildStatusCondition("overdue", today))
   const openCents: SQL<number> = sql`(
     select coalesce(sum(${invoices.openCents}), 0) from ${invoices} where ${isOpenInvoice}
   )`
@@ -47,7 +46,7 @@ export async function listProjectSummaries(
       openCents,
       openDefectCount: executor.$count(defects, isOpenDefect),
       overdueInvoiceCount: executor.$count(invoices, and(isOpenInvoice, isOverdueInvoice(today))),
-      overdueDefectCount: executor.$count(defects, and(isOpenDefect, lt(defects.deadline, today))),
+      overdueDefectCount: executor.$count(defects, isOverdueDefect),
     })
     .from(projects)
     .orderBy(...PROJECT_ORDER)

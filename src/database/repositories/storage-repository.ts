@@ -6,7 +6,7 @@ import { defects, drawings } from "@/database/schema/defects"
 import { diaryEntries } from "@/database/schema/diary"
 import { costItems, invoices } from "@/database/schema/finances"
 import { projects } from "@/database/schema/projects"
-import { isInList } from "@/database/sql-expressions"
+import { DEFECT_LABEL, isInList } from "@/database/sql-expressions"
 import type { StoredFile, ThumbnailFields } from "@/domain/archive/stored-file"
 import type { Attachment } from "@/domain/entities/attachment"
 
@@ -59,7 +59,7 @@ export async function listAttachmentDescriptions(
 ): Promise<AttachmentDescription[]> {
   const { id, projectId, ownerType, ownerId } = attachments
   const recordLabel = sql<string | null>`coalesce(
-    ${invoices.number}, ${costItems.title}, '#' || ${defects.number} || ' ' || ${defects.title},
+    ${invoices.number}, ${costItems.title}, ${DEFECT_LABEL},
     ${diaryEntries.date}, ${drawings.title}, ${attachments.title}
   )`
   return executor

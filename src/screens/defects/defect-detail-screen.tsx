@@ -7,7 +7,7 @@ import type { StackScreenProps } from "@/navigation/routes"
 
 export function DefectDetailScreen({ route }: StackScreenProps<"DefectDetail">): ReactElement {
   const defectQuery = useDefectDetailsQuery(route.params.defectId)
-  // The key resets the view when a tapped reminder changes this screen's `defectId`.
+  // The key resets the view when `navigate` reuses this screen for another `defectId`.
   return (
     <RecordQueryBoundary query={defectQuery}>
       {(defect) => <DefectDetailView key={defect.id} defect={defect} />}
