@@ -20,7 +20,7 @@ export async function loadDocumentContext(
     project,
     sender: settings.sender,
     today: getCalendarDate(adapters.clock.getCurrentTime()),
-    t: createI18n(language).t,
+    t: createI18n(language, formatters).t,
     formatters,
     formatAmount: (cents) => formatters.formatMoney(cents, project.currency),
   }
