@@ -69,6 +69,7 @@ function AppContent({
           <AppNavigation
             interruptedDraft={startup.result.interruptedDraft}
             interruptedTarget={startup.result.settings.pendingPhotoTarget}
+            photoFailures={startup.result.photoFailures}
           />
         </LockGate>
       </DataProvider>

@@ -13,6 +13,7 @@ import * as financeTables from "@/database/schema/finances"
 import * as projectTables from "@/database/schema/projects"
 import * as scheduleTables from "@/database/schema/schedule"
 import * as settingTables from "@/database/schema/settings"
+import * as unsavedPhotoTables from "@/database/schema/unsaved-photos"
 import { createTestContext } from "@test/create-test-context"
 import { createFakeAdapters } from "@test/fakes/create-fake-adapters"
 import { createProjectFixture } from "@test/fixtures/project-fixture"
@@ -37,6 +38,7 @@ test("the migrations create exactly the columns of the Drizzle schema", async ()
     ...financeTables,
     ...projectTables,
     ...scheduleTables,
+    ...unsavedPhotoTables,
     ...settingTables,
   })
   const declaredColumns = tables.flatMap((table) =>

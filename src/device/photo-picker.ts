@@ -1,3 +1,6 @@
+/** The cache directory in which the photo picker leaves its output. */
+export const PICKER_DIRECTORY = "ImagePicker/"
+
 export interface PickedPhoto {
   /** A temporary file in any image format. */
   uri: string

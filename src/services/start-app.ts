@@ -1,10 +1,12 @@
 import type { Database } from "@/database/database"
 import { DatabaseOpenError, openDatabase } from "@/database/open-database"
+import { findDraft } from "@/database/repositories/draft-repository"
 import { getSettings } from "@/database/repositories/settings-repository"
 import type { DeviceAdapters } from "@/device/device-adapters"
 import type { FileStore } from "@/device/file-store"
 import type { DraftIdentity } from "@/domain/entities/draft"
 import type { Settings } from "@/domain/entities/settings"
+import type { PickFailure } from "@/services/attachments/pick-attachments"
 import { recoverPendingPhotos } from "@/services/attachments/recover-pending-photos"
 import { listStagedFileUris, TEMPORARY_DIRECTORY } from "@/services/files/file-locations"
 import { finalizeStagedFiles } from "@/services/files/staged-files"
@@ -12,14 +14,16 @@ import { ignoreFailure } from "@/services/ignore-failure"
 import { completeRequestedQuarantine } from "@/services/recovery/quarantine"
 import type { ServiceContext } from "@/services/service-context"
 
-/** The cache directories in which the device adapters leave their output. */
-const ADAPTER_DIRECTORIES = ["Print/", "ImagePicker/", "ImageManipulator/", "PdfRasterizer/"]
+/** The cache directories in which the device adapters leave output that can be created again. */
+const ADAPTER_DIRECTORIES = ["Print/", "ImageManipulator/", "PdfRasterizer/"]
 
 export interface StartupResult {
   context: ServiceContext
   settings: Settings
   /** The form whose camera or gallery was open when the process died. */
   interruptedDraft: DraftIdentity | null
+  /** One entry per photo of an earlier process that could not be stored. */
+  photoFailures: PickFailure[]
 }
 
 async function readSettings(database: Database): Promise<Settings> {
@@ -28,6 +32,14 @@ async function readSettings(database: Database): Promise<Settings> {
   } catch (error) {
     throw new DatabaseOpenError("damaged", "The settings table is unreadable", error)
   }
+}
+
+async function findInterruptedDraft(
+  database: Database,
+  settings: Settings,
+): Promise<DraftIdentity | null> {
+  const draftKey = settings.pendingPhotoTarget?.draftKey
+  return draftKey ? database.runRead((executor) => findDraft(executor, draftKey)) : null
 }
 
 async function deleteCacheDirectory(fileStore: FileStore, directory: string): Promise<void> {
@@ -45,10 +57,13 @@ export async function startApp(adapters: DeviceAdapters): Promise<StartupResult>
   try {
     const settings = await readSettings(database)
     await finalizeStagedFiles(context, await listStagedFileUris(fileStore))
-    // With full storage the recovery cannot write, and the app must still open.
-    const interruptedDraft = await recoverPendingPhotos(context).catch(() => null)
     for (const directory of ADAPTER_DIRECTORIES) await deleteCacheDirectory(fileStore, directory)
-    return { context, settings, interruptedDraft }
+
+    // The app must open even when these two steps fail.
+    const { pendingPhotoTarget } = settings
+    const photoFailures = await recoverPendingPhotos(context, pendingPhotoTarget).catch(() => [])
+    const interruptedDraft = await findInterruptedDraft(database, settings).catch(() => null)
+    return { context, settings, interruptedDraft, photoFailures }
   } catch (error) {
     await ignoreFailure(database.close())
     throw error

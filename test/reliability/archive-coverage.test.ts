@@ -6,8 +6,8 @@ import { createTestContext } from "@test/create-test-context"
 import { listColumnsByTable, readDataState } from "@test/data-state"
 import { createCompleteProjectFixture } from "@test/fixtures/complete-project-fixture"
 
-/** Drafts are unsaved input, and backup.json holds the portable settings. */
-const UNARCHIVED_TABLES = ["drafts", "settings"]
+/** Unsaved input stays on the device, and backup.json holds the portable settings. */
+const UNARCHIVED_TABLES = ["drafts", "unsaved_photos", "settings"]
 
 /** An import rebuilds the search texts; the others belong to one device. */
 const UNARCHIVED_COLUMNS = ["search_text", "name_search_text", "draft_key", "reminder_id"]
@@ -57,5 +57,5 @@ test("the project of the round-trip tests has a row in every archived table", as
     .filter(([, rows]) => rows.length === 0)
     .map(([table]) => table)
 
-  expect(emptyTables).toEqual(["drafts"])
+  expect(emptyTables).toEqual(["drafts", "unsaved_photos"])
 })

@@ -85,3 +85,32 @@ test("after process death with the camera open, the app opens at the photo in Do
   expect(await screen.findByRole("tab", { name: "Documents" })).toBeSelected()
   expect(listAttachmentOwners()).toEqual([["project", "photo"]])
 })
+
+async function restartWithUnsavedPhoto() {
+  const { photoPicker, fileStore } = context.adapters
+  photoPicker.queueInterruptedPhoto()
+  await openOverviewCamera()
+  await waitFor(() => expect(photoPicker.openedSources).toEqual(["camera"]))
+  fileStore.setAvailableBytes(0)
+  await restartApp(context.adapters)
+  await screen.findByText("1 photo is not saved")
+  fileStore.setAvailableBytes(1_000_000_000)
+}
+
+test("a photo that does not fit the storage at launch can be retried", async () => {
+  await restartWithUnsavedPhoto()
+
+  await pressButton("Try again")
+
+  await waitFor(() => expect(listAttachmentOwners()).toEqual([["project", "photo"]]))
+})
+
+test("an unsaved photo is deleted once the user confirms discarding it", async () => {
+  const { fileStore } = context.adapters
+  await restartWithUnsavedPhoto()
+
+  await pressButton("Discard photo")
+  await pressButton("Discard")
+
+  await waitFor(() => expect(fileStore.listFilePaths(fileStore.cacheDirectoryUri)).toEqual([]))
+})

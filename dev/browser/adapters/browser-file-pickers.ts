@@ -1,9 +1,14 @@
 import type { DocumentPicker } from "@/device/document-picker"
-import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/device/photo-picker"
+import {
+  PICKER_DIRECTORY,
+  type PhotoPicker,
+  type PhotoPickResult,
+  type PickedPhoto,
+} from "@/device/photo-picker"
 import { readImageMetadata } from "@/formats/image/read-image-metadata"
 
 import { getDeviceState } from "../device-state"
-import { writeTemporaryBlob } from "./browser-file-store"
+import { browserFileStore, writeBlob, writeTemporaryBlob } from "./browser-file-store"
 
 /** Resolves with no files when the chooser is cancelled. */
 function chooseFiles(options: { accept?: string; multiple?: boolean }): Promise<File[]> {
@@ -26,7 +31,9 @@ function chooseFiles(options: { accept?: string; multiple?: boolean }): Promise<
 
 async function convertPhotoFile(file: File): Promise<PickedPhoto> {
   const { takenAt } = await readImageMetadata(new Uint8Array(await file.arrayBuffer()))
-  return { uri: await writeTemporaryBlob(file), takenAt }
+  const uri = browserFileStore.cacheDirectoryUri + PICKER_DIRECTORY + crypto.randomUUID()
+  await writeBlob(uri, file)
+  return { uri, takenAt }
 }
 
 async function choosePhotos({ multiple }: { multiple: boolean }): Promise<PhotoPickResult> {

@@ -14,6 +14,7 @@ import type { AttachmentSource } from "@/services/attachments/pickers"
 export interface AttachmentPickerOptions {
   /** Required when the target has a `draftKey`. It is written before the picker opens. */
   draft?: DraftController
+  initialFailures?: PickFailure[]
   /** Called when at least one attachment was stored. */
   onAdded?: (attachments: [Attachment, ...Attachment[]]) => void
 }
@@ -31,8 +32,12 @@ export interface AttachmentPicker {
 
 type PickRequest = { source: AttachmentSource; target: AttachmentTarget } | "retry"
 
-export function useAttachmentPicker({ draft, onAdded }: AttachmentPickerOptions): AttachmentPicker {
-  const [failures, setFailures] = useState<PickFailure[]>([])
+export function useAttachmentPicker({
+  draft,
+  initialFailures = [],
+  onAdded,
+}: AttachmentPickerOptions): AttachmentPicker {
+  const [failures, setFailures] = useState(initialFailures)
   // The cache holds the only copy of a camera photo, so a later pick must not drop its retry.
   const retryableFailures = failures.filter(({ unsavedPhoto }) => unsavedPhoto !== undefined)
   const unsavedPhotos = failures.flatMap(({ unsavedPhoto }) => unsavedPhoto ?? [])

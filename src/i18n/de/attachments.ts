@@ -14,6 +14,17 @@ export const attachments: typeof english = {
   notAdded_one: "Nicht hinzugefügt",
   notAdded_other: "{{count, number}} Fotos nicht hinzugefügt",
   sources: { camera: "Foto machen", gallery: "Fotos wählen", files: "Datei wählen" },
+  unsaved: {
+    title_one: "{{count, number}} Foto nicht gespeichert",
+    title_other: "{{count, number}} Fotos nicht gespeichert",
+    retryMessage:
+      "Das Speichern wurde unterbrochen oder der Speicher ist voll. Geben Sie bei Bedarf Speicher frei und versuchen Sie es erneut.",
+    discard_one: "Foto verwerfen",
+    discard_other: "Fotos verwerfen",
+    discardMessage: "Von einem mit der Kamera aufgenommenen Foto gibt es keine weitere Kopie.",
+    unreadableMessage:
+      "Die temporäre Kopie ist nicht mehr lesbar. Prüfen Sie, welche Fotos fehlen, und fügen Sie sie erneut hinzu.",
+  },
   failures: {
     camera_denied:
       "Baufolio hat keinen Zugriff auf die Kamera. Erlauben Sie ihn in den Systemeinstellungen, um zu fotografieren. Alles andere lässt sich trotzdem speichern.",

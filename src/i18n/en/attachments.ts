@@ -12,6 +12,17 @@ export const attachments = {
   notAdded_one: "Not added",
   notAdded_other: "{{count, number}} photos not added",
   sources: { camera: "Take photo", gallery: "Choose photos", files: "Choose file" },
+  unsaved: {
+    title_one: "{{count, number}} photo is not saved",
+    title_other: "{{count, number}} photos are not saved",
+    retryMessage:
+      "Saving was interrupted, or the phone’s storage is full. Free up space if needed and try again.",
+    discard_one: "Discard photo",
+    discard_other: "Discard photos",
+    discardMessage: "A photo taken with the camera has no other copy.",
+    unreadableMessage:
+      "The phone’s temporary copy can no longer be read. Please check which photos are missing and add them again.",
+  },
   failures: {
     camera_denied:
       "Baufolio has no access to the camera. Allow it in the system settings to take photos. Everything else still saves.",

@@ -2,6 +2,7 @@ import {
   insertAttachment,
   type AttachmentContent,
 } from "@/database/repositories/attachment-repository"
+import { deleteUnsavedPhoto } from "@/database/repositories/unsaved-photo-repository"
 import type { PickedDocument } from "@/device/document-picker"
 import type { PickedPhoto } from "@/device/photo-picker"
 import { listAttachmentFileUris } from "@/domain/attachment-files"
@@ -18,14 +19,16 @@ function commitStagedAttachment(
   context: ServiceContext,
   target: AttachmentTarget,
   content: AttachmentContent,
+  unsavedPhotoUri?: string,
 ): Promise<Attachment> {
   const options = {
     changedProjectId: target.draftKey === null ? target.projectId : null,
     stagedFileUris: listAttachmentFileUris(content),
   }
-  return runWriteTransaction(context, options, (transaction) =>
-    insertAttachment(transaction, target, content),
-  )
+  return runWriteTransaction(context, options, async (transaction) => {
+    if (unsavedPhotoUri) await deleteUnsavedPhoto(transaction, unsavedPhotoUri)
+    return insertAttachment(transaction, target, content)
+  })
 }
 
 /** Stores a photo and deletes the picker's copy. */
@@ -35,7 +38,7 @@ export async function addPhoto(
   photo: PickedPhoto,
 ): Promise<Attachment> {
   const content = await stagePhoto(context.adapters, photo)
-  const attachment = await commitStagedAttachment(context, target, content)
+  const attachment = await commitStagedAttachment(context, target, content, photo.uri)
   await ignoreFailure(context.adapters.fileStore.deleteFile(photo.uri))
   return attachment
 }

@@ -96,7 +96,7 @@ describe("photos", () => {
 
     const { failures } = await pickAttachments(context, target, "camera")
 
-    expect(fileStore.hasFile(failures[0]?.unsavedPhoto?.photo.uri ?? "")).toBe(true)
+    expect(fileStore.hasFile(failures[0]?.unsavedPhoto?.uri ?? "")).toBe(true)
   })
 })
 

@@ -1,4 +1,8 @@
-import type { PickedPhoto } from "@/device/photo-picker"
+import {
+  deleteUnsavedPhoto,
+  insertUnsavedPhotos,
+} from "@/database/repositories/unsaved-photo-repository"
+import type { UnsavedPhoto } from "@/domain/attachments/unsaved-photo"
 import type { Attachment, AttachmentTarget } from "@/domain/entities/attachment"
 import { addDocument, addPhoto } from "@/services/attachments/add-attachment"
 import {
@@ -11,13 +15,8 @@ import {
   runWithPendingTarget,
   type AttachmentSource,
 } from "@/services/attachments/pickers"
+import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
-
-/** A photo in the cache directory, where it stays until it is stored or the app launches again. */
-export interface UnsavedPhoto {
-  photo: PickedPhoto
-  target: AttachmentTarget
-}
 
 export interface PickFailure {
   reason: AttachmentFailure
@@ -32,18 +31,36 @@ export interface PickResult {
   failures: PickFailure[]
 }
 
-/** Stores each photo in its own transaction, so that one failure does not affect the others. */
+/**
+ * Stores each photo in its own transaction, so that one failure does not affect the others. It
+ * records them all first, so that the next launch finds those that this process does not store.
+ */
 export async function addPhotos(
   context: ServiceContext,
   unsavedPhotos: UnsavedPhoto[],
 ): Promise<PickResult> {
   const result: PickResult = { attachments: [], failures: [] }
+  if (unsavedPhotos.length === 0) return result
+
+  const { database } = context
+  await ignoreFailure(
+    database.runTransaction((transaction) => insertUnsavedPhotos(transaction, unsavedPhotos)),
+  )
   for (const unsavedPhoto of unsavedPhotos) {
     try {
-      result.attachments.push(await addPhoto(context, unsavedPhoto.target, unsavedPhoto.photo))
+      result.attachments.push(await addPhoto(context, unsavedPhoto.target, unsavedPhoto))
     } catch (error) {
       const reason = classifyAttachmentError(error)
-      result.failures.push(reason === "write_failed" ? { reason, unsavedPhoto } : { reason })
+      if (reason === "write_failed") {
+        result.failures.push({ reason, unsavedPhoto })
+      } else {
+        result.failures.push({ reason })
+        await ignoreFailure(
+          database.runTransaction((transaction) =>
+            deleteUnsavedPhoto(transaction, unsavedPhoto.uri),
+          ),
+        )
+      }
     }
   }
   return result
@@ -62,7 +79,7 @@ export async function pickAttachments(
       return { attachments, failures: [] }
     }
     const photos = await pickPhotos(context.adapters, source)
-    const unsavedPhotos = photos.map((photo) => ({ photo, target }))
+    const unsavedPhotos = photos.map((photo) => ({ ...photo, target }))
     return addPhotos(context, unsavedPhotos)
   }
 

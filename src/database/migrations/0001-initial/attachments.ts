@@ -52,6 +52,16 @@ CREATE TABLE drafts (
 ) STRICT;
 CREATE INDEX drafts_by_record ON drafts (record_id);
 
+CREATE TABLE unsaved_photos (
+  uri TEXT PRIMARY KEY,
+  taken_at TEXT,
+  target TEXT NOT NULL,
+  project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+  draft_key TEXT REFERENCES drafts (key) ON DELETE SET NULL
+) STRICT;
+CREATE INDEX unsaved_photos_by_project ON unsaved_photos (project_id);
+CREATE INDEX unsaved_photos_by_draft ON unsaved_photos (draft_key);
+
 CREATE TABLE attachments (
   id TEXT PRIMARY KEY,
   project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,

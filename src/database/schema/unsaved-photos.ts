@@ -1,0 +1,12 @@
+import { sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+import type { AttachmentTarget } from "@/domain/entities/attachment"
+
+export const unsavedPhotos = sqliteTable("unsaved_photos", {
+  uri: text().primaryKey(),
+  takenAt: text(),
+  target: text({ mode: "json" }).$type<AttachmentTarget>().notNull(),
+  projectId: text().notNull(),
+  /** The target's draft. It becomes null when that draft is saved or discarded. */
+  draftKey: text(),
+})
