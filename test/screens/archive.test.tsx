@@ -182,25 +182,28 @@ describe("import", () => {
     await waitFor(() => expect(notificationScheduler.getPendingNotifications()).toHaveLength(3))
   })
 
-  async function pickOutdatedArchive() {
+  async function pickArchiveWithLocalChange(changeDate: string) {
     const { source, projectId, bytes } = await createExportedProject()
-    source.adapters.clock.setCurrentDate("2027-03-16")
+    source.adapters.clock.setCurrentDate(changeDate)
     await source.runWrite((transaction) => markProjectUpdated(transaction, projectId))
     await openSettings(source)
     await pickArchive(source, bytes)
   }
 
   test("says when the phone's copy is newer", async () => {
-    await pickOutdatedArchive()
+    await pickArchiveWithLocalChange("2027-03-16")
 
     expect(await screen.findByText(/The copy on this phone is newer/)).toBeOnTheScreen()
   })
 
-  test("Replace asks before it deletes a newer copy", async () => {
-    await pickOutdatedArchive()
+  test.each([
+    ["a newer", "2027-03-16"],
+    ["an older", "2027-03-14"],
+  ])("Replace asks before it deletes %s copy", async (_description, changeDate) => {
+    await pickArchiveWithLocalChange(changeDate)
 
     await pressButton("Replace")
-    await screen.findByText("Delete the newer changes?")
+    await screen.findByText("Delete this phone’s version?")
     await pressButton("Replace anyway")
 
     expect(await screen.findByText("1 project imported")).toBeOnTheScreen()

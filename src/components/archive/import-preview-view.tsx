@@ -95,10 +95,12 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
   const [isConfirming, setIsConfirming] = useState(false)
   const projectIds = selectedProjects.map(({ id }) => id)
   const conflictCount = selectedProjects.filter(({ localCopy }) => localCopy !== null).length
-  const newerNames = selectedProjects
-    .filter(({ localCopy }) => localCopy?.age === "newer")
+  // An older copy can hold changes too, when the project was edited on two phones.
+  const differingNames = selectedProjects
+    .filter(({ localCopy }) => localCopy !== null && localCopy.age !== "equal")
     .map(({ name }) => name)
-  const hasNewerCopy = newerNames.length > 0
+  const needsConfirmation = differingNames.length > 0
+  const hasNewerCopy = selectedProjects.some(({ localCopy }) => localCopy?.age === "newer")
 
   function handleAdd(): void {
     onSelect({ projectIds, conflictResolution: "keep_both" })
@@ -117,13 +119,13 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
       />
     )
   }
-  if (isConfirming && hasNewerCopy) {
+  if (isConfirming && needsConfirmation) {
     return (
       <>
         <Banner
           tone="destructive"
-          title={t("archive.import.replaceNewerTitle")}
-          message={t("archive.import.replaceNewerMessage", { names: newerNames.join(", ") })}
+          title={t("archive.import.replaceTitle")}
+          message={t("archive.import.replaceMessage", { names: differingNames.join(", ") })}
         />
         {/* Cancel has the position of Replace, so that a double tap deletes nothing. */}
         <View className="gap-2">
@@ -155,7 +157,7 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
         <Button
           variant="destructive"
           label={t("archive.import.replace")}
-          onPress={hasNewerCopy ? () => setIsConfirming(true) : handleReplace}
+          onPress={needsConfirmation ? () => setIsConfirming(true) : handleReplace}
         />
       </View>
     </>

@@ -61,9 +61,9 @@ export const archive: typeof english = {
     confirm: "Importieren",
     keepBoth: "Beide behalten",
     replace: "Ersetzen",
-    replaceNewerTitle: "Neuere Änderungen löschen?",
-    replaceNewerMessage:
-      "Alle Einträge und Fotos, die seit dem Archiv hinzugekommen sind oder geändert wurden, gehen endgültig verloren in: {{names}}",
+    replaceTitle: "Stand dieses Geräts löschen?",
+    replaceMessage:
+      "Alle Einträge, Fotos und Änderungen, die nicht im Archiv sind, gehen endgültig verloren in: {{names}}",
     skippedTitle_one: "{{count, number}} Datei fehlt oder ist beschädigt",
     skippedTitle_other: "{{count, number}} Dateien fehlen oder sind beschädigt",
     skippedMessage: "Alles andere lässt sich importieren. Ein Platzhalter erscheint für:",

@@ -56,9 +56,9 @@ export const archive = {
     confirm: "Import",
     keepBoth: "Keep both",
     replace: "Replace",
-    replaceNewerTitle: "Delete the newer changes?",
-    replaceNewerMessage:
-      "Every record and photo added or changed since the archive was created is lost for good in: {{names}}",
+    replaceTitle: "Delete this phone’s version?",
+    replaceMessage:
+      "Every record, photo and change that is not in the archive is lost for good in: {{names}}",
     skippedTitle_one: "{{count, number}} file is missing or damaged",
     skippedTitle_other: "{{count, number}} files are missing or damaged",
     skippedMessage: "Everything else can be imported. A placeholder will stand in for:",
