@@ -18,8 +18,8 @@ export function DraftRestoredBanner({ draft }: DraftRestoredBannerProps): ReactE
   return (
     <>
       <Banner
-        tone="muted"
-        message={t("common.draft.restored")}
+        tone={draft.hasOmittedEdits ? "warning" : "muted"}
+        message={t(draft.hasOmittedEdits ? "common.draft.partlyRestored" : "common.draft.restored")}
         action={{ label: t("common.draft.discard"), onPress: () => setIsDialogOpen(true) }}
       />
       <ConfirmDialog

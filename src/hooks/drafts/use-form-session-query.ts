@@ -8,6 +8,7 @@ import {
   countDraftOwnedAttachments,
   hasChangedValues,
   restoreDraftValues,
+  type RestoredValues,
 } from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
 import type { DraftIdentity, FormValues } from "@/domain/entities/draft"
@@ -19,7 +20,7 @@ export interface FormSession<Values extends FormValues> {
   /** The record as form values, or the defaults of a new record. */
   savedValues: Values
   /** Null when there is no draft, or the draft changes nothing. */
-  restoredDraft: { values: Values; removedAttachmentIds: string[] } | null
+  restoredDraft: (RestoredValues<Values> & { removedAttachmentIds: string[] }) | null
   unsavedAttachments: Attachment[]
 }
 
@@ -36,7 +37,7 @@ export function useFormSessionQuery<Values extends FormValues>(
     if (draft === null)
       return { identity, savedValues, restoredDraft: null, unsavedAttachments: [] }
 
-    const values = restoreDraftValues(savedValues, draft)
+    const { values, hasOmittedEdits } = restoreDraftValues(savedValues, draft)
     const { removedAttachmentIds } = draft
     const unsavedAttachments = await listUnsavedAttachments(executor, draftKey)
     // A linked photo alone is no earlier draft: the user has just chosen this form for it.
@@ -44,8 +45,9 @@ export function useFormSessionQuery<Values extends FormValues>(
     const hasEdits =
       hasChangedValues(draft.baseValues, draft.editedValues) &&
       hasChangedValues(savedValues, values)
-    const hasContent = hasEdits || removedAttachmentIds.length + addedAttachmentCount > 0
-    const restoredDraft = hasContent ? { values, removedAttachmentIds } : null
+    const hasContent =
+      hasEdits || hasOmittedEdits || removedAttachmentIds.length + addedAttachmentCount > 0
+    const restoredDraft = hasContent ? { values, hasOmittedEdits, removedAttachmentIds } : null
     return { identity, savedValues, restoredDraft, unsavedAttachments }
   }
 

@@ -21,6 +21,8 @@ export const common: typeof english = {
   yesterday: "Gestern",
   draft: {
     restored: "Ihr Entwurf wurde wiederhergestellt.",
+    partlyRestored:
+      "Einige Änderungen Ihres Entwurfs fehlen, weil inzwischen neuere Werte gespeichert wurden. Bitte prüfen Sie das Formular.",
     discard: "Entwurf verwerfen",
     discardTitle: "Diesen Entwurf verwerfen?",
     discardMessage_zero: "Ihre Eingaben werden gelöscht.",

@@ -19,6 +19,8 @@ export const common = {
   yesterday: "Yesterday",
   draft: {
     restored: "Your unsaved draft is back.",
+    partlyRestored:
+      "Some changes in your draft were left out, because newer values have been saved since. Please check the form.",
     discard: "Discard draft",
     discardTitle: "Discard this draft?",
     discardMessage_zero: "What you entered is deleted.",
