@@ -244,3 +244,46 @@ describe("a series of 10,000, 25,000 and 40,000", () => {
     await expect(recalculateSecondInvoice()).rejects.toThrow("negative_net")
   })
 })
+
+describe("a linked credit note", () => {
+  function creditInvoice(creditedInvoiceId: string, netCents: number) {
+    return createInvoiceFixture(context, projectId, {
+      companyId,
+      kind: "credit_note",
+      creditedInvoiceId,
+      netCents,
+    })
+  }
+
+  test("for a whole progress invoice removes it from the subtraction", async () => {
+    await creditInvoice(await saveCumulativeInvoice(1_000_000), 1_000_000)
+    await saveCumulativeInvoice(900_000)
+    await saveCumulativeInvoice(4_000_000, { kind: "final" })
+
+    expect(await listNetCents()).toEqual([1_000_000, -1_000_000, 900_000, 3_100_000])
+  })
+
+  test("for a whole final invoice reopens the series", async () => {
+    await saveCumulativeInvoice(1_000_000)
+    await creditInvoice(await saveCumulativeInvoice(4_000_000, { kind: "final" }), 3_000_000)
+    await saveCumulativeInvoice(3_900_000, { kind: "final" })
+
+    expect(await listNetCents()).toEqual([1_000_000, 3_000_000, -3_000_000, 2_900_000])
+  })
+
+  test("for a whole progress invoice flags the next one", async () => {
+    const firstId = await saveCumulativeInvoice(1_000_000)
+    const secondId = await saveCumulativeInvoice(2_500_000)
+
+    await creditInvoice(firstId, 1_000_000)
+
+    expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("for part of a progress invoice leaves the subtraction unchanged", async () => {
+    await creditInvoice(await saveCumulativeInvoice(1_000_000), 50_000)
+    await saveCumulativeInvoice(2_500_000)
+
+    expect(await listNetCents()).toEqual([1_000_000, -50_000, 1_500_000])
+  })
+})

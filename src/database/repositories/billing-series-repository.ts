@@ -13,6 +13,12 @@ import { groupByKey } from "@/domain/group-by-key"
 
 type SeriesFields = Pick<Invoice, "projectId" | "companyId" | "tradeId" | "invoiceDate">
 
+/** An invoice is cancelled when credit notes from outside its series offset its whole gross. */
+const IS_NOT_CANCELLED = sql`${invoices.grossCents} + (
+  select sum(credit_note.gross_cents) from ${invoices} as credit_note
+  where credit_note.credited_invoice_id = ${invoices.id} and credit_note.billing_series_id is null
+) is not 0`
+
 /**
  * Returns the series that the invoice is saved into, or null when it starts one. It stays in its own
  * series while its company and trade are unchanged, and otherwise continues their latest series.
@@ -63,7 +69,7 @@ async function selectSeriesInvoices(
       totalNetCents: invoices.totalNetCents,
     })
     .from(invoices)
-    .where(condition)
+    .where(and(condition, IS_NOT_CANCELLED))
     .orderBy(...INVOICE_ORDER)
 }
 
