@@ -1,7 +1,14 @@
+import { parseAmountCents } from "@/domain/amount-input"
 import type { EInvoice } from "@/domain/e-invoice/e-invoice"
 import { getStatedAmounts } from "@/domain/e-invoice/map-e-invoice"
 import { applyInvoiceSign, calculateInvoiceAmounts } from "@/domain/finances/invoice-amounts"
-import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
+import {
+  EMPTY_PAYMENT_ROW,
+  hasDiscountInput,
+  isBlankPaymentRow,
+  type InvoiceFormValues,
+  type PaymentRowFormValues,
+} from "@/domain/finances/invoice-form-values"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 
 export function isPrepaymentUndecided({
@@ -12,22 +19,50 @@ export function isPrepaymentUndecided({
   return hasPrepayment && prepaymentTreatment === ""
 }
 
-/** Returns the fields that the answer to the prepayment question determines. */
-export function pickPrepaymentValues(values: InvoiceFormValues): Partial<InvoiceFormValues> {
+/** Returns the rows that the user typed, without the one that an earlier answer added. */
+function listTypedPaymentRows(
+  { payments, eInvoice }: InvoiceFormValues,
+  locale: string,
+): PaymentRowFormValues[] {
+  function isPrepaymentRow({ date, amount }: PaymentRowFormValues): boolean {
+    if (eInvoice === null || date !== eInvoice.invoiceDate) return false
+    const result = parseAmountCents(amount, locale)
+    return result.success && result.cents === getStatedAmounts(eInvoice).prepaidCents
+  }
+  return payments.filter((row) => !isBlankPaymentRow(row) && !isPrepaymentRow(row))
+}
+
+/**
+ * Returns the changes to `formValues` for an answer to the prepayment question. `fileValues` is the
+ * file as mapped with that answer. Typed payments are kept, and so is a discount that the file lacks.
+ */
+export function pickPrepaymentValues(
+  fileValues: InvoiceFormValues,
+  formValues: InvoiceFormValues,
+  locale: string,
+): Partial<InvoiceFormValues> {
+  const affectsKind = [fileValues.kind, formValues.kind].includes("credit_note")
+  const kindValues = affectsKind ? fileValues : formValues
+  const discountValues = hasDiscountInput(fileValues) || affectsKind ? fileValues : formValues
+  const payments = [
+    ...fileValues.payments.filter((row) => !isBlankPaymentRow(row)),
+    ...listTypedPaymentRows(formValues, locale),
+  ]
   return {
-    kind: values.kind,
-    isFinalCredit: values.isFinalCredit,
-    amountMode: values.amountMode,
-    netAmount: values.netAmount,
-    vatRate: values.vatRate,
-    hasVatAdjustment: values.hasVatAdjustment,
-    vatAdjustment: values.vatAdjustment,
-    furtherVatLines: values.furtherVatLines,
-    discountRate: values.discountRate,
-    hasDiscountBasis: values.hasDiscountBasis,
-    discountBasis: values.discountBasis,
-    discountDeadline: values.discountDeadline,
-    payments: values.payments,
+    kind: kindValues.kind,
+    isFinalCredit: kindValues.isFinalCredit,
+    amountMode: fileValues.amountMode,
+    netAmount: fileValues.netAmount,
+    grossAmount: fileValues.grossAmount,
+    vatRate: fileValues.vatRate,
+    hasVatAdjustment: fileValues.hasVatAdjustment,
+    vatAdjustment: fileValues.vatAdjustment,
+    furtherVatLines: fileValues.furtherVatLines,
+    discountRate: discountValues.discountRate,
+    hasDiscountBasis: discountValues.hasDiscountBasis,
+    discountBasis: discountValues.discountBasis,
+    discountDeadline: discountValues.discountDeadline,
+    payments: payments.length > 0 ? payments : [EMPTY_PAYMENT_ROW],
   }
 }
 
