@@ -47,7 +47,7 @@ export async function findInvoiceWithRelations(
   }
 }
 
-/** Returns the date of another invoice with the same company and number, ignoring case. */
+/** Returns the date of another invoice with the same number, ignoring case, and the same or no company. */
 export async function findDuplicateInvoiceDate(
   executor: Executor,
   invoiceId: string | null,
@@ -60,7 +60,7 @@ export async function findDuplicateInvoiceDate(
       and(
         eq(invoices.projectId, projectId),
         sql`${invoices.number} = ${number} collate nocase`,
-        sql`${invoices.companyId} is ${companyId}`,
+        sql`(${invoices.companyId} is ${companyId} or ${invoices.companyId} is null)`,
         sql`${invoices.id} is not ${invoiceId}`,
       ),
     )

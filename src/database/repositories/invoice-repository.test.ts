@@ -215,7 +215,7 @@ describe("5% retained and 3% discount taken in time", () => {
     })
   })
 
-  test("allow one payout only", async () => {
+  test("refuse to pay the retention out twice", async () => {
     await payOutFourYearsLater()
 
     await expect(payOutFourYearsLater()).rejects.toThrow("invalid_retention_payout")
@@ -282,6 +282,14 @@ describe("findDuplicateInvoiceDate", () => {
     await createInvoice({ companyId })
 
     expect(await findDuplicate(null, companyId)).toBe("2027-03-01")
+  })
+
+  test("finds an invoice that was saved without a company", async () => {
+    await createInvoice()
+
+    expect(await findDuplicate(null, await createCompanyFixture(context, projectId))).toBe(
+      "2027-03-01",
+    )
   })
 
   test("ignores other companies", async () => {
