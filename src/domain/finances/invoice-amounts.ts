@@ -146,6 +146,12 @@ export function calculateRetentionCents(invoice: InvoiceInput): number {
   return scaleCents(sumInvoiceLines(invoice).grossCents, invoice.retentionBp, FULL_RATE_BP)
 }
 
+export function listRetentionPayoutsCents({ payments }: InvoiceInput): number[] {
+  return payments
+    .filter((payment) => payment.isRetentionPayout)
+    .map((payment) => payment.amountCents)
+}
+
 /** An overpayment has already paid that part of the retention. */
 export function calculateRetentionPayoutCents(amounts: StoredInvoiceAmounts): number {
   return Math.max(amounts.retainedCents - amounts.overpaidCents, 0)

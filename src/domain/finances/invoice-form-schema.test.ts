@@ -92,6 +92,16 @@ test("starting gross entry converts every VAT line", () => {
   })
 })
 
+test("switching to gross entry and back keeps the net and the VAT adjustment", () => {
+  const netValues = { ...VALUES, hasVatAdjustment: true, vatAdjustment: "0.03" }
+  const grossValues = { ...netValues, ...convertAmountMode(netValues, "gross", "en-US") }
+
+  expect(convertAmountMode(grossValues, "net", "en-US")).toMatchObject({
+    netAmount: "1000.00",
+    vatAdjustment: "0.03",
+  })
+})
+
 test("leaving gross entry fills the net amount and the VAT adjustment", () => {
   const changes = convertAmountMode(
     { ...VALUES, amountMode: "gross", grossAmount: "9.99" },
@@ -223,7 +233,7 @@ test.each<[string, string, Partial<InvoiceFormValues>]>([
   ],
   [
     "payments.0.amount",
-    "finances.errors.payoutWithoutRetention",
+    "finances.errors.invalidRetentionPayout",
     { payments: [{ ...PAYMENT_ROW, isRetentionPayout: true }] },
   ],
   [

@@ -28,7 +28,7 @@ function buildViolationIssue(violation: FieldViolation, values: InvoiceFormValue
     negative_gross: [amountField, "finances.errors.negativeGross"],
     negative_amount_due: [lastReductionField, "finances.errors.negativeAmountDue"],
     retention_above_maximum: [retentionField, "common.errors.amountAboveMaximum"],
-    invalid_retention_payout: [payoutField, "finances.errors.payoutWithoutRetention"],
+    invalid_retention_payout: [payoutField, "finances.errors.invalidRetentionPayout"],
     cumulative_standard_invoice: ["kind", "finances.errors.cumulativeStandardInvoice"],
     discount_without_rate: ["discountRate", "finances.errors.discountRateRequired"],
     discount_without_deadline: ["discountDeadline", "finances.errors.discountDeadlineRequired"],

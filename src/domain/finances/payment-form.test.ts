@@ -121,3 +121,27 @@ describe("an amount of 0", () => {
     expect(result.data).toEqual({ amountCents: 0, date: DEADLINE, discountTaken: true })
   })
 })
+
+describe("the rest of a partly paid retention", () => {
+  const FIRST_PAYOUT = { date: "2029-03-01", amountCents: 5000, isRetentionPayout: true }
+
+  test("is proposed without forfeiting the discount", () => {
+    const payments = [buildPaymentFixture(103_530), FIRST_PAYOUT]
+    const invoice = buildInvoice({ retentionCents: 11_900, discountTaken: true, payments })
+
+    expect(proposePayment(invoice, "2031-03-01")).toMatchObject({
+      amountCents: 6900,
+      discountTaken: true,
+    })
+  })
+
+  test("does not take a discount whose deadline has passed", () => {
+    const payments = [buildPaymentFixture(107_100), FIRST_PAYOUT]
+    const invoice = buildInvoice({ retentionCents: 11_900, payments })
+
+    expect(proposePayment(invoice, "2031-03-01")).toMatchObject({
+      amountCents: 6900,
+      discountTaken: false,
+    })
+  })
+})

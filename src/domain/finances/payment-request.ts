@@ -1,6 +1,10 @@
-import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import {
+  calculateUnsignedAmounts,
+  listRetentionPayoutsCents,
+} from "@/domain/finances/invoice-amounts"
 import type { CreditedInvoiceInput, InvoiceInput } from "@/domain/finances/invoice-input"
 import { listInvoiceViolations } from "@/domain/finances/rule-violations"
+import { sumCents } from "@/domain/money"
 
 export interface PaymentRequest {
   date: string
@@ -9,9 +13,17 @@ export interface PaymentRequest {
   discountTaken: boolean
 }
 
+function isRestOfRetention(invoice: InvoiceInput, amountCents: number): boolean {
+  const payoutsCents = listRetentionPayoutsCents(invoice)
+  return payoutsCents.length > 0 && sumCents(payoutsCents) + amountCents <= invoice.retentionCents
+}
+
 export function applyPayment(invoice: InvoiceInput, request: PaymentRequest): InvoiceInput {
   const { date, amountCents, discountTaken } = request
-  const addedPayments = amountCents === 0 ? [] : [{ date, amountCents, isRetentionPayout: false }]
+  // A payout is exempt from the discount deadline, so it cannot be the payment that takes the discount.
+  const takesDiscount = discountTaken && !invoice.discountTaken
+  const isRetentionPayout = !takesDiscount && isRestOfRetention(invoice, amountCents)
+  const addedPayments = amountCents === 0 ? [] : [{ date, amountCents, isRetentionPayout }]
   return { ...invoice, discountTaken, payments: [...invoice.payments, ...addedPayments] }
 }
 

@@ -2,7 +2,7 @@ import { z } from "zod"
 
 import { parseSignedAmountCents } from "@/domain/amount-input"
 import type { AmountFormValues } from "@/domain/finances/amount-form-values"
-import type { FieldReader } from "@/domain/finances/field-reader"
+import { FieldReader } from "@/domain/finances/field-reader"
 import { sumInvoiceLines, type InvoiceLines } from "@/domain/finances/invoice-amounts"
 import type { VatLineInput } from "@/domain/finances/invoice-input"
 import {
@@ -60,28 +60,49 @@ function splitGrossLines(firstLine: TypedLine, furtherLines: TypedLine[]): Requi
   return { ...lines, vatAdjustmentCents: typedGrossCents - sumInvoiceLines(lines).grossCents }
 }
 
+function readNetFields(
+  values: AmountFormValues,
+  reader: FieldReader,
+): Pick<InvoiceLines, "netCents" | "vatAdjustmentCents"> {
+  const amountField = createAmountField(reader.locale)
+  const adjustmentField = createVatAdjustmentField(reader.locale)
+  const netCents =
+    values.amountMode === "cumulative"
+      ? 0
+      : reader.readField("netAmount", values.netAmount, amountField)
+  const adjustmentCents = reader.readField("vatAdjustment", values.vatAdjustment, adjustmentField)
+  return { netCents: netCents ?? 0, vatAdjustmentCents: adjustmentCents ?? 0 }
+}
+
+/** Keeps the split of the hidden net fields while they still yield the typed gross. */
+function restoreNetSplit(
+  lines: Required<InvoiceLines>,
+  values: AmountFormValues,
+  locale: string,
+): Required<InvoiceLines> {
+  const previousLines = { ...lines, ...readNetFields(values, new FieldReader(locale)) }
+  const hasSameGross =
+    sumInvoiceLines(previousLines).grossCents === sumInvoiceLines(lines).grossCents
+  return hasSameGross ? previousLines : lines
+}
+
 /** In "cumulative" mode `netCents` is 0, because it depends on the earlier invoices. */
 export function readAmountFields(
   values: AmountFormValues,
   reader: FieldReader,
 ): Required<InvoiceLines> {
   const { locale } = reader
-  const amountField = createAmountField(locale)
   const vatBp = reader.readField("vatRate", values.vatRate, createVatRateField(locale)) ?? 0
   const furtherLines = readFurtherLines(values, reader)
   if (values.amountMode === "gross") {
-    const cents = reader.readField("grossAmount", values.grossAmount, amountField) ?? 0
-    return splitGrossLines({ cents, vatBp }, furtherLines)
+    const cents =
+      reader.readField("grossAmount", values.grossAmount, createAmountField(locale)) ?? 0
+    return restoreNetSplit(splitGrossLines({ cents, vatBp }, furtherLines), values, locale)
   }
 
-  const adjustmentField = createVatAdjustmentField(locale)
-  const netCents =
-    values.amountMode === "net" ? reader.readField("netAmount", values.netAmount, amountField) : 0
-  const adjustmentCents = reader.readField("vatAdjustment", values.vatAdjustment, adjustmentField)
   return {
-    netCents: netCents ?? 0,
+    ...readNetFields(values, reader),
     vatBp,
-    vatAdjustmentCents: adjustmentCents ?? 0,
     furtherVatLines: furtherLines.map((line) => ({ netCents: line.cents, vatBp: line.vatBp })),
   }
 }

@@ -1,6 +1,10 @@
-import { calculateUnsignedAmounts } from "@/domain/finances/invoice-amounts"
+import {
+  calculateUnsignedAmounts,
+  listRetentionPayoutsCents,
+} from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { MAX_AMOUNT_CENTS } from "@/domain/limits"
+import { sumCents } from "@/domain/money"
 
 /** The rules that span several fields or records. The entity schemas check single fields. */
 export type RuleViolation =
@@ -62,6 +66,14 @@ function listKindViolations(invoice: InvoiceInput): RuleViolation[] {
   return violations
 }
 
+/** The first payout ends the hold, whatever its amount. Further ones pay the rest of the retention. */
+function hasValidPayouts(invoice: InvoiceInput): boolean {
+  const payoutsCents = listRetentionPayoutsCents(invoice)
+  if (payoutsCents.length === 0) return true
+  if (payoutsCents.length === 1) return invoice.retentionCents > 0
+  return !payoutsCents.slice(1).includes(0) && sumCents(payoutsCents) <= invoice.retentionCents
+}
+
 /** `creditedCents` is the gross of the credit notes that are linked to `invoice`. */
 export function listInvoiceViolations(invoice: InvoiceInput, creditedCents = 0): RuleViolation[] {
   const { grossCents, dueCents, paidDate } = calculateUnsignedAmounts(invoice, creditedCents)
@@ -75,9 +87,7 @@ export function listInvoiceViolations(invoice: InvoiceInput, creditedCents = 0):
   if (invoice.netCents > MAX_AMOUNT_CENTS) violations.push("net_above_maximum")
   if (invoice.retentionCents > MAX_AMOUNT_CENTS) violations.push("retention_above_maximum")
 
-  const payoutCount = invoice.payments.filter((payment) => payment.isRetentionPayout).length
-  const maxPayoutCount = invoice.retentionCents > 0 ? 1 : 0
-  if (payoutCount > maxPayoutCount) violations.push("invalid_retention_payout")
+  if (!hasValidPayouts(invoice)) violations.push("invalid_retention_payout")
 
   return [...violations, ...listDiscountViolations(invoice, paidDate)]
 }

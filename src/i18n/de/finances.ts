@@ -216,6 +216,8 @@ export const finances: typeof english = {
     deletedInvoice: "Gelöschte Rechnung",
     finalCreditHint: "Spätere Rechnungen dieser Firma und dieses Gewerks beginnen wieder bei null.",
     cumulativeHint: "Zieht die früheren Abschlagsrechnungen dieser Firma und dieses Gewerks ab.",
+    cumulativeLinesHint:
+      "Der kumulierte Nettobetrag umfasst alle Steuersätze. Geben Sie in jeder weiteren Zeile nur den Anteil dieser Rechnung ein.",
     negativeDifference: "Die früheren Rechnungen übersteigen diese Summe um {{amount}}.",
     convertToCreditNote: "Als Gutschrift erfassen",
   },
@@ -229,7 +231,8 @@ export const finances: typeof english = {
     discountPaymentRequired: "Geben Sie die Zahlung mit Skonto ein oder schalten Sie dies aus.",
     deductionReasonRequired: "Geben Sie den Grund des Abzugs ein.",
     retentionRateRange: "Geben Sie einen Einbehalt zwischen 0 und 100 % ein.",
-    payoutWithoutRetention: "Diese Rechnung hat keinen Einbehalt. Entfernen Sie diese Auszahlung.",
+    invalidRetentionPayout:
+      "Die Auszahlungen passen nicht zum Sicherheitseinbehalt. Ändern oder entfernen Sie sie.",
     paidAmountRequired: "Geben Sie den Betrag ein oder leeren Sie das Datum.",
     paymentAmountZero: "Geben Sie einen Betrag über 0 ein.",
     negativeGross: "Geben Sie Beträge ein, die brutto mindestens 0 ergeben.",

@@ -213,6 +213,8 @@ export const finances = {
     deletedInvoice: "Deleted invoice",
     finalCreditHint: "Later invoices of this company and trade start again from zero.",
     cumulativeHint: "Subtracts the earlier progress invoices of this company and trade.",
+    cumulativeLinesHint:
+      "The cumulative net covers all VAT rates. In each further line, enter only this invoice’s part at that rate.",
     negativeDifference: "The earlier invoices billed {{amount}} more than this total.",
     convertToCreditNote: "Make it a credit note",
   },
@@ -226,7 +228,8 @@ export const finances = {
     discountPaymentRequired: "Enter the payment that took the discount, or switch this off.",
     deductionReasonRequired: "Enter the reason for the deduction.",
     retentionRateRange: "Enter a retention between 0 and 100%.",
-    payoutWithoutRetention: "This invoice has no retention. Remove this payout.",
+    invalidRetentionPayout:
+      "The payouts do not fit this invoice’s retention. Change or remove them.",
     paidAmountRequired: "Enter the amount, or clear the date.",
     paymentAmountZero: "Enter an amount above 0.",
     negativeGross: "Enter amounts that add up to a gross of 0 or more.",

@@ -12,6 +12,7 @@ import { AddRow } from "@/components/form/add-row"
 import { AmountField } from "@/components/form/amount-field"
 import { FormSection } from "@/components/form/form-section"
 import { PercentField } from "@/components/form/percent-field"
+import { Banner } from "@/components/ui/banner"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 
 export interface InvoiceAmountSectionProps {
@@ -59,6 +60,9 @@ export function InvoiceAmountSection({ currency }: InvoiceAmountSectionProps): R
           </RemovableSection>
         )
       })}
+      {amountMode === "cumulative" && vatLines.fields.length > 0 && (
+        <Banner tone="muted" message={t("finances.form.cumulativeLinesHint")} />
+      )}
       <GrossFigures />
       <View>
         <AddRow
