@@ -155,3 +155,18 @@ test("a discarded photo is not offered at the next launch", async () => {
 
   expect(photoFailures).toEqual([])
 })
+
+test("a photo survives a restart when the database filled up while the camera was open", async () => {
+  const { photoPicker, sqlDriver } = context.adapters
+  photoPicker.queuePhoto()
+  sqlDriver.interceptor = async (statement) => {
+    const isFull = photoPicker.openedSources.length > 0
+    if (isFull && statement.startsWith("insert")) throw new Error("database or disk is full")
+  }
+  await pickAttachments(context, target, "camera")
+
+  sqlDriver.interceptor = async () => {}
+  await restartAndRetry()
+
+  expect(listAttachmentOwners()).toEqual([["defect", DRAFT_KEY]])
+})
