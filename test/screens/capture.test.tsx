@@ -42,6 +42,28 @@ test("discarding the defect keeps the captured photo in the project", async () =
   expect(listAttachmentOwners()).toEqual([["project", "photo"]])
 })
 
+test.each([
+  ["Add photo to the draft", "Loose handrail", 2],
+  ["Discard and start anew", "", 1],
+])(
+  "%j opens the defect form with the title %j and %d photos",
+  async (choice, expectedTitle, expectedPhotoCount) => {
+    await capturePhoto()
+    await pressButton("New defect")
+    await fillField("Title", "Loose handrail")
+    await pressButton("Back")
+    await pressButton("Keep as draft")
+    context.adapters.photoPicker.queuePhoto()
+    await pressButton("Open camera")
+
+    await pressButton("New defect")
+    await pressButton(choice)
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue(expectedTitle)
+    expect(screen.getAllByRole("button", { name: /^Photo \d$/ })).toHaveLength(expectedPhotoCount)
+  },
+)
+
 test("a captured photo becomes the receipt of a new cost", async () => {
   await capturePhoto()
 

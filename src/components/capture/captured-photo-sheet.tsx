@@ -4,24 +4,34 @@ import Construction from "lucide-react-native/icons/construction"
 import FileImage from "lucide-react-native/icons/file-image"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import ReceiptText from "lucide-react-native/icons/receipt-text"
-import type { ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { AttachmentThumbnail } from "@/components/attachments/attachment-thumbnail"
 import { Button } from "@/components/ui/button"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { Sheet } from "@/components/ui/sheet"
 import { useToast } from "@/components/ui/toast"
 import { reassignAttachment } from "@/database/repositories/attachment-repository"
-import { linkPhotoToDraft } from "@/database/repositories/draft-repository"
 import type { Attachment } from "@/domain/entities/attachment"
+import type { PhotoFormName } from "@/domain/entities/draft"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 import { useProjectMutation } from "@/hooks/use-service-mutation"
 import { useToday } from "@/hooks/use-today"
-import { assignPhotoToDiary } from "@/services/diary/assign-photo-to-diary"
+import {
+  assignCapturedPhoto,
+  type AssignmentResult,
+  type PhotoAssignment,
+} from "@/services/attachments/assign-captured-photo"
 
-const FORM_ROUTE_NAMES = { defect: "DefectForm", invoice: "InvoiceForm", cost: "CostForm" } as const
+const FORM_ROUTE_NAMES = {
+  defect: "DefectForm",
+  diary: "DiaryForm",
+  invoice: "InvoiceForm",
+  cost: "CostForm",
+} as const
 
 export interface CapturedPhotoSheetProps {
   /** Already stored as a standalone photo, which it remains when the sheet is dismissed. */
@@ -35,33 +45,28 @@ export function CapturedPhotoSheet({ photo, onClose }: CapturedPhotoSheetProps):
   const { showToast } = useToast()
   const navigation = useNavigation()
   const today = useToday()
+  const [draftFormName, setDraftFormName] = useState<PhotoFormName | null>(null)
 
   function keepInDocuments(): void {
     onClose()
     showToast(t("capture.keptAsDocument"))
   }
 
-  const formMutation = useProjectMutation(
+  function handleAssigned(result: AssignmentResult, { formName }: PhotoAssignment): void {
+    if (result === "needs_draft_action") {
+      setDraftFormName(formName)
+      return
+    }
+    onClose()
+    if (result === "linked_to_draft") navigation.navigate(FORM_ROUTE_NAMES[formName], { projectId })
+    else showToast(t("diary.photoAdded"), "success")
+  }
+
+  const { mutate: assignPhoto } = useProjectMutation(
     projectId,
-    (transaction, formName: keyof typeof FORM_ROUTE_NAMES) =>
-      linkPhotoToDraft(transaction, formName, photo),
-    {
-      onSuccess: (_result, formName) => {
-        onClose()
-        navigation.navigate(FORM_ROUTE_NAMES[formName], { projectId })
-      },
-    },
-  )
-  const diaryMutation = useProjectMutation(
-    projectId,
-    (transaction) => assignPhotoToDiary(transaction, photo, today),
-    {
-      onSuccess: (diaryEntryId) => {
-        onClose()
-        if (diaryEntryId === null) navigation.navigate("DiaryForm", { projectId })
-        else showToast(t("diary.photoAdded"), "success")
-      },
-    },
+    (transaction, assignment: PhotoAssignment) =>
+      assignCapturedPhoto(transaction, photo, assignment, today),
+    { onSuccess: handleAssigned },
   )
   const documentMutation = useProjectMutation(
     projectId,
@@ -70,6 +75,23 @@ export function CapturedPhotoSheet({ photo, onClose }: CapturedPhotoSheetProps):
     { onSuccess: keepInDocuments },
   )
 
+  if (draftFormName !== null) {
+    return (
+      <ConfirmDialog
+        isOpen
+        isDestructive
+        title={t("capture.draftTitle")}
+        message={t("capture.draftMessage")}
+        confirmLabel={t("capture.replaceDraft")}
+        secondaryAction={{
+          label: t("capture.addToDraft"),
+          onPress: () => assignPhoto({ formName: draftFormName, draftAction: "continue" }),
+        }}
+        onConfirm={() => assignPhoto({ formName: draftFormName, draftAction: "discard" })}
+        onClose={() => setDraftFormName(null)}
+      />
+    )
+  }
   return (
     <Sheet isOpen title={t("capture.title")} className="gap-0 px-0" onClose={keepInDocuments}>
       <View className="gap-3 px-4 pb-2">
@@ -77,16 +99,24 @@ export function CapturedPhotoSheet({ photo, onClose }: CapturedPhotoSheetProps):
         <Button
           icon={Construction}
           label={t("capture.defect")}
-          onPress={() => formMutation.mutate("defect")}
+          onPress={() => assignPhoto({ formName: "defect" })}
         />
       </View>
-      <ListRow icon={NotebookPen} label={t("capture.diary")} onPress={diaryMutation.mutate} />
+      <ListRow
+        icon={NotebookPen}
+        label={t("capture.diary")}
+        onPress={() => assignPhoto({ formName: "diary" })}
+      />
       <ListRow
         icon={ReceiptText}
         label={t("capture.invoice")}
-        onPress={() => formMutation.mutate("invoice")}
+        onPress={() => assignPhoto({ formName: "invoice" })}
       />
-      <ListRow icon={Coins} label={t("capture.cost")} onPress={() => formMutation.mutate("cost")} />
+      <ListRow
+        icon={Coins}
+        label={t("capture.cost")}
+        onPress={() => assignPhoto({ formName: "cost" })}
+      />
       <ListRow
         icon={FileImage}
         label={t("capture.document")}

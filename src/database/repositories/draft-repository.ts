@@ -26,6 +26,31 @@ export async function findDraft(executor: Executor, draftKey: string): Promise<S
   return draft ?? null
 }
 
+/** Returns true when the draft holds an edit, an attachment or a linked photo. */
+export async function hasDraftContent(executor: Executor, draftKey: string): Promise<boolean> {
+  const draft = await findDraft(executor, draftKey)
+  if (draft === null) return false
+  const unsavedAttachments = await listUnsavedAttachments(executor, draftKey)
+  return unsavedAttachments.length > 0 || hasChangedValues(draft.baseValues, draft.editedValues)
+}
+
+/** Returns the id of a photo of the record `ownerId` whose markup has unsaved changes. */
+export async function findMarkupDraftPhotoId(
+  executor: Executor,
+  ownerId: string,
+): Promise<string | null> {
+  const rows = await executor
+    .select({
+      photoId: attachments.id,
+      baseValues: drafts.baseValues,
+      editedValues: drafts.editedValues,
+    })
+    .from(attachments)
+    .innerJoin(drafts, and(eq(drafts.recordId, attachments.id), eq(drafts.formName, "markup")))
+    .where(eq(attachments.ownerId, ownerId))
+  return rows.find((row) => hasChangedValues(row.baseValues, row.editedValues))?.photoId ?? null
+}
+
 /** Keeps the linked photos of an existing draft. */
 export async function saveDraft({ executor }: Transaction, draft: Draft): Promise<void> {
   await executor.insert(drafts).values(draft).onConflictDoUpdate({ target: drafts.key, set: draft })

@@ -8,5 +8,10 @@ export const capture: typeof english = {
   invoice: "Beleg zu einer Rechnung",
   cost: "Beleg zu weiteren Kosten",
   document: "Als Dokument behalten",
+  draftTitle: "Es gibt noch einen Entwurf",
+  draftMessage:
+    "Gehört das Foto dazu? Wenn Sie neu beginnen, werden die Eingaben im Entwurf gelöscht.",
+  replaceDraft: "Neu beginnen",
+  addToDraft: "Zum Entwurf hinzufügen",
   keptAsDocument: "Das Foto liegt unter „Dokumente“",
 }

@@ -6,5 +6,10 @@ export const capture = {
   invoice: "Receipt for an invoice",
   cost: "Receipt for a cost",
   document: "Keep as document",
+  draftTitle: "You have an unsaved draft",
+  draftMessage:
+    "Does this photo belong to it? Starting anew deletes what you entered in the draft.",
+  replaceDraft: "Discard and start anew",
+  addToDraft: "Add photo to the draft",
   keptAsDocument: "The photo is under Documents",
 }

@@ -1,12 +1,9 @@
 import type { Executor } from "@/database/database"
-import {
-  insertAttachment,
-  listDraftAttachments,
-} from "@/database/repositories/attachment-repository"
+import { insertAttachment } from "@/database/repositories/attachment-repository"
 import { listCompanies } from "@/database/repositories/company-repository"
-import { deleteDraft, findDraft, saveDraft } from "@/database/repositories/draft-repository"
+import { deleteDraft, hasDraftContent, saveDraft } from "@/database/repositories/draft-repository"
 import type { PickedDocument } from "@/device/document-picker"
-import { buildDraftKey, hasChangedValues } from "@/domain/drafts"
+import { buildDraftKey } from "@/domain/drafts"
 import { MAX_E_INVOICE_BYTES, type EInvoice } from "@/domain/e-invoice/e-invoice"
 import { EInvoiceError } from "@/domain/e-invoice/e-invoice-error"
 import { mapEInvoiceToInvoice } from "@/domain/e-invoice/map-e-invoice"
@@ -36,12 +33,8 @@ function buildNewInvoiceIdentity(projectId: string): DraftIdentity {
 }
 
 /** Returns true when `createEInvoiceDraft` would replace something that the user entered. */
-export async function hasNewInvoiceDraft(executor: Executor, projectId: string): Promise<boolean> {
-  const draft = await findDraft(executor, buildDraftKey(buildNewInvoiceIdentity(projectId)))
-  if (draft === null) return false
-  const attachments = await listDraftAttachments(executor, draft.key)
-  const fileCount = attachments.length + draft.linkedPhotoIds.length
-  return fileCount > 0 || hasChangedValues(draft.baseValues, draft.editedValues)
+export function hasNewInvoiceDraft(executor: Executor, projectId: string): Promise<boolean> {
+  return hasDraftContent(executor, buildDraftKey(buildNewInvoiceIdentity(projectId)))
 }
 
 async function loadStatedValues(

@@ -2,7 +2,7 @@ import { findAttachment } from "@/database/repositories/attachment-repository"
 import { listLinkedPhotos } from "@/database/repositories/draft-repository"
 import { buildDraftKey } from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
-import { assignPhotoToDiary } from "@/services/diary/assign-photo-to-diary"
+import { assignCapturedPhoto } from "@/services/attachments/assign-captured-photo"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createPhotoFixture } from "@test/fixtures/attachment-fixture"
 import { createDiaryEntryFixture, signDiaryEntryFixture } from "@test/fixtures/diary-fixture"
@@ -21,7 +21,9 @@ beforeEach(async () => {
 })
 
 function assignPhoto() {
-  return context.runWrite((transaction) => assignPhotoToDiary(transaction, photo, "2027-03-15"))
+  return context.runWrite((transaction) =>
+    assignCapturedPhoto(transaction, photo, { formName: "diary" }, "2027-03-15"),
+  )
 }
 
 function readLinkedPhotos() {
@@ -31,7 +33,7 @@ function readLinkedPhotos() {
 test("today's unsigned entry gets the photo", async () => {
   const entryId = await createDiaryEntryFixture(context, projectId)
 
-  expect(await assignPhoto()).toBe(entryId)
+  expect(await assignPhoto()).toBe("added_to_diary_entry")
   expect(
     await context.database.runRead((executor) => findAttachment(executor, photo.id)),
   ).toMatchObject({ ownerType: "diary", ownerId: entryId })
@@ -40,7 +42,7 @@ test("today's unsigned entry gets the photo", async () => {
 test("a new draft gets the photo when today has no entry", async () => {
   await createDiaryEntryFixture(context, projectId, { date: "2027-03-14" })
 
-  expect(await assignPhoto()).toBeNull()
+  expect(await assignPhoto()).toBe("linked_to_draft")
   expect(await readLinkedPhotos()).toMatchObject([{ id: photo.id }])
 })
 

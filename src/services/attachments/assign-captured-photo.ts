@@ -1,0 +1,60 @@
+import type { Transaction } from "@/database/database"
+import { reassignAttachment } from "@/database/repositories/attachment-repository"
+import { listDiaryEntries } from "@/database/repositories/diary-list-repository"
+import {
+  deleteDraft,
+  hasDraftContent,
+  linkPhotoToDraft,
+} from "@/database/repositories/draft-repository"
+import { buildDraftKey } from "@/domain/drafts"
+import type { Attachment } from "@/domain/entities/attachment"
+import type { PhotoFormName } from "@/domain/entities/draft"
+
+export interface PhotoAssignment {
+  formName: PhotoFormName
+  /** What becomes of an earlier draft of that form. */
+  draftAction?: "continue" | "discard"
+}
+
+export type AssignmentResult = "added_to_diary_entry" | "linked_to_draft" | "needs_draft_action"
+
+/** Moves the photo to the newest unsigned entry of `date`. Returns false when there is none. */
+async function addPhotoToDiaryEntry(
+  transaction: Transaction,
+  { id, projectId }: Attachment,
+  date: string,
+): Promise<boolean> {
+  const dateRange = { startDate: date, endDate: date }
+  const entries = await listDiaryEntries(transaction.executor, projectId, dateRange)
+  const entry = entries.findLast(({ signedAt }) => signedAt === null)
+  if (entry === undefined) return false
+
+  await reassignAttachment(transaction, id, {
+    projectId,
+    ownerType: "diary",
+    ownerId: entry.id,
+    kind: "photo",
+    draftKey: null,
+  })
+  return true
+}
+
+/** Gives a standalone photo to today's diary entry or to the draft of a new record. */
+export async function assignCapturedPhoto(
+  transaction: Transaction,
+  photo: Attachment,
+  { formName, draftAction }: PhotoAssignment,
+  today: string,
+): Promise<AssignmentResult> {
+  if (formName === "diary" && (await addPhotoToDiaryEntry(transaction, photo, today))) {
+    return "added_to_diary_entry"
+  }
+
+  const draftKey = buildDraftKey({ formName, projectId: photo.projectId, recordId: null })
+  if (draftAction === undefined && (await hasDraftContent(transaction.executor, draftKey))) {
+    return "needs_draft_action"
+  }
+  if (draftAction === "discard") await deleteDraft(transaction, draftKey)
+  await linkPhotoToDraft(transaction, formName, photo)
+  return "linked_to_draft"
+}
