@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, isNull, notExists } from "drizzle-orm"
 import type { Executor, Transaction } from "@/database/database"
 import { listOptionRows, type OptionRequest } from "@/database/option-rows"
 import { appendDefectEvent } from "@/database/repositories/defect-event-repository"
+import { updateAttendanceNames } from "@/database/repositories/diary-repository"
 import { companies, trades } from "@/database/schema/companies"
 import { defects } from "@/database/schema/defects"
 import { invoices } from "@/database/schema/finances"
@@ -47,10 +48,11 @@ export function listCompanyOptions(
 
 /** Creates the company when `companyId` is null. Returns its id. */
 export async function saveCompany(
-  { executor, createUuid }: Transaction,
+  transaction: Transaction,
   companyId: string | null,
   input: CompanyInput,
 ): Promise<string> {
+  const { executor, createUuid } = transaction
   const columns = {
     ...input,
     nameSearchText: buildRecordSearchText("companyName", input),
@@ -58,6 +60,7 @@ export async function saveCompany(
   }
   if (companyId !== null) {
     await executor.update(companies).set(columns).where(eq(companies.id, companyId))
+    await updateAttendanceNames(transaction, companyId, input.name)
     return companyId
   }
   const id = createUuid()

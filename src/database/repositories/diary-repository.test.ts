@@ -5,7 +5,7 @@ import {
   setAttachmentMarkup,
   setAttachmentTitle,
 } from "@/database/repositories/attachment-repository"
-import { deleteCompany } from "@/database/repositories/company-repository"
+import { deleteCompany, saveCompany } from "@/database/repositories/company-repository"
 import { findDiaryEntry } from "@/database/repositories/diary-list-repository"
 import {
   deleteDiaryEntry,
@@ -58,6 +58,11 @@ function readEntry(id = entryId) {
   return context.database.runRead((executor) => findDiaryEntry(executor, id))
 }
 
+function renameCompany(name: string) {
+  const input = { projectId, name, tradeId: null, address: null, note: null }
+  return context.runWrite((transaction) => saveCompany(transaction, companyId, input))
+}
+
 function listStoredFiles() {
   const { fileStore } = context.adapters
   return fileStore.listFilePaths(fileStore.dataDirectoryUri)
@@ -72,6 +77,22 @@ describe("an unsigned entry", () => {
     expect(await readEntry()).toMatchObject({
       attendances: [{ companyName: "Dach Meier", workerCount: 2 }],
     })
+  })
+
+  test("follows the renaming of a company", async () => {
+    await renameCompany("Huber & Sohn")
+
+    expect(await readEntry()).toMatchObject({ attendances: [{ companyName: "Huber & Sohn" }] })
+  })
+
+  test("saves the new name of a company that was renamed while it was a draft", async () => {
+    await renameCompany("Huber & Sohn")
+
+    const id = await createDiaryEntryFixture(context, projectId, {
+      attendances: [{ companyId, companyName: "Elektro Huber", workerCount: 3 }],
+    })
+
+    expect(await readEntry(id)).toMatchObject({ attendances: [{ companyName: "Huber & Sohn" }] })
   })
 
   test("saves the name of a company that was deleted while it was a draft", async () => {
@@ -194,6 +215,12 @@ describe("a signed entry", () => {
     expect(await readEntry()).toMatchObject({
       additions: [{ text: "Pump was late" }, { text: "By two hours" }],
     })
+  })
+
+  test("keeps the name of a renamed company", async () => {
+    await renameCompany("Huber & Sohn")
+
+    expect(await readEntry()).toMatchObject({ attendances: [{ companyName: "Elektro Huber" }] })
   })
 
   test("keeps the name and workers of a deleted company", async () => {

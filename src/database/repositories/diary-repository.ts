@@ -1,4 +1,4 @@
-import { eq, max, sql } from "drizzle-orm"
+import { and, eq, exists, inArray, isNull, max } from "drizzle-orm"
 
 import type { Transaction } from "@/database/database"
 import { deleteDraft } from "@/database/repositories/draft-repository"
@@ -21,16 +21,46 @@ async function replaceAttendances(
   await executor.delete(diaryAttendances).where(eq(diaryAttendances.diaryEntryId, diaryEntryId))
   if (attendances.length === 0) return
 
-  const rows = attendances.map((attendance, sortIndex) => ({
-    ...attendance,
-    id: createUuid(),
-    diaryEntryId,
-    sortIndex,
-    // Yields NULL when the company was deleted while the entry was a draft.
-    companyId: sql`(select ${companies.id} from ${companies} where ${companies.id} = ${attendance.companyId})`,
-    searchText: buildRecordSearchText("diaryAttendance", attendance),
-  }))
+  // A company can be renamed or deleted while the entry is a draft.
+  const currentCompanies = await executor
+    .select({ id: companies.id, name: companies.name })
+    .from(companies)
+    .where(
+      inArray(
+        companies.id,
+        attendances.flatMap(({ companyId }) => companyId ?? []),
+      ),
+    )
+  const rows = attendances.map((attendance, sortIndex) => {
+    const company = currentCompanies.find(({ id }) => id === attendance.companyId)
+    const companyName = company?.name ?? attendance.companyName
+    return {
+      ...attendance,
+      id: createUuid(),
+      diaryEntryId,
+      sortIndex,
+      companyId: company?.id ?? null,
+      companyName,
+      searchText: buildRecordSearchText("diaryAttendance", { companyName }),
+    }
+  })
   await executor.insert(diaryAttendances).values(rows)
+}
+
+/** Applies a company's new name to the unsigned entries. A signed entry keeps the name it had. */
+export async function updateAttendanceNames(
+  { executor }: Transaction,
+  companyId: string,
+  companyName: string,
+): Promise<void> {
+  const unsignedEntry = executor
+    .select({ id: diaryEntries.id })
+    .from(diaryEntries)
+    .where(and(eq(diaryEntries.id, diaryAttendances.diaryEntryId), isNull(diaryEntries.signedAt)))
+  await executor
+    .update(diaryAttendances)
+    .set({ companyName, searchText: buildRecordSearchText("diaryAttendance", { companyName }) })
+    .where(and(eq(diaryAttendances.companyId, companyId), exists(unsignedEntry)))
 }
 
 /** Creates the entry when `diaryEntryId` is null. Returns its id. Rejects for a signed entry. */
