@@ -64,6 +64,7 @@ export interface QueryDataByName {
   lastDiaryEntryValues: DiaryFormValues | null
   listExtent: ListExtent
   listPage: unknown[]
+  markupDraftPhotoId: string | null
   monthlySpending: MonthlySpending[]
   noticeCounts: NoticeCounts
   optionRows: unknown[]

@@ -112,6 +112,19 @@ describe("a new entry", () => {
     expect(screen.getByRole("button", { name: "Photo 1" })).toBeOnTheScreen()
   })
 
+  test("is not saved at once while a photo awaits its retry", async () => {
+    context.adapters.photoPicker.queuePhoto()
+    await openNewEntryForm()
+    await fillField("Work done", WORK_DONE)
+    context.adapters.fileStore.failNextOperation("move")
+    await pressButton("Take photo")
+    await screen.findByText("Not added")
+
+    await pressButton("Save")
+
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen()
+  })
+
   test("stores a photo on retry, even when another was taken after its write failed", async () => {
     const { photoPicker, fileStore } = context.adapters
     photoPicker.queuePhoto()
@@ -180,6 +193,21 @@ describe("a saved entry", () => {
     await pressButton("Sign")
 
     expect(await screen.findByText("This entry has unsaved changes")).toBeOnTheScreen()
+  })
+
+  test("cannot be signed while a photo has unsaved markup", async () => {
+    await openTodaysEntry()
+    await pressButton("Photo 1")
+    await pressButton("Mark up")
+    await drawStroke("Drawing area")
+    await pressButton("Back")
+    await pressButton("Keep as draft")
+    await screen.findByRole("button", { name: "Mark up" })
+    await pressButton("Back")
+
+    await pressButton("Sign")
+
+    expect(await screen.findByText("A photo has unsaved markup")).toBeOnTheScreen()
   })
 
   test("cannot be signed before its date", async () => {

@@ -10,14 +10,19 @@ import type { DiaryEntry } from "@/domain/entities/diary-entry"
 
 export interface SigningRefusalProps {
   entry: DiaryEntry
-  reason: "draft" | "futureDate"
+  reason: "draft" | "futureDate" | "markupDraft"
+  /** The photo whose markup is unsaved. */
+  photoId?: string
 }
 
-/** Explains why the entry cannot be signed yet, and leads to its form. */
-export function SigningRefusal({ entry, reason }: SigningRefusalProps): ReactElement {
+/** Explains why the entry cannot be signed yet, and leads to its form or the photo's markup. */
+export function SigningRefusal({ entry, reason, photoId }: SigningRefusalProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const formParams = { projectId: entry.projectId, diaryEntryId: entry.id }
+  const editAction = photoId
+    ? StackActions.replace("PhotoMarkup", { attachmentId: photoId })
+    : StackActions.replace("DiaryForm", formParams)
   return (
     <Screen>
       <ScreenHeader title={t("diary.signature.title")} onBack={() => navigation.goBack()} />
@@ -26,8 +31,8 @@ export function SigningRefusal({ entry, reason }: SigningRefusalProps): ReactEle
         title={t(`diary.signature.${reason}.title`)}
         message={t(`diary.signature.${reason}.message`)}
         action={{
-          label: t("diary.editTitle"),
-          onPress: () => navigation.dispatch(StackActions.replace("DiaryForm", formParams)),
+          label: photoId ? t("attachments.markup.title") : t("diary.editTitle"),
+          onPress: () => navigation.dispatch(editAction),
         }}
       />
     </Screen>

@@ -42,6 +42,11 @@ export function useAttachmentPicker({
   const retryableFailures = failures.filter(({ unsavedPhoto }) => unsavedPhoto !== undefined)
   const unsavedPhotos = failures.flatMap(({ unsavedPhoto }) => unsavedPhoto ?? [])
 
+  function updateFailures(nextFailures: PickFailure[]): void {
+    setFailures(nextFailures)
+    draft?.setHasUnsavedPhotos(nextFailures.some(({ unsavedPhoto }) => unsavedPhoto !== undefined))
+  }
+
   const { mutate, isPending } = useServiceMutation(
     async (context, request: PickRequest) => {
       await draft?.persistDraft()
@@ -54,7 +59,7 @@ export function useAttachmentPicker({
       onSuccess: (result, request) => {
         if (result.failures.length > 0) draft?.reportAttachmentFailure()
         const earlierFailures = request === "retry" ? [] : retryableFailures
-        setFailures([...earlierFailures, ...result.failures])
+        updateFailures([...earlierFailures, ...result.failures])
 
         const [firstAttachment, ...otherAttachments] = result.attachments
         if (firstAttachment) onAdded?.([firstAttachment, ...otherAttachments])
@@ -69,7 +74,7 @@ export function useAttachmentPicker({
     openPicker: (source, target) => mutate({ source, target }),
     isPending,
     failures: failures.map(({ reason }) => reason),
-    dismissFailures: () => setFailures([]),
+    dismissFailures: () => updateFailures([]),
     retryUnsavedPhotos: unsavedPhotos.length > 0 ? () => mutate("retry") : null,
   }
 }

@@ -5,6 +5,7 @@ import {
   findLastDiaryEntry,
   listCurrentAttendances,
 } from "@/database/repositories/diary-list-repository"
+import { findMarkupDraftPhotoId } from "@/database/repositories/draft-repository"
 import { buildDiaryFormValues, type DiaryFormValues } from "@/domain/diary/diary-form"
 import type { DiaryEntryDetails } from "@/domain/entities/diary-entry"
 import { useDatabaseQuery } from "@/hooks/use-database-query"
@@ -39,4 +40,10 @@ export function useLastEntryValuesQuery(
     const attendances = await listCurrentAttendances(executor, entry.id)
     return buildDiaryFormValues({ ...entry, attendances }, locale)
   })
+}
+
+export function useMarkupDraftPhotoIdQuery(diaryEntryId: string): UseQueryResult<string | null> {
+  return useDatabaseQuery(["markupDraftPhotoId", diaryEntryId], (executor) =>
+    findMarkupDraftPhotoId(executor, diaryEntryId),
+  )
 }

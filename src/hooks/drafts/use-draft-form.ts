@@ -48,6 +48,8 @@ export interface DraftController {
   persistDraft: () => Promise<void>
   /** Cancels a save that waits for the attachment, which would close the form over the failure. */
   reportAttachmentFailure: () => void
+  /** With true, the next save is refused once, so that the user notices a photo that needs a retry. */
+  setHasUnsavedPhotos: (hasUnsavedPhotos: boolean) => void
   /** Deletes the draft with its attachments and resets the form. */
   discardDraft: (onDiscarded: () => void) => void
   /** Hides a saved attachment. It is deleted when the form is saved. */
@@ -96,6 +98,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   const [saveFailure, setSaveFailure] = useState<DraftController["saveFailure"]>(null)
   const statusRef = useRef<"editing" | "writing" | "closed">("editing")
   const isSaveCancelledRef = useRef(false)
+  const hasUnsavedPhotosRef = useRef(false)
   const { data: addedAttachments = unsavedAttachments } = useDatabaseQuery(
     ["draftAttachments", key],
     (executor) => listUnsavedAttachments(executor, key),
@@ -141,6 +144,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   async function saveValidValues(): Promise<string | null> {
     let recordId: string | null = null
     if (isSaveCancelledRef.current) {
+      hasUnsavedPhotosRef.current = false
       setSaveFailure("attachmentFailed")
     } else {
       await form.handleSubmit(async (input) => {
@@ -183,7 +187,7 @@ export function useDraftForm<Values extends FormValues, Input>({
 
   function submitForm(onSaved: SaveListener): void {
     if (statusRef.current !== "editing") return
-    isSaveCancelledRef.current = false
+    isSaveCancelledRef.current = hasUnsavedPhotosRef.current
     setSaveFailure(null)
     saveMutation.mutate(onSaved)
   }
@@ -213,6 +217,9 @@ export function useDraftForm<Values extends FormValues, Input>({
     persistDraft,
     reportAttachmentFailure: () => {
       isSaveCancelledRef.current = true
+    },
+    setHasUnsavedPhotos: (hasUnsavedPhotos) => {
+      hasUnsavedPhotosRef.current = hasUnsavedPhotos
     },
     discardDraft: discardMutation.mutate,
     markAttachmentRemoved,

@@ -77,6 +77,10 @@ export const diary: typeof english = {
       title: "Dieser Eintrag hat ungespeicherte Änderungen",
       message: "Speichern oder verwerfen Sie diese, bevor Sie unterschreiben.",
     },
+    markupDraft: {
+      title: "Ein Foto hat ungespeicherte Änderungen",
+      message: "Speichern oder verwerfen Sie diese, bevor Sie unterschreiben.",
+    },
     futureDate: {
       title: "Das Datum liegt in der Zukunft",
       message: "Korrigieren Sie das Datum oder unterschreiben Sie erst an diesem Tag.",

@@ -74,6 +74,10 @@ export const diary = {
       title: "This entry has unsaved changes",
       message: "Save or discard them before you sign.",
     },
+    markupDraft: {
+      title: "A photo has unsaved markup",
+      message: "Save or discard it before you sign.",
+    },
     futureDate: {
       title: "This entry is dated in the future",
       message: "Correct the date, or sign once that day has come.",

@@ -5,7 +5,7 @@ import { SigningRefusal } from "@/components/diary/signing-refusal"
 import { ScreenQueryBoundary } from "@/components/query/screen-query-boundary"
 import { RecordQueryBoundary } from "@/components/records/record-query-boundary"
 import type { DiaryEntry } from "@/domain/entities/diary-entry"
-import { useDiaryEntryQuery } from "@/hooks/diary/use-diary-queries"
+import { useDiaryEntryQuery, useMarkupDraftPhotoIdQuery } from "@/hooks/diary/use-diary-queries"
 import {
   useDiaryFormSessionQuery,
   useSignatureFormSessionQuery,
@@ -23,11 +23,15 @@ export function DiarySignatureScreen({ route }: StackScreenProps<"DiarySignature
 }
 
 function SignatureSession({ entry }: { entry: DiaryEntry }): ReactElement {
+  const markupDraftQuery = useMarkupDraftPhotoIdQuery(entry.id)
   const editSessionQuery = useDiaryFormSessionQuery(entry.projectId, entry.id)
   const signatureSessionQuery = useSignatureFormSessionQuery(entry)
   const today = useToday()
 
   if (entry.date > today) return <SigningRefusal entry={entry} reason="futureDate" />
+  if (markupDraftQuery.data) {
+    return <SigningRefusal entry={entry} reason="markupDraft" photoId={markupDraftQuery.data} />
+  }
   return (
     <ScreenQueryBoundary query={editSessionQuery}>
       {({ restoredDraft }) =>
