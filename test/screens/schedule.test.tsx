@@ -91,6 +91,16 @@ test("a start after the end moves the end along", async () => {
   expect(screen.getByRole("button", { name: "End" })).toHaveTextContent("Jun 1, 2027")
 })
 
+test("a phase that is postponed beyond its end keeps its duration", async () => {
+  await createPhaseFixture(context, projectId, { start: "2027-03-01", end: "2027-03-20" })
+  await openScheduleTab()
+  await pressButton("Roof")
+
+  await pickDate(context.adapters, "Start", "2027-06-01")
+
+  expect(screen.getByRole("button", { name: "End" })).toHaveTextContent("Jun 20, 2027")
+})
+
 test("an end before the start is refused", async () => {
   await openScheduleTab()
 

@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next"
 
 import { DateField } from "@/components/form/date-field"
 import { FormSection } from "@/components/form/form-section"
-import type { PhaseFormOutput, PhaseFormValues } from "@/domain/schedule/phase-form"
+import {
+  calculateEndDate,
+  type PhaseFormOutput,
+  type PhaseFormValues,
+} from "@/domain/schedule/phase-form"
 
 export interface PhaseDatesSectionProps {
   form: UseFormReturn<PhaseFormValues, unknown, PhaseFormOutput>
@@ -16,9 +20,9 @@ export function PhaseDatesSection({
   const { t } = useTranslation()
   const [isMilestone, startDate] = useWatch({ control, name: ["milestone", "start"] })
 
-  function moveEndAfterStart(start: string): void {
-    const end = getValues("end")
-    setValue("end", end < start ? start : end, { shouldValidate: true })
+  function moveEndAfterStart(newStart: string): void {
+    const end = calculateEndDate({ start: startDate, end: getValues("end") }, newStart)
+    setValue("end", end, { shouldValidate: true })
   }
 
   return (

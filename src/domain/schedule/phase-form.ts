@@ -1,8 +1,10 @@
 import { z } from "zod"
 
+import { addCalendarDays, countDaysBetween } from "@/domain/calendar-date"
 import type { SchedulePhase } from "@/domain/entities/schedule-phase"
 import { createRequiredNameField, optionalIdField, requiredDateField } from "@/domain/form-fields"
 import { COMPLETE_PERCENT } from "@/domain/schedule/phase-status"
+import type { DateRange } from "@/domain/schedule/timeline"
 
 /** Returns null unless `text` is empty or a whole percentage from 0 to 100. */
 function parsePercentDone(text: string): number | null {
@@ -51,4 +53,10 @@ export function buildPhaseFormValues(phase: SchedulePhase | null, today: string)
     percentDone: phase?.percentDone ? String(phase.percentDone) : "",
     isReached: phase?.percentDone === COMPLETE_PERCENT,
   }
+}
+
+/** Returns the end for a new start. A phase that is postponed beyond its end keeps its duration. */
+export function calculateEndDate({ start, end }: DateRange, newStart: string): string {
+  if (newStart <= end) return end
+  return addCalendarDays(newStart, Math.max(countDaysBetween(start, end), 0))
 }
