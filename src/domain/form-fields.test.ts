@@ -45,6 +45,13 @@ test("an e-mail address may have umlauts in its domain", () => {
   expect(optionalEmailField.parse("info@müller-bau.de ")).toBe("info@müller-bau.de")
 })
 
+test.each(["eva@gross,de", "eva@gross", "eva@gross.de.", "eva,b@gross.de"])(
+  "the e-mail address %s is refused",
+  (text) => {
+    expect(getErrorKey(optionalEmailField, text)).toBe("common.errors.emailInvalid")
+  },
+)
+
 test("an invalid amount names its cause", () => {
   expect(getErrorKey(createAmountField("de-DE"), "1,234")).toBe("common.errors.tooManyDecimals")
 })

@@ -44,8 +44,11 @@ export const optionalDateField = createOptionalField(requiredDateField)
 export const optionalNameField = createOptionalField(nameField)
 export const optionalLongTextField = createOptionalField(longTextField)
 export const optionalIdField = createOptionalField(z.string())
+
+/** Unlike zod's `unicodeEmail`, this requires a domain of dot-separated labels. */
+const EMAIL_PATTERN = /^[^\s@",;]+@[\p{L}\p{M}\d-]+(\.[\p{L}\p{M}\d-]+)+$/u
 export const optionalEmailField = createOptionalField(
-  nameField.regex(z.regexes.unicodeEmail, "common.errors.emailInvalid"),
+  nameField.regex(EMAIL_PATTERN, "common.errors.emailInvalid"),
 )
 
 export function createAmountField(locale: string): FieldSchema<number> {
