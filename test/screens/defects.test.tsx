@@ -150,3 +150,14 @@ test("a deleted defect leaves the list", async () => {
 
   expect(await screen.findByText("No defects yet")).toBeOnTheScreen()
 })
+
+test("an interrupted status action returns as that action", async () => {
+  await createDefectFixture(context, projectId)
+  await openDefect()
+  await pressButton("Mark fixed")
+  await restartWhileCameraIsOpen()
+
+  await pressButton("Unsaved comment or photo")
+
+  expect(await screen.findByRole("heading", { name: "Mark fixed" })).toBeOnTheScreen()
+})

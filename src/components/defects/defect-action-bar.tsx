@@ -30,7 +30,7 @@ export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement 
   return (
     <>
       {sheetAction === null ? (
-        <UnsavedCommentRow defect={defect} onPress={() => setSheetAction("comment")} />
+        <UnsavedCommentRow defect={defect} onPress={setSheetAction} />
       ) : (
         <DefectEventSheet
           defect={defect}
@@ -64,7 +64,9 @@ export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement 
 function UnsavedCommentRow({
   defect,
   onPress,
-}: DefectActionBarProps & { onPress: () => void }): ReactElement | null {
+}: DefectActionBarProps & {
+  onPress: (action: DefectAction | "comment") => void
+}): ReactElement | null {
   const { t } = useTranslation()
   const session = useDefectEventSessionQuery(defect).data
   if (!session?.restoredDraft) return null
@@ -73,7 +75,7 @@ function UnsavedCommentRow({
       icon={PencilLine}
       label={t("defects.unsavedComment")}
       className="border-t border-border"
-      onPress={onPress}
+      onPress={() => onPress(session.savedValues.action)}
     />
   )
 }

@@ -24,7 +24,7 @@ export interface DefectEventSheetProps {
 export function DefectEventSheet(props: DefectEventSheetProps): ReactElement {
   const { defect, action, onClose } = props
   const { t } = useTranslation()
-  const sessionQuery = useDefectEventSessionQuery(defect)
+  const sessionQuery = useDefectEventSessionQuery(defect, action)
   const title = action === "comment" ? t("defects.addComment") : t(`defects.actions.${action}`)
   return (
     <DraftFormSheet title={title} query={sessionQuery} onClose={onClose}>

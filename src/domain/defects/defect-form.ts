@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { DEFECT_ACTIONS } from "@/domain/defects/defect-status"
 import type { Defect } from "@/domain/entities/defect"
 import { pinPlacementSchema, type PinPlacement } from "@/domain/entities/drawing"
 import {
@@ -24,7 +25,10 @@ export const defectFormSchema = z.object({
 export type DefectFormValues = z.input<typeof defectFormSchema>
 export type DefectFormInput = z.output<typeof defectFormSchema>
 
-export const defectEventFormSchema = z.object({ comment: optionalLongTextField })
+export const defectEventFormSchema = z.object({
+  action: z.enum([...DEFECT_ACTIONS, "comment"]),
+  comment: optionalLongTextField,
+})
 export type DefectEventFormValues = z.input<typeof defectEventFormSchema>
 
 export function buildNewDefectFormValues(pin: PinPlacement | null): DefectFormValues {

@@ -1,6 +1,6 @@
 import { OPEN_DEFECT_STATUSES, type Defect, type DefectStatus } from "@/domain/entities/defect"
 
-const DEFECT_ACTIONS = ["start", "mark_fixed", "reopen", "accept"] as const
+export const DEFECT_ACTIONS = ["start", "mark_fixed", "reopen", "accept"] as const
 export type DefectAction = (typeof DEFECT_ACTIONS)[number]
 
 interface DefectTransition {

@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query"
 
 import { findCompany } from "@/database/repositories/company-repository"
 import { getDefect } from "@/database/repositories/defect-repository"
+import { findDraft } from "@/database/repositories/draft-repository"
 import { EMPTY_DEFECT_FILTER } from "@/domain/defects/defect-filter"
 import {
   buildDefectFormValues,
@@ -9,7 +10,10 @@ import {
   type DefectEventFormValues,
   type DefectFormValues,
 } from "@/domain/defects/defect-form"
+import { listAllowedActions } from "@/domain/defects/defect-status"
+import { buildDraftKey } from "@/domain/drafts"
 import type { Defect } from "@/domain/entities/defect"
+import type { DraftIdentity } from "@/domain/entities/draft"
 import type { PinPlacement } from "@/domain/entities/drawing"
 import { useFormSessionQuery, type FormSession } from "@/hooks/drafts/use-form-session-query"
 
@@ -35,12 +39,20 @@ export function useDefectFormSessionQuery(
   )
 }
 
-/** A defect's status actions and its comment action share one draft. */
-export function useDefectEventSessionQuery({
-  id,
-  projectId,
-}: Defect): UseQueryResult<FormSession<DefectEventFormValues>> {
-  return useFormSessionQuery({ formName: "defect_event", projectId, recordId: id }, () => ({
-    comment: "",
-  }))
+/**
+ * A defect's status actions and its comment action share one draft. Without `action`, the session has
+ * the action of that draft, as long as the defect's status allows it.
+ */
+export function useDefectEventSessionQuery(
+  { id, projectId, status }: Defect,
+  action?: DefectEventFormValues["action"],
+): UseQueryResult<FormSession<DefectEventFormValues>> {
+  const identity: DraftIdentity = { formName: "defect_event", projectId, recordId: id }
+  return useFormSessionQuery(identity, async (executor): Promise<DefectEventFormValues> => {
+    const draft = await findDraft(executor, buildDraftKey(identity))
+    const draftAction = listAllowedActions(status).find(
+      (allowedAction) => allowedAction === draft?.editedValues.action,
+    )
+    return { action: action ?? draftAction ?? "comment", comment: "" }
+  })
 }
