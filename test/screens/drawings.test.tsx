@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
+import { DRAWING_MARGIN } from "@/components/drawings/use-drawing-zoom"
 import { PdfRasterizerError } from "@/device/pdf-rasterizer"
 import { createTestContext, type TestContext } from "@test/create-test-context"
 import { createCompanyFixture } from "@test/fixtures/company-fixtures"
@@ -26,9 +27,12 @@ beforeEach(async () => {
   projectId = await createProjectFixture(context)
 })
 
-/** Lays the canvas out so that the drawing is 400 by 300 with a margin of 16. */
+/** Lays the canvas out so that the drawing is 400 by 300. */
 async function measureCanvas() {
-  const layout = { width: 432, height: 332 }
+  const layout = {
+    width: 400 + 2 * DRAWING_MARGIN.horizontal,
+    height: 300 + 2 * DRAWING_MARGIN.vertical,
+  }
   await fireEvent(await screen.findByTestId("drawing-canvas"), "layout", {
     nativeEvent: { layout },
   })
@@ -37,7 +41,11 @@ async function measureCanvas() {
 async function tapDrawing(x: number, y: number) {
   // GestureDetector applies the handlers of the last render asynchronously.
   await act(() => new Promise(setImmediate))
-  const tapEvent = { state: State.ACTIVE, x: x + 16, y: y + 16 }
+  const tapEvent = {
+    state: State.ACTIVE,
+    x: x + DRAWING_MARGIN.horizontal,
+    y: y + DRAWING_MARGIN.vertical,
+  }
   await act(() => fireGestureHandler(getByGestureTestId("drawing-tap"), [tapEvent]))
 }
 

@@ -39,7 +39,7 @@ export interface DrawingCanvasProps {
 /** Fills the available space with a drawing that can be pinched, panned and tapped. */
 export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
   const [containerSize, handleLayout] = useLayoutSize()
-  const hasRoom = Math.min(containerSize.width, containerSize.height) > 2 * DRAWING_MARGIN
+  const hasRoom = Math.min(containerSize.width, containerSize.height) > 2 * DRAWING_MARGIN.vertical
 
   return (
     <View
@@ -64,8 +64,8 @@ function ZoomableDrawing({
   const drawingSize = useMemo(
     () =>
       fitContainer(widthPixels / heightPixels, {
-        width: containerSize.width - 2 * DRAWING_MARGIN,
-        height: containerSize.height - 2 * DRAWING_MARGIN,
+        width: containerSize.width - 2 * DRAWING_MARGIN.horizontal,
+        height: containerSize.height - 2 * DRAWING_MARGIN.vertical,
       }),
     [widthPixels, heightPixels, containerSize],
   )
@@ -111,7 +111,14 @@ function ZoomableDrawing({
             longPressDuration={MAX_PRESS_DURATION_MS}
             onUpdate={onUpdate}
           >
-            <View testID="drawing-page" style={{ ...drawingSize, margin: DRAWING_MARGIN }}>
+            <View
+              testID="drawing-page"
+              style={{
+                ...drawingSize,
+                marginHorizontal: DRAWING_MARGIN.horizontal,
+                marginVertical: DRAWING_MARGIN.vertical,
+              }}
+            >
               <DrawingImage drawing={drawing} />
               {children(zoom)}
             </View>

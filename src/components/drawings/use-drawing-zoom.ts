@@ -15,8 +15,8 @@ const ZOOM_FACTOR = 2
 /** The distance on screen that the drawing moves between two updates of the viewport. */
 const VIEWPORT_STEP_LENGTH = 120
 
-/** Zooms with the drawing, so that its edges can be panned clear of the controls. */
-export const DRAWING_MARGIN = 16
+/** Keeps the fitted drawing clear of the controls above and below it, and zooms with the drawing. */
+export const DRAWING_MARGIN = { horizontal: 16, vertical: 72 }
 
 export interface DrawingZoom {
   /** Changes in steps, with a scale that is a power of two, so a gesture causes few renders. */
@@ -89,7 +89,10 @@ export function useDrawingZoom(containerSize: Size, drawingSize: Size): DrawingZ
   }
 
   function zoomTo(toScale: number, center?: Point): void {
-    const childPoint = center && { x: center.x + DRAWING_MARGIN, y: center.y + DRAWING_MARGIN }
+    const childPoint = center && {
+      x: center.x + DRAWING_MARGIN.horizontal,
+      y: center.y + DRAWING_MARGIN.vertical,
+    }
     zoomRef.current?.zoom(toScale, childPoint)
   }
 
