@@ -1,6 +1,7 @@
 import { buildMarkupGraphic } from "@/domain/attachments/markup-graphic"
 import type { Photo } from "@/domain/attachments/photo"
 import type { PixelSize } from "@/domain/drawings/drawing-image"
+import { convertPositionToPoint } from "@/domain/drawings/drawing-viewport"
 import type { PinPosition } from "@/domain/entities/drawing"
 import {
   createColumns,
@@ -11,7 +12,7 @@ import {
   type Block,
 } from "@/formats/pdf/blocks"
 import { html, type Html } from "@/formats/pdf/html"
-import type { Size } from "@/domain/geometry"
+import { calculateDistance, type Size } from "@/domain/geometry"
 import { renderVectorGraphic } from "@/formats/pdf/shapes"
 import { COLORS, PAGE_WIDTH_PX, type ColorName } from "@/formats/pdf/styles"
 import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
@@ -21,6 +22,7 @@ export const MAX_TILE_HEIGHT_PX = 293
 const PLACEHOLDER_SIZE: Size = { width: 220, height: 165 }
 const TILE_GAP_PX = 10
 const MIN_PIN_RADIUS_PX = 10
+const MIN_PIN_DISTANCE_PX = 16
 const PIN_RADIUS_PER_DIGIT_PX = 4
 
 export interface Figure {
@@ -83,6 +85,22 @@ function renderPin({ xFraction, yFraction, number, color }: PinMarker, size: Siz
   const radius = Math.max(MIN_PIN_RADIUS_PX, String(number).length * PIN_RADIUS_PER_DIGIT_PX)
   const circle = html`<circle cx="${x}" cy="${y}" r="${radius}" fill="${COLORS[color]}" />`
   return html`<g class="pin">${circle}<text x="${x}" y="${y}" dy="0.35em">${number}</text></g>`
+}
+
+/** Returns the pins whose number a later pin covers in a figure of the page's width. */
+export function listCoveredPins(
+  imageSize: PixelSize,
+  maxHeightPx: number,
+  pins: PinMarker[],
+): PinMarker[] {
+  const size = fitImage(imageSize, { width: PAGE_WIDTH_PX, height: maxHeightPx })
+  const centers = pins.map((pin) => convertPositionToPoint(pin, size))
+  return pins.filter((pin, index) => {
+    const center = convertPositionToPoint(pin, size)
+    return centers
+      .slice(index + 1)
+      .some((laterCenter) => calculateDistance(center, laterCenter) < MIN_PIN_DISTANCE_PX)
+  })
 }
 
 export function createDrawingFigure(

@@ -5,13 +5,18 @@ import type { DefectStatus } from "@/domain/entities/defect"
 import { joinTexts } from "@/domain/join-texts"
 import { listPinnedDrawings } from "@/domain/reports/image-selection"
 import { CAPTION_STYLE, createText } from "@/formats/pdf/text-blocks"
-import type { Block } from "@/formats/pdf/blocks"
-import { createDrawingFigure, MAX_TILE_HEIGHT_PX } from "@/formats/pdf/image-blocks"
+import { createStack, type Block } from "@/formats/pdf/blocks"
+import {
+  createDrawingFigure,
+  listCoveredPins,
+  MAX_TILE_HEIGHT_PX,
+} from "@/formats/pdf/image-blocks"
 import { addSectionTitle, createChapter, createSection, type Section } from "@/formats/pdf/sections"
 import type { ColorName } from "@/formats/pdf/styles"
 import type { ReportContext } from "@/formats/reports/report-context"
 
-const OVERVIEW_HEIGHT_PX = 480
+const OVERVIEW_HEIGHT_PX = 780
+const NOTE_GAP_PX = 4
 
 export const DEFECT_STATUS_COLORS: Record<DefectStatus, ColorName> = {
   open: "warning",
@@ -52,7 +57,16 @@ function createOverviewSection(
     caption: null,
   }
   const imageSize = getDrawingSize(drawing)
-  const content = createDrawingFigure(figure, imageSize, OVERVIEW_HEIGHT_PX, markers)
+  const numbers = listCoveredPins(imageSize, OVERVIEW_HEIGHT_PX, markers)
+    .map(({ number }) => number)
+    .join(", ")
+  const content = createStack(
+    [
+      createDrawingFigure(figure, imageSize, OVERVIEW_HEIGHT_PX, markers),
+      createText(numbers === "" ? null : t("reports.pdf.coveredPins", { numbers }), CAPTION_STYLE),
+    ],
+    NOTE_GAP_PX,
+  )
   return addSectionTitle(drawing.title, createSection(content))
 }
 

@@ -43,6 +43,7 @@ export const reports: typeof english = {
     photoMissing: "Die Fotodatei fehlt oder ist beschädigt",
     drawing: "Plan: {{title}}",
     drawings: "Pläne",
+    coveredPins: "Von einer anderen Markierung verdeckt: {{numbers}}",
     drawingsNote: "Jede Markierung zeigt die Nummer ihres Mangels.",
     drawingMissing: "Die Plandatei fehlt oder ist beschädigt",
     omittedExcerpt: "Im Plan „{{title}}“ markiert. Der Ausschnitt ist hier nicht abgedruckt.",

@@ -37,6 +37,7 @@ export const reports = {
     photoMissing: "The photo file is missing or damaged",
     drawing: "Plan: {{title}}",
     drawings: "Plans",
+    coveredPins: "Covered by another pin: {{numbers}}",
     drawingsNote: "Each pin shows the number of its defect.",
     drawingMissing: "The plan file is missing or damaged",
     omittedExcerpt: "Pinned on the plan “{{title}}”. The excerpt is not printed here.",

@@ -223,6 +223,13 @@ describe("pins", () => {
     expect(listPrintedPins(html).filter((pin) => pin.number === 103)).toHaveLength(1)
   })
 
+  test("a pin under another one is named below the plan", async () => {
+    await createPinnedDefect(drawingId)
+    await createPinnedDefect(drawingId)
+
+    expect(await printHtml()).toContain("Covered by another pin: 3<")
+  })
+
   test("the ninth plan is named as not printed", async () => {
     for (let level = 1; level <= 9; level += 1) {
       const drawing = { title: `Level ${level}`, widthPixels: 400, heightPixels: 300 }
