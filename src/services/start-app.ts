@@ -60,8 +60,7 @@ export async function startApp(adapters: DeviceAdapters): Promise<StartupResult>
     for (const directory of ADAPTER_DIRECTORIES) await deleteCacheDirectory(fileStore, directory)
 
     // The app must open even when these two steps fail.
-    const { pendingPhotoTarget } = settings
-    const photoFailures = await recoverPendingPhotos(context, pendingPhotoTarget).catch(() => [])
+    const photoFailures = await recoverPendingPhotos(context).catch(() => [])
     const interruptedDraft = await findInterruptedDraft(database, settings).catch(() => null)
     return { context, settings, interruptedDraft, photoFailures }
   } catch (error) {

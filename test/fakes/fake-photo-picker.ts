@@ -33,8 +33,15 @@ export class FakePhotoPicker implements PhotoPicker {
     return this.dequeuePick()
   }
 
+  /** Like Android, returns a copy of the camera's file and leaves that file in place. */
   async getPendingPhotos(): Promise<PickedPhoto[]> {
-    return this.pendingPhotos.splice(0)
+    const copies: PickedPhoto[] = []
+    for (const { uri, takenAt } of this.pendingPhotos.splice(0)) {
+      const copyUri = uri.replace(".jpeg", "-copy.jpeg")
+      await this.fileStore.copyFile(uri, copyUri)
+      copies.push({ uri: copyUri, takenAt })
+    }
+    return copies
   }
 
   queuePhoto(photo: FakePhoto = {}): void {

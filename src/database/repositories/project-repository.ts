@@ -1,6 +1,7 @@
 import { desc, eq, ne } from "drizzle-orm"
 
 import type { Executor, Transaction } from "@/database/database"
+import { getSettings, updateSettings } from "@/database/repositories/settings-repository"
 import { projects } from "@/database/schema/projects"
 import type { Currency } from "@/domain/currency"
 import type { Project, ProjectInput } from "@/domain/entities/project"
@@ -67,6 +68,10 @@ export async function setCurrencyOfAllProjects(
     .where(ne(projects.currency, currency))
 }
 
-export async function deleteProject({ executor }: Transaction, projectId: string): Promise<void> {
-  await executor.delete(projects).where(eq(projects.id, projectId))
+export async function deleteProject(transaction: Transaction, projectId: string): Promise<void> {
+  await transaction.executor.delete(projects).where(eq(projects.id, projectId))
+  const { pendingPhotoTarget } = await getSettings(transaction.executor)
+  if (pendingPhotoTarget?.projectId === projectId) {
+    await updateSettings(transaction, { pendingPhotoTarget: null })
+  }
 }

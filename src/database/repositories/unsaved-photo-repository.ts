@@ -5,14 +5,21 @@ import { unsavedPhotos } from "@/database/schema/unsaved-photos"
 import type { UnsavedPhoto } from "@/domain/attachments/unsaved-photo"
 import { buildStandaloneTarget } from "@/domain/standalone-target"
 
+function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf("/") + 1)
+}
+
 /** Returns the photos in the order in which they were picked. One without a draft is standalone. */
-export async function listUnsavedPhotos(executor: Executor): Promise<UnsavedPhoto[]> {
+export async function listUnsavedPhotos(
+  executor: Executor,
+  pickerDirectoryUri: string,
+): Promise<UnsavedPhoto[]> {
   const rows = await executor
     .select()
     .from(unsavedPhotos)
     .orderBy(sql`rowid`)
-  return rows.map(({ uri, takenAt, target, projectId, draftKey }) => ({
-    uri,
+  return rows.map(({ fileName, takenAt, target, projectId, draftKey }) => ({
+    uri: pickerDirectoryUri + fileName,
     takenAt,
     target: draftKey === null ? buildStandaloneTarget(projectId, "photo") : target,
   }))
@@ -22,17 +29,17 @@ export async function insertUnsavedPhotos(
   { executor }: Transaction,
   photos: UnsavedPhoto[],
 ): Promise<void> {
-  for (const photo of photos) {
-    const { projectId, draftKey } = photo.target
+  for (const { uri, takenAt, target } of photos) {
+    const { projectId, draftKey } = target
     await executor
       .insert(unsavedPhotos)
-      .values({ ...photo, projectId, draftKey })
+      .values({ fileName: getFileName(uri), takenAt, target, projectId, draftKey })
       .onConflictDoNothing()
   }
 }
 
 export async function deleteUnsavedPhoto({ executor }: Transaction, uri: string): Promise<void> {
-  await executor.delete(unsavedPhotos).where(eq(unsavedPhotos.uri, uri))
+  await executor.delete(unsavedPhotos).where(eq(unsavedPhotos.fileName, getFileName(uri)))
 }
 
 export async function deleteAllUnsavedPhotos({ executor }: Transaction): Promise<void> {

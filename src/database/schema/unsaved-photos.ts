@@ -3,7 +3,8 @@ import { sqliteTable, text } from "drizzle-orm/sqlite-core"
 import type { AttachmentTarget } from "@/domain/entities/attachment"
 
 export const unsavedPhotos = sqliteTable("unsaved_photos", {
-  uri: text().primaryKey(),
+  /** Not a URI, because the path of the cache directory changes when iOS updates the app. */
+  fileName: text().primaryKey(),
   takenAt: text(),
   target: text({ mode: "json" }).$type<AttachmentTarget>().notNull(),
   projectId: text().notNull(),

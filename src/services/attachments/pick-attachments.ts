@@ -1,7 +1,4 @@
-import {
-  deleteUnsavedPhoto,
-  insertUnsavedPhotos,
-} from "@/database/repositories/unsaved-photo-repository"
+import { deleteUnsavedPhoto } from "@/database/repositories/unsaved-photo-repository"
 import type { UnsavedPhoto } from "@/domain/attachments/unsaved-photo"
 import type { Attachment, AttachmentTarget } from "@/domain/entities/attachment"
 import { addDocument, addPhoto } from "@/services/attachments/add-attachment"
@@ -9,12 +6,8 @@ import {
   classifyAttachmentError,
   type AttachmentFailure,
 } from "@/services/attachments/attachment-error"
-import {
-  pickDocument,
-  pickPhotos,
-  runWithPendingTarget,
-  type AttachmentSource,
-} from "@/services/attachments/pickers"
+import { runWithPendingTarget } from "@/services/attachments/pending-pick"
+import { pickDocument, pickPhotos, type AttachmentSource } from "@/services/attachments/pickers"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
 
@@ -31,21 +24,12 @@ export interface PickResult {
   failures: PickFailure[]
 }
 
-/**
- * Stores each photo in its own transaction, so that one failure does not affect the others. It
- * records them all first, so that the next launch finds those that this process does not store.
- */
+/** Stores each photo in its own transaction, so that one failure does not affect the others. */
 export async function addPhotos(
   context: ServiceContext,
   unsavedPhotos: UnsavedPhoto[],
 ): Promise<PickResult> {
   const result: PickResult = { attachments: [], failures: [] }
-  if (unsavedPhotos.length === 0) return result
-
-  const { database } = context
-  await ignoreFailure(
-    database.runTransaction((transaction) => insertUnsavedPhotos(transaction, unsavedPhotos)),
-  )
   for (const unsavedPhoto of unsavedPhotos) {
     try {
       result.attachments.push(await addPhoto(context, unsavedPhoto.target, unsavedPhoto))
@@ -56,7 +40,7 @@ export async function addPhotos(
       } else {
         result.failures.push({ reason })
         await ignoreFailure(
-          database.runTransaction((transaction) =>
+          context.database.runTransaction((transaction) =>
             deleteUnsavedPhoto(transaction, unsavedPhoto.uri),
           ),
         )
@@ -66,25 +50,44 @@ export async function addPhotos(
   return result
 }
 
+function pickAndAddDocument(
+  context: ServiceContext,
+  target: AttachmentTarget,
+): Promise<PickResult> {
+  return runWithPendingTarget(context, target, async () => {
+    const pickedDocument = await pickDocument(context.adapters)
+    const attachments = pickedDocument ? [await addDocument(context, target, pickedDocument)] : []
+    return { attachments, failures: [] }
+  })
+}
+
+async function pickAndAddPhotos(
+  context: ServiceContext,
+  target: AttachmentTarget,
+  source: "camera" | "gallery",
+): Promise<PickResult> {
+  async function pickUnsavedPhotos(): Promise<UnsavedPhoto[]> {
+    const photos = await pickPhotos(context.adapters, source)
+    return photos.map((photo) => ({ ...photo, target }))
+  }
+  const unsavedPhotos = await runWithPendingTarget(
+    context,
+    target,
+    pickUnsavedPhotos,
+    (photos) => photos,
+  )
+  return addPhotos(context, unsavedPhotos)
+}
+
 /** Opens a picker and stores its result. Never rejects. */
 export async function pickAttachments(
   context: ServiceContext,
   target: AttachmentTarget,
   source: AttachmentSource,
 ): Promise<PickResult> {
-  async function pickAndStore(): Promise<PickResult> {
-    if (source === "files") {
-      const pickedDocument = await pickDocument(context.adapters)
-      const attachments = pickedDocument ? [await addDocument(context, target, pickedDocument)] : []
-      return { attachments, failures: [] }
-    }
-    const photos = await pickPhotos(context.adapters, source)
-    const unsavedPhotos = photos.map((photo) => ({ ...photo, target }))
-    return addPhotos(context, unsavedPhotos)
-  }
-
   try {
-    return await runWithPendingTarget(context, target, pickAndStore)
+    if (source === "files") return await pickAndAddDocument(context, target)
+    return await pickAndAddPhotos(context, target, source)
   } catch (error) {
     return { attachments: [], failures: [{ reason: classifyAttachmentError(error) }] }
   }

@@ -1,11 +1,7 @@
-import { updateSettings } from "@/database/repositories/settings-repository"
 import type { DeviceAdapters } from "@/device/device-adapters"
 import type { PickedDocument } from "@/device/document-picker"
 import type { PickedPhoto } from "@/device/photo-picker"
-import type { AttachmentTarget } from "@/domain/entities/attachment"
 import { AttachmentError } from "@/services/attachments/attachment-error"
-import { ignoreFailure } from "@/services/ignore-failure"
-import type { ServiceContext } from "@/services/service-context"
 
 export const ATTACHMENT_SOURCES = ["camera", "gallery", "files"] as const
 export type AttachmentSource = (typeof ATTACHMENT_SOURCES)[number]
@@ -34,27 +30,4 @@ export async function pickPhotos(
 /** Returns null when the user cancels. Rejects with an `AttachmentError`. */
 export function pickDocument({ documentPicker }: DeviceAdapters): Promise<PickedDocument | null> {
   return documentPicker.pickDocument().catch(throwPickerError)
-}
-
-export function setPendingPhotoTarget(
-  { database }: ServiceContext,
-  pendingPhotoTarget: AttachmentTarget | null,
-): Promise<void> {
-  return database.runTransaction((transaction) =>
-    updateSettings(transaction, { pendingPhotoTarget }),
-  )
-}
-
-/** Records `target` while `callback` runs, for `recoverPendingPhotos` to read after process death. */
-export async function runWithPendingTarget<Result>(
-  context: ServiceContext,
-  target: AttachmentTarget,
-  callback: () => Promise<Result>,
-): Promise<Result> {
-  await setPendingPhotoTarget(context, target)
-  try {
-    return await callback()
-  } finally {
-    await ignoreFailure(setPendingPhotoTarget(context, null))
-  }
 }

@@ -1,8 +1,10 @@
 import { deleteDraft, saveDraft } from "@/database/repositories/draft-repository"
 import { deleteProject } from "@/database/repositories/project-repository"
+import { listUnsavedPhotos } from "@/database/repositories/unsaved-photo-repository"
 import type { AttachmentTarget } from "@/domain/entities/attachment"
+import { buildStandaloneTarget } from "@/domain/standalone-target"
+import { startPick } from "@/services/attachments/pending-pick"
 import { addPhotos, pickAttachments } from "@/services/attachments/pick-attachments"
-import { setPendingPhotoTarget } from "@/services/attachments/pickers"
 import { discardUnsavedPhotos } from "@/services/attachments/recover-pending-photos"
 import { startApp } from "@/services/start-app"
 import { createTestContext, type TestContext } from "@test/create-test-context"
@@ -50,7 +52,7 @@ async function restartAndRetry() {
 }
 
 async function leaveCameraOpen() {
-  await setPendingPhotoTarget(context, target)
+  await startPick(context, target)
   context.adapters.photoPicker.queueInterruptedPhoto()
   void context.adapters.photoPicker.takePhoto()
 }
@@ -76,6 +78,34 @@ test("a photo survives process death during its conversion", async () => {
   await restartAndRetry()
 
   expect(listAttachmentOwners()).toEqual([["defect", DRAFT_KEY]])
+})
+
+test("the result of an open camera is stored once", async () => {
+  await leaveCameraOpen()
+
+  await restartAndRetry()
+
+  expect(listAttachmentOwners()).toEqual([["defect", DRAFT_KEY]])
+})
+
+test("the empty file of a camera that took no photo is not offered", async () => {
+  const { fileStore } = context.adapters
+  await startPick(context, target)
+  fileStore.setFileBytes(`${fileStore.cacheDirectoryUri}ImagePicker/empty.jpg`, new Uint8Array())
+
+  const { photoFailures } = await startApp(context.adapters)
+
+  expect(photoFailures).toEqual([])
+})
+
+test("an unsaved photo is found after the cache directory has moved", async () => {
+  await takePhotoWithFailedWrite()
+
+  const photos = await context.database.runRead((executor) =>
+    listUnsavedPhotos(executor, "file:///new/"),
+  )
+
+  expect(photos).toMatchObject([{ uri: "file:///new/photo-1.jpeg" }])
 })
 
 test("the result of an open camera survives a launch with full storage", async () => {
@@ -105,6 +135,25 @@ test("a stored photo is not added again when the picker's copy remains", async (
   context.adapters.photoPicker.queuePhoto()
   jest.spyOn(context.adapters.fileStore, "deleteFile").mockRejectedValue(new Error("EIO"))
   await pickAttachments(context, target, "camera")
+
+  await restartAndRetry()
+
+  expect(listAttachmentOwners()).toHaveLength(1)
+})
+
+test("a stored photo is not added again after process death before its copy is deleted", async () => {
+  const { photoPicker, fileStore } = context.adapters
+  photoPicker.queuePhoto()
+  const deleteFile = jest.spyOn(fileStore, "deleteFile")
+  await new Promise<void>((resolve) => {
+    deleteFile.mockImplementation(async (uri) => {
+      if (!uri.includes("ImagePicker/")) return
+      resolve()
+      await new Promise(() => {})
+    })
+    void pickAttachments(context, target, "camera")
+  })
+  deleteFile.mockRestore()
 
   await restartAndRetry()
 
@@ -156,17 +205,40 @@ test("a discarded photo is not offered at the next launch", async () => {
   expect(photoFailures).toEqual([])
 })
 
-test("a photo survives a restart when the database filled up while the camera was open", async () => {
-  const { photoPicker, sqlDriver } = context.adapters
-  photoPicker.queuePhoto()
-  sqlDriver.interceptor = async (statement) => {
-    const isFull = photoPicker.openedSources.length > 0
-    if (isFull && statement.startsWith("insert")) throw new Error("database or disk is full")
-  }
-  await pickAttachments(context, target, "camera")
+describe("a photo that was taken while the database filled up", () => {
+  beforeEach(async () => {
+    const { photoPicker, sqlDriver } = context.adapters
+    photoPicker.queuePhoto()
+    sqlDriver.interceptor = async (statement) => {
+      const isFull = photoPicker.openedSources.length > 0
+      if (isFull && statement.startsWith("insert")) throw new Error("database or disk is full")
+    }
+    await pickAttachments(context, target, "camera")
+    sqlDriver.interceptor = async () => {}
+  })
 
-  sqlDriver.interceptor = async () => {}
-  await restartAndRetry()
+  test("survives a restart", async () => {
+    await restartAndRetry()
 
-  expect(listAttachmentOwners()).toEqual([["defect", DRAFT_KEY]])
+    expect(listAttachmentOwners()).toEqual([["defect", DRAFT_KEY]])
+  })
+
+  test("survives a later pick and a restart", async () => {
+    context.adapters.photoPicker.queuePhoto()
+    await pickAttachments(context, target, "camera")
+
+    await restartAndRetry()
+
+    expect(listAttachmentOwners()).toHaveLength(2)
+  })
+
+  test("does not block a later pick once its project is deleted", async () => {
+    await context.runWrite((transaction) => deleteProject(transaction, target.projectId))
+    const otherTarget = buildStandaloneTarget(await createProjectFixture(context), "photo")
+    context.adapters.photoPicker.queuePhoto()
+
+    await pickAttachments(context, otherTarget, "camera")
+
+    expect(listAttachmentOwners()).toEqual([["project", null]])
+  })
 })

@@ -1,10 +1,6 @@
 import { buildStandaloneTarget } from "@/domain/standalone-target"
-import {
-  pickDocument,
-  pickPhotos,
-  runWithPendingTarget,
-  type AttachmentSource,
-} from "@/services/attachments/pickers"
+import { runWithPendingTarget } from "@/services/attachments/pending-pick"
+import { pickDocument, pickPhotos, type AttachmentSource } from "@/services/attachments/pickers"
 import { addDrawingsFromPhotos } from "@/services/drawings/add-drawings-from-photos"
 import {
   importDrawingFile,

@@ -53,7 +53,7 @@ CREATE TABLE drafts (
 CREATE INDEX drafts_by_record ON drafts (record_id);
 
 CREATE TABLE unsaved_photos (
-  uri TEXT PRIMARY KEY,
+  file_name TEXT PRIMARY KEY,
   taken_at TEXT,
   target TEXT NOT NULL,
   project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
