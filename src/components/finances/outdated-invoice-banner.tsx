@@ -14,21 +14,24 @@ import { useFormatters } from "@/hooks/use-formatters"
 export interface OutdatedInvoiceBannerProps {
   invoice: InvoiceInput
   billedInvoices: SeriesInvoice[]
+  creditNotes: InvoiceInput[]
   currency: string
   onRecalculate: () => void
 }
 
-/** Renders nothing while `invoice` adds up to its cumulative net. */
+/** Renders nothing while `invoice` adds up to its cumulative net, or is cancelled. */
 export function OutdatedInvoiceBanner({
   invoice,
   billedInvoices,
+  creditNotes,
   currency,
   onRecalculate,
 }: OutdatedInvoiceBannerProps): ReactElement | null {
   const { t } = useTranslation()
   const { formatMoney } = useFormatters()
   const { cumulativeNetCents } = invoice
-  if (cumulativeNetCents === null || !isInvoiceOutdated(invoice, billedInvoices)) return null
+  if (cumulativeNetCents === null || !isInvoiceOutdated(invoice, billedInvoices, creditNotes))
+    return null
 
   return (
     <Banner

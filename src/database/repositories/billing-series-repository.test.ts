@@ -7,6 +7,7 @@ import {
   listProjectInvoices,
 } from "@/database/repositories/calculated-invoice-repository"
 import { deleteCompany } from "@/database/repositories/company-repository"
+import { findInvoiceWithRelations } from "@/database/repositories/invoice-lookup-repository"
 import { deleteTrade } from "@/database/repositories/trade-repository"
 import {
   deleteInvoice,
@@ -278,6 +279,18 @@ describe("a linked credit note", () => {
     await creditInvoice(firstId, 1_000_000)
 
     expect(await listOutdatedIds()).toEqual([secondId])
+  })
+
+  test("for a whole invoice keeps that invoice from being flagged", async () => {
+    const firstId = await saveCumulativeInvoice(1_000_000)
+    const secondId = await saveCumulativeInvoice(2_500_000)
+
+    await creditInvoice(firstId, 1_000_000)
+    await creditInvoice(secondId, 1_500_000)
+
+    expect(
+      await context.database.runRead((executor) => findInvoiceWithRelations(executor, secondId)),
+    ).toMatchObject({ isOutdated: false })
   })
 
   test("for part of a progress invoice leaves the subtraction unchanged", async () => {

@@ -5,6 +5,7 @@ import { INVOICE_ORDER } from "@/database/repositories/calculated-invoice-reposi
 import { invoices } from "@/database/schema/finances"
 import type { Invoice } from "@/domain/entities/invoice"
 import {
+  isInvoiceCancelled,
   listBilledInvoices,
   listOutdatedInvoices,
   type SeriesInvoice,
@@ -13,11 +14,11 @@ import { groupByKey } from "@/domain/group-by-key"
 
 type SeriesFields = Pick<Invoice, "projectId" | "companyId" | "tradeId" | "invoiceDate">
 
-/** An invoice is cancelled when credit notes from outside its series offset its whole gross. */
-const IS_NOT_CANCELLED = sql`${invoices.grossCents} + (
-  select sum(credit_note.gross_cents) from ${invoices} as credit_note
-  where credit_note.credited_invoice_id = ${invoices.id} and credit_note.billing_series_id is null
-) is not 0`
+/** A credit note's stored gross is negative. */
+const CREDITED_CENTS = sql<number>`(
+  select coalesce(-sum(credit_note.gross_cents), 0) from ${invoices} as credit_note
+  where credit_note.credited_invoice_id = ${invoices}.id and credit_note.billing_series_id is null
+)`
 
 /**
  * Returns the series that the invoice is saved into, or null when it starts one. It stays in its own
@@ -58,7 +59,7 @@ async function selectSeriesInvoices(
   executor: Executor,
   condition: SQL | undefined,
 ): Promise<(SeriesInvoice & Pick<Invoice, "billingSeriesId">)[]> {
-  return executor
+  const rows = await executor
     .select({
       id: invoices.id,
       billingSeriesId: invoices.billingSeriesId,
@@ -67,10 +68,13 @@ async function selectSeriesInvoices(
       number: invoices.number,
       cumulativeNetCents: invoices.cumulativeNetCents,
       totalNetCents: invoices.totalNetCents,
+      grossCents: invoices.grossCents,
+      creditedCents: CREDITED_CENTS,
     })
     .from(invoices)
-    .where(and(condition, IS_NOT_CANCELLED))
+    .where(condition)
     .orderBy(...INVOICE_ORDER)
+  return rows.filter((row) => !isInvoiceCancelled(row.grossCents, row.creditedCents))
 }
 
 /** Returns the invoices that are subtracted from the cumulative net of an invoice with `fields`. */

@@ -43,7 +43,7 @@ export async function findInvoiceWithRelations(
     creditedInvoice:
       creditedInvoiceId === null ? null : await findInvoice(executor, creditedInvoiceId),
     billedInvoices,
-    isOutdated: isInvoiceOutdated(invoice, billedInvoices),
+    isOutdated: isInvoiceOutdated(invoice, billedInvoices, invoice.creditNotes),
   }
 }
 

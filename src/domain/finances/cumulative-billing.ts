@@ -1,10 +1,12 @@
 import type { Invoice } from "@/domain/entities/invoice"
+import { calculateCreditedCents } from "@/domain/finances/calculated-invoice"
 import { applyInvoiceSign, calculateInvoiceAmounts } from "@/domain/finances/invoice-amounts"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 import { negateCents, sumCents } from "@/domain/money"
 
 // A billing series is the progress and final invoices of one company and trade, ordered by invoice
-// date and then by entry. It has an id of its own, so it outlives its company and trade.
+// date and then by entry. It has an id of its own, so it outlives its company and trade. A cancelled
+// invoice leaves its series.
 
 interface SeriesAmounts extends Pick<Invoice, "kind" | "isFinalCredit" | "cumulativeNetCents"> {
   /** Negative for a credit note. */
@@ -26,6 +28,11 @@ function isFinal(invoice: Pick<Invoice, "kind" | "isFinalCredit">): boolean {
 /** A credit note belongs to a series only when it stands for a progress or final invoice. */
 export function belongsToSeries(invoice: InvoiceInput): boolean {
   return invoice.kind === "progress" || isFinal(invoice) || invoice.cumulativeNetCents !== null
+}
+
+/** `creditedCents` is the gross of the linked credit notes that belong to no series. */
+export function isInvoiceCancelled(grossCents: number, creditedCents: number): boolean {
+  return creditedCents > 0 && creditedCents === grossCents
 }
 
 /** Returns those of a series' `earlierInvoices` that a cumulative net includes. */
@@ -92,7 +99,13 @@ export function listOutdatedInvoices<Row extends SeriesAmounts>(series: Row[]): 
   return outdatedInvoices
 }
 
-export function isInvoiceOutdated(invoice: InvoiceInput, billedInvoices: SeriesAmounts[]): boolean {
+export function isInvoiceOutdated(
+  invoice: InvoiceInput,
+  billedInvoices: SeriesAmounts[],
+  creditNotes: InvoiceInput[],
+): boolean {
   const lastInvoice = { ...invoice, ...calculateInvoiceAmounts(invoice) }
+  const creditedCents = calculateCreditedCents(creditNotes.filter((note) => !belongsToSeries(note)))
+  if (isInvoiceCancelled(lastInvoice.grossCents, creditedCents)) return false
   return listOutdatedInvoices([...billedInvoices, lastInvoice]).includes(lastInvoice)
 }

@@ -250,7 +250,7 @@ export const finances: typeof english = {
     invalidCreditedInvoice:
       "Diese Rechnung lässt sich nicht verrechnen. Wählen Sie eine andere oder leeren Sie das Feld.",
     creditAboveAmountDue:
-      "Das ist mehr als der Zahlbetrag der zugehörigen Rechnung. Geben Sie weniger ein oder entfernen Sie die Zuordnung.",
+      "Das ist mehr als der Zahlbetrag der zugehörigen Rechnung. Geben Sie weniger ein oder entfernen Sie dort zuerst Einbehalt, Abzug und gezogenes Skonto.",
     prepaymentUndecided: "Wählen Sie eine Antwort, damit nichts doppelt zählt.",
   },
 }

@@ -246,7 +246,7 @@ export const finances = {
       "A credit note is either offset or refunded. Clear this field or the refund.",
     invalidCreditedInvoice: "This invoice cannot be credited. Choose another, or clear the field.",
     creditAboveAmountDue:
-      "This is more than is due on the credited invoice. Enter less, or clear the credited invoice.",
+      "This is more than is due on the credited invoice. Enter less, or first remove its retention, deduction and discount taken.",
     prepaymentUndecided: "Choose one, so that nothing is counted twice.",
   },
 }

@@ -47,6 +47,7 @@ export function SubtractionSection({ invoice, currency }: SubtractionSectionProp
       <OutdatedInvoiceBanner
         invoice={invoice}
         billedInvoices={billedInvoices}
+        creditNotes={invoice.creditNotes}
         currency={currency}
         onRecalculate={() => recalculation.mutate()}
       />

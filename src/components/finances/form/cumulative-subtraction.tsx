@@ -10,7 +10,7 @@ import { useInvoicePreview } from "@/hooks/finances/use-invoice-preview"
 
 export function CumulativeSubtraction(): ReactElement {
   const { setValue } = useFormContext<InvoiceFormValues>()
-  const { project, invoice, billedInvoices } = useInvoicePreview()
+  const { project, invoice, billedInvoices, creditNotes } = useInvoicePreview()
   const { currency } = project
 
   return (
@@ -21,6 +21,7 @@ export function CumulativeSubtraction(): ReactElement {
       <OutdatedInvoiceBanner
         invoice={invoice}
         billedInvoices={billedInvoices}
+        creditNotes={creditNotes}
         currency={currency}
         onRecalculate={() => setValue("savedSubtraction", null)}
       />
