@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, or, sql } from "drizzle-orm"
+import { and, desc, eq, isNull, ne, or, sql } from "drizzle-orm"
 
 import type { Executor } from "@/database/database"
 import { listOptionRows, type OptionRequest } from "@/database/option-rows"
@@ -47,7 +47,7 @@ export async function findInvoiceWithRelations(
   }
 }
 
-/** Returns the date of another invoice with the same number, ignoring case, and the same or no company. */
+/** Returns the date of another invoice with the same number, ignoring case, unless their companies differ. */
 export async function findDuplicateInvoiceDate(
   executor: Executor,
   invoiceId: string | null,
@@ -60,7 +60,9 @@ export async function findDuplicateInvoiceDate(
       and(
         eq(invoices.projectId, projectId),
         sql`${invoices.number} = ${number} collate nocase`,
-        sql`(${invoices.companyId} is ${companyId} or ${invoices.companyId} is null)`,
+        companyId === null
+          ? undefined
+          : or(eq(invoices.companyId, companyId), isNull(invoices.companyId)),
         sql`${invoices.id} is not ${invoiceId}`,
       ),
     )

@@ -292,10 +292,16 @@ describe("findDuplicateInvoiceDate", () => {
     )
   })
 
+  test("finds any company's invoice while no company is chosen", async () => {
+    await createInvoice({ companyId: await createCompanyFixture(context, projectId) })
+
+    expect(await findDuplicate(null, null)).toBe("2027-03-01")
+  })
+
   test("ignores other companies", async () => {
     await createInvoice({ companyId: await createCompanyFixture(context, projectId) })
 
-    expect(await findDuplicate(null, null)).toBeNull()
+    expect(await findDuplicate(null, await createCompanyFixture(context, projectId))).toBeNull()
   })
 
   test("ignores the invoice that is being edited", async () => {
