@@ -28,7 +28,12 @@ describe("the answer to the prepayment question", () => {
     prepaidCents: 5000,
     discountTerms: [],
   }
-  const prepaymentRow = { date: eInvoice.invoiceDate, amount: "50.00", isRetentionPayout: false }
+  const prepaymentRow = {
+    date: eInvoice.invoiceDate,
+    amount: "50.00",
+    isRetentionPayout: false,
+    isPrepayment: true,
+  }
   const typedRow = { date: "2027-03-15", amount: "147,65", isRetentionPayout: false }
 
   function answerQuestion(
@@ -43,7 +48,7 @@ describe("the answer to the prepayment question", () => {
     }
     const fileValues = buildInvoiceFormValues(mapEInvoiceToInvoice(eInvoice, options), "en")
     const formValues = { ...buildInvoiceFormValues(INVOICE, "en"), eInvoice, ...edits }
-    return pickPrepaymentValues(fileValues, formValues, "en")
+    return pickPrepaymentValues(fileValues, formValues)
   }
 
   test("adds the prepayment to a typed payment", () => {
@@ -57,6 +62,12 @@ describe("the answer to the prepayment question", () => {
     expect(
       answerQuestion("billed_earlier", { payments: [prepaymentRow, typedRow] }).payments,
     ).toEqual([typedRow])
+  })
+
+  test("removes the previous answer's payment after its date was corrected", () => {
+    const payments = [{ ...prepaymentRow, date: "2027-01-02" }, typedRow]
+
+    expect(answerQuestion("billed_earlier", { payments }).payments).toEqual([typedRow])
   })
 
   test("keeps a typed discount", () => {

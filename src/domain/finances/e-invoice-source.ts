@@ -1,4 +1,3 @@
-import { parseAmountCents } from "@/domain/amount-input"
 import type { EInvoice } from "@/domain/e-invoice/e-invoice"
 import { getStatedAmounts } from "@/domain/e-invoice/map-e-invoice"
 import { applyInvoiceSign, calculateInvoiceAmounts } from "@/domain/finances/invoice-amounts"
@@ -7,7 +6,6 @@ import {
   hasDiscountInput,
   isBlankPaymentRow,
   type InvoiceFormValues,
-  type PaymentRowFormValues,
 } from "@/domain/finances/invoice-form-values"
 import type { InvoiceInput } from "@/domain/finances/invoice-input"
 
@@ -19,19 +17,6 @@ export function isPrepaymentUndecided({
   return hasPrepayment && prepaymentTreatment === ""
 }
 
-/** Returns the rows that the user typed, without the one that an earlier answer added. */
-function listTypedPaymentRows(
-  { payments, eInvoice }: InvoiceFormValues,
-  locale: string,
-): PaymentRowFormValues[] {
-  function isPrepaymentRow({ date, amount }: PaymentRowFormValues): boolean {
-    if (eInvoice === null || date !== eInvoice.invoiceDate) return false
-    const result = parseAmountCents(amount, locale)
-    return result.success && result.cents === getStatedAmounts(eInvoice).prepaidCents
-  }
-  return payments.filter((row) => !isBlankPaymentRow(row) && !isPrepaymentRow(row))
-}
-
 /**
  * Returns the changes to `formValues` for an answer to the prepayment question. `fileValues` is the
  * file as mapped with that answer. Typed payments are kept, and so is a discount that the file lacks.
@@ -39,15 +24,17 @@ function listTypedPaymentRows(
 export function pickPrepaymentValues(
   fileValues: InvoiceFormValues,
   formValues: InvoiceFormValues,
-  locale: string,
 ): Partial<InvoiceFormValues> {
   const affectsKind = [fileValues.kind, formValues.kind].includes("credit_note")
   const kindValues = affectsKind ? fileValues : formValues
   const discountValues = hasDiscountInput(fileValues) || affectsKind ? fileValues : formValues
-  const payments = [
-    ...fileValues.payments.filter((row) => !isBlankPaymentRow(row)),
-    ...listTypedPaymentRows(formValues, locale),
-  ]
+  const prepaymentRows = fileValues.payments
+    .filter((row) => !isBlankPaymentRow(row))
+    .map((row) => ({ ...row, isPrepayment: true }))
+  const typedRows = formValues.payments.filter(
+    (row) => !isBlankPaymentRow(row) && !row.isPrepayment,
+  )
+  const payments = [...prepaymentRows, ...typedRows]
   return {
     kind: kindValues.kind,
     isFinalCredit: kindValues.isFinalCredit,

@@ -15,7 +15,13 @@ import {
   type PaymentInput,
 } from "@/domain/finances/invoice-input"
 
-export type PaymentRowFormValues = { date: string; amount: string; isRetentionPayout: boolean }
+export type PaymentRowFormValues = {
+  date: string
+  amount: string
+  isRetentionPayout: boolean
+  /** The answer to the prepayment question added this row. */
+  isPrepayment?: boolean
+}
 
 export const EMPTY_PAYMENT_ROW: PaymentRowFormValues = {
   date: "",

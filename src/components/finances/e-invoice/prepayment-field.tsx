@@ -39,7 +39,7 @@ export function PrepaymentField({ project, eInvoice }: PrepaymentFieldProps): Re
     if (prepaymentTreatment === "") return
     const options = { projectId: project.id, companies: [], today, prepaymentTreatment }
     const invoice = mapEInvoiceToInvoice(eInvoice, options)
-    setValues(pickPrepaymentValues(buildInvoiceFormValues(invoice, locale), getValues(), locale))
+    setValues(pickPrepaymentValues(buildInvoiceFormValues(invoice, locale), getValues()))
   }
 
   return (
