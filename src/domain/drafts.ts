@@ -9,13 +9,19 @@ function isEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second)
 }
 
-function replaceDecimalComma(_key: string, value: unknown): unknown {
+function normalizeValue(_key: string, value: unknown): unknown {
+  if (typeof value === "object" && value !== null && "companyName" in value) {
+    return { ...value, companyId: null, companyName: null }
+  }
   return typeof value === "string" ? value.replace(/^(-?\d+),(\d+)$/, "$1.$2") : value
 }
 
-/** Treats "500,00" like "500.00", because a change of language reformats every saved number. */
+/**
+ * Ignores what changes in saved values although nobody edits them: the decimal separator with the
+ * language, and a row's company when that company is renamed or deleted.
+ */
 function isEquivalent(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first, replaceDecimalComma) === JSON.stringify(second, replaceDecimalComma)
+  return JSON.stringify(first, normalizeValue) === JSON.stringify(second, normalizeValue)
 }
 
 function isRowList(value: unknown): value is unknown[] {
@@ -44,22 +50,22 @@ export function countDraftOwnedAttachments(unsavedAttachments: Attachment[]): nu
   return unsavedAttachments.filter(({ ownerType }) => ownerType !== "project").length
 }
 
-/** Merges a field that was both edited and saved later. Returns undefined when the two conflict. */
+/** Merges a field that was both edited and saved later. When in doubt, it keeps the saved value. */
 function mergeFieldValues(baseValue: unknown, editedValue: unknown, savedValue: unknown): unknown {
-  if (typeof editedValue === "string" || isEquivalent(editedValue, savedValue)) return editedValue
-  if (!isRowList(baseValue) || !isRowList(editedValue) || !isRowList(savedValue)) return undefined
+  if (typeof editedValue === "string") return editedValue
+  if (!isRowList(baseValue) || !isRowList(editedValue) || !isRowList(savedValue)) return savedValue
 
   const hasSameBaseRows = isEquivalent(savedValue.slice(0, baseValue.length), baseValue)
   // A row that the draft adds can be the same payment as one that was saved.
   const hasAddedRows = editedValue.length > baseValue.length
-  if (!hasSameBaseRows || hasAddedRows) return undefined
+  if (!hasSameBaseRows || hasAddedRows) return savedValue
   return [...editedValue, ...savedValue.slice(baseValue.length)]
 }
 
 export interface RestoredValues<Values extends FormValues> {
   values: Values
-  /** An edit was left out, because it conflicts with a value that was saved later. */
-  hasOmittedEdits: boolean
+  /** An edited field was also saved later, so the user has to check the merged value. */
+  hasConflicts: boolean
 }
 
 /**
@@ -73,16 +79,18 @@ export function restoreDraftValues<Values extends FormValues>(
   const edits = pickChangedValues(baseValues, editedValues)
   const laterValues =
     recordId === null ? {} : pickChangedValues(baseValues, savedValues, isEquivalent)
-  let hasOmittedEdits = false
-  for (const fieldName of Object.keys(edits)) {
-    if (!(fieldName in laterValues)) continue
-    const mergedValue = mergeFieldValues(
-      baseValues[fieldName],
-      edits[fieldName],
-      laterValues[fieldName],
-    )
-    if (mergedValue === undefined) hasOmittedEdits = true
-    else laterValues[fieldName] = mergedValue
+  const conflictingFieldNames = Object.keys(edits).filter(
+    (fieldName) =>
+      fieldName in laterValues && !isEquivalent(edits[fieldName], laterValues[fieldName]),
+  )
+  const mergedValues = Object.fromEntries(
+    conflictingFieldNames.map((fieldName) => [
+      fieldName,
+      mergeFieldValues(baseValues[fieldName], edits[fieldName], laterValues[fieldName]),
+    ]),
+  )
+  return {
+    values: { ...savedValues, ...editedValues, ...laterValues, ...mergedValues },
+    hasConflicts: conflictingFieldNames.length > 0,
   }
-  return { values: { ...savedValues, ...editedValues, ...laterValues }, hasOmittedEdits }
 }

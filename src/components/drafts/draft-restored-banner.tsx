@@ -18,8 +18,10 @@ export function DraftRestoredBanner({ draft }: DraftRestoredBannerProps): ReactE
   return (
     <>
       <Banner
-        tone={draft.hasOmittedEdits ? "warning" : "muted"}
-        message={t(draft.hasOmittedEdits ? "common.draft.partlyRestored" : "common.draft.restored")}
+        tone={draft.hasConflicts ? "warning" : "muted"}
+        message={t(
+          draft.hasConflicts ? "common.draft.restoredWithConflicts" : "common.draft.restored",
+        )}
         action={{ label: t("common.draft.discard"), onPress: () => setIsDialogOpen(true) }}
       />
       <ConfirmDialog

@@ -35,7 +35,7 @@ export interface DraftController {
   mutationScope: MutationScope
   /** The form opened with the content of an earlier draft. */
   isRestored: boolean
-  hasOmittedEdits: boolean
+  hasConflicts: boolean
   hasChanges: boolean
   addedAttachments: Attachment[]
   removedAttachmentIds: string[]
@@ -203,7 +203,7 @@ export function useDraftForm<Values extends FormValues, Input>({
     key,
     mutationScope,
     isRestored,
-    hasOmittedEdits: restoredDraft?.hasOmittedEdits ?? false,
+    hasConflicts: restoredDraft?.hasConflicts ?? false,
     hasChanges:
       hasEdits || addedAttachments.length + removedAttachmentIds.length + pendingMutationCount > 0,
     addedAttachments,

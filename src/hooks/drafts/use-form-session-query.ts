@@ -37,7 +37,7 @@ export function useFormSessionQuery<Values extends FormValues>(
     if (draft === null)
       return { identity, savedValues, restoredDraft: null, unsavedAttachments: [] }
 
-    const { values, hasOmittedEdits } = restoreDraftValues(savedValues, draft)
+    const { values, hasConflicts } = restoreDraftValues(savedValues, draft)
     const { removedAttachmentIds } = draft
     const unsavedAttachments = await listUnsavedAttachments(executor, draftKey)
     // A linked photo alone is no earlier draft: the user has just chosen this form for it.
@@ -46,8 +46,8 @@ export function useFormSessionQuery<Values extends FormValues>(
       hasChangedValues(draft.baseValues, draft.editedValues) &&
       hasChangedValues(savedValues, values)
     const hasContent =
-      hasEdits || hasOmittedEdits || removedAttachmentIds.length + addedAttachmentCount > 0
-    const restoredDraft = hasContent ? { values, hasOmittedEdits, removedAttachmentIds } : null
+      hasEdits || hasConflicts || removedAttachmentIds.length + addedAttachmentCount > 0
+    const restoredDraft = hasContent ? { values, hasConflicts, removedAttachmentIds } : null
     return { identity, savedValues, restoredDraft, unsavedAttachments }
   }
 

@@ -21,8 +21,8 @@ export const common: typeof english = {
   yesterday: "Gestern",
   draft: {
     restored: "Ihr Entwurf wurde wiederhergestellt.",
-    partlyRestored:
-      "Einige Änderungen Ihres Entwurfs fehlen, weil inzwischen neuere Werte gespeichert wurden. Bitte prüfen Sie das Formular.",
+    restoredWithConflicts:
+      "Zu Angaben in diesem Entwurf wurden inzwischen neuere Werte gespeichert. Bitte prüfen Sie, dass nichts fehlt oder doppelt ist.",
     discard: "Entwurf verwerfen",
     discardTitle: "Diesen Entwurf verwerfen?",
     discardMessage_zero: "Ihre Eingaben werden gelöscht.",

@@ -19,8 +19,8 @@ export const common = {
   yesterday: "Yesterday",
   draft: {
     restored: "Your unsaved draft is back.",
-    partlyRestored:
-      "Some changes in your draft were left out, because newer values have been saved since. Please check the form.",
+    restoredWithConflicts:
+      "Something you changed in this draft has also been saved since. Please check that nothing is missing or entered twice.",
     discard: "Discard draft",
     discardTitle: "Discard this draft?",
     discardMessage_zero: "What you entered is deleted.",
