@@ -53,7 +53,7 @@ export function CapturedPhotoSheet({ photo, onClose }: CapturedPhotoSheetProps):
   }
 
   function handleAssigned(result: AssignmentResult, { formName }: PhotoAssignment): void {
-    if (result === "needs_draft_action") {
+    if (result === "needs_draft_resolution") {
       setDraftFormName(formName)
       return
     }
@@ -85,9 +85,9 @@ export function CapturedPhotoSheet({ photo, onClose }: CapturedPhotoSheetProps):
         confirmLabel={t("capture.replaceDraft")}
         secondaryAction={{
           label: t("capture.addToDraft"),
-          onPress: () => assignPhoto({ formName: draftFormName, draftAction: "continue" }),
+          onPress: () => assignPhoto({ formName: draftFormName, draftResolution: "continue" }),
         }}
-        onConfirm={() => assignPhoto({ formName: draftFormName, draftAction: "discard" })}
+        onConfirm={() => assignPhoto({ formName: draftFormName, draftResolution: "discard" })}
         onClose={() => setDraftFormName(null)}
       />
     )

@@ -8,7 +8,11 @@ import { ActionBar } from "@/components/ui/action-bar"
 import { Button, type ButtonVariant } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
-import { listAllowedActions, type DefectAction } from "@/domain/defects/defect-status"
+import {
+  listAllowedActions,
+  type DefectAction,
+  type DefectEventAction,
+} from "@/domain/defects/defect-status"
 import type { Defect } from "@/domain/entities/defect"
 import { useDefectEventSessionQuery } from "@/hooks/defects/use-form-session-queries"
 
@@ -25,7 +29,7 @@ export interface DefectActionBarProps {
 
 export function DefectActionBar({ defect }: DefectActionBarProps): ReactElement {
   const { t } = useTranslation()
-  const [sheetAction, setSheetAction] = useState<DefectAction | "comment" | null>(null)
+  const [sheetAction, setSheetAction] = useState<DefectEventAction | null>(null)
 
   return (
     <>
@@ -65,7 +69,7 @@ function UnsavedCommentRow({
   defect,
   onPress,
 }: DefectActionBarProps & {
-  onPress: (action: DefectAction | "comment") => void
+  onPress: (action: DefectEventAction) => void
 }): ReactElement | null {
   const { t } = useTranslation()
   const session = useDefectEventSessionQuery(defect).data

@@ -7,7 +7,7 @@ import { useSaveForm } from "@/components/drafts/use-save-form"
 import { TextField } from "@/components/form/text-field"
 import { saveDefectEventForm } from "@/database/repositories/defect-form-repository"
 import { defectEventFormSchema, type DefectEventFormValues } from "@/domain/defects/defect-form"
-import type { DefectAction } from "@/domain/defects/defect-status"
+import type { DefectEventAction } from "@/domain/defects/defect-status"
 import { buildDraftKey } from "@/domain/drafts"
 import type { Defect } from "@/domain/entities/defect"
 import { useDefectEventSessionQuery } from "@/hooks/defects/use-form-session-queries"
@@ -16,7 +16,7 @@ import type { FormSession } from "@/hooks/drafts/use-form-session-query"
 
 export interface DefectEventSheetProps {
   defect: Defect
-  action: DefectAction | "comment"
+  action: DefectEventAction
   onClose: () => void
 }
 

@@ -39,7 +39,9 @@ export interface DrawingCanvasProps {
 /** Fills the available space with a drawing that can be pinched, panned and tapped. */
 export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
   const [containerSize, handleLayout] = useLayoutSize()
-  const hasRoom = Math.min(containerSize.width, containerSize.height) > 2 * DRAWING_MARGIN.vertical
+  const hasRoom =
+    containerSize.width > 2 * DRAWING_MARGIN.horizontal &&
+    containerSize.height > 2 * DRAWING_MARGIN.vertical
 
   return (
     <View

@@ -8,10 +8,10 @@ import { saveDefectPin } from "@/database/repositories/defect-pin-repository"
 import { changeDefectStatus, saveDefect } from "@/database/repositories/defect-repository"
 import { findDrawing } from "@/database/repositories/drawing-repository"
 import type { DefectFormInput } from "@/domain/defects/defect-form"
-import type { DefectAction } from "@/domain/defects/defect-status"
+import type { DefectEventAction } from "@/domain/defects/defect-status"
 
 export interface DefectEventFormInput {
-  action: DefectAction | "comment"
+  action: DefectEventAction
   comment: string | null
   /** The draft whose photos become the repair photos of the new history row. */
   draftKey: string

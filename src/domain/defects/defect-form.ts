@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { DEFECT_ACTIONS } from "@/domain/defects/defect-status"
+import { DEFECT_EVENT_ACTIONS } from "@/domain/defects/defect-status"
 import type { Defect } from "@/domain/entities/defect"
 import { pinPlacementSchema, type PinPlacement } from "@/domain/entities/drawing"
 import {
@@ -26,7 +26,8 @@ export type DefectFormValues = z.input<typeof defectFormSchema>
 export type DefectFormInput = z.output<typeof defectFormSchema>
 
 export const defectEventFormSchema = z.object({
-  action: z.enum([...DEFECT_ACTIONS, "comment"]),
+  /** No field edits it. It is in the draft, so that the same action can be resumed. */
+  action: z.enum(DEFECT_EVENT_ACTIONS),
   comment: optionalLongTextField,
 })
 export type DefectEventFormValues = z.input<typeof defectEventFormSchema>

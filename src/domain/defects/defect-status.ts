@@ -1,7 +1,10 @@
 import { OPEN_DEFECT_STATUSES, type Defect, type DefectStatus } from "@/domain/entities/defect"
 
-export const DEFECT_ACTIONS = ["start", "mark_fixed", "reopen", "accept"] as const
+const DEFECT_ACTIONS = ["start", "mark_fixed", "reopen", "accept"] as const
 export type DefectAction = (typeof DEFECT_ACTIONS)[number]
+
+export const DEFECT_EVENT_ACTIONS = [...DEFECT_ACTIONS, "comment"] as const
+export type DefectEventAction = (typeof DEFECT_EVENT_ACTIONS)[number]
 
 interface DefectTransition {
   fromStatuses: readonly DefectStatus[]

@@ -98,7 +98,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   const [saveFailure, setSaveFailure] = useState<DraftController["saveFailure"]>(null)
   const statusRef = useRef<"editing" | "writing" | "closed">("editing")
   const isSaveCancelledRef = useRef(false)
-  const hasUnsavedPhotosRef = useRef(false)
+  const shouldRefuseNextSaveRef = useRef(false)
   const { data: addedAttachments = unsavedAttachments } = useDatabaseQuery(
     ["draftAttachments", key],
     (executor) => listUnsavedAttachments(executor, key),
@@ -144,7 +144,7 @@ export function useDraftForm<Values extends FormValues, Input>({
   async function saveValidValues(): Promise<string | null> {
     let recordId: string | null = null
     if (isSaveCancelledRef.current) {
-      hasUnsavedPhotosRef.current = false
+      shouldRefuseNextSaveRef.current = false
       setSaveFailure("attachmentFailed")
     } else {
       await form.handleSubmit(async (input) => {
@@ -187,7 +187,7 @@ export function useDraftForm<Values extends FormValues, Input>({
 
   function submitForm(onSaved: SaveListener): void {
     if (statusRef.current !== "editing") return
-    isSaveCancelledRef.current = hasUnsavedPhotosRef.current
+    isSaveCancelledRef.current = shouldRefuseNextSaveRef.current
     setSaveFailure(null)
     saveMutation.mutate(onSaved)
   }
@@ -219,7 +219,7 @@ export function useDraftForm<Values extends FormValues, Input>({
       isSaveCancelledRef.current = true
     },
     setHasUnsavedPhotos: (hasUnsavedPhotos) => {
-      hasUnsavedPhotosRef.current = hasUnsavedPhotos
+      shouldRefuseNextSaveRef.current = hasUnsavedPhotos
     },
     discardDraft: discardMutation.mutate,
     markAttachmentRemoved,

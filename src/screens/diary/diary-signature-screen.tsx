@@ -15,22 +15,31 @@ import type { StackScreenProps } from "@/navigation/routes"
 
 export function DiarySignatureScreen({ route }: StackScreenProps<"DiarySignature">): ReactElement {
   const entryQuery = useDiaryEntryQuery(route.params.diaryEntryId)
+  const markupDraftQuery = useMarkupDraftPhotoIdQuery(route.params.diaryEntryId)
   return (
     <RecordQueryBoundary query={entryQuery}>
-      {(entry) => <SignatureSession entry={entry} />}
+      {(entry) => (
+        <ScreenQueryBoundary query={markupDraftQuery}>
+          {(photoId) => <SignatureSession entry={entry} markupDraftPhotoId={photoId} />}
+        </ScreenQueryBoundary>
+      )}
     </RecordQueryBoundary>
   )
 }
 
-function SignatureSession({ entry }: { entry: DiaryEntry }): ReactElement {
-  const markupDraftQuery = useMarkupDraftPhotoIdQuery(entry.id)
+interface SignatureSessionProps {
+  entry: DiaryEntry
+  markupDraftPhotoId: string | null
+}
+
+function SignatureSession({ entry, markupDraftPhotoId }: SignatureSessionProps): ReactElement {
   const editSessionQuery = useDiaryFormSessionQuery(entry.projectId, entry.id)
   const signatureSessionQuery = useSignatureFormSessionQuery(entry)
   const today = useToday()
 
   if (entry.date > today) return <SigningRefusal entry={entry} reason="futureDate" />
-  if (markupDraftQuery.data) {
-    return <SigningRefusal entry={entry} reason="markupDraft" photoId={markupDraftQuery.data} />
+  if (markupDraftPhotoId !== null) {
+    return <SigningRefusal entry={entry} reason="markupDraft" photoId={markupDraftPhotoId} />
   }
   return (
     <ScreenQueryBoundary query={editSessionQuery}>

@@ -13,10 +13,10 @@ import type { PhotoFormName } from "@/domain/entities/draft"
 export interface PhotoAssignment {
   formName: PhotoFormName
   /** What becomes of an earlier draft of that form. */
-  draftAction?: "continue" | "discard"
+  draftResolution?: "continue" | "discard"
 }
 
-export type AssignmentResult = "added_to_diary_entry" | "linked_to_draft" | "needs_draft_action"
+export type AssignmentResult = "added_to_diary_entry" | "linked_to_draft" | "needs_draft_resolution"
 
 /** Moves the photo to the newest unsigned entry of `date`. Returns false when there is none. */
 async function addPhotoToDiaryEntry(
@@ -43,7 +43,7 @@ async function addPhotoToDiaryEntry(
 export async function assignCapturedPhoto(
   transaction: Transaction,
   photo: Attachment,
-  { formName, draftAction }: PhotoAssignment,
+  { formName, draftResolution }: PhotoAssignment,
   today: string,
 ): Promise<AssignmentResult> {
   if (formName === "diary" && (await addPhotoToDiaryEntry(transaction, photo, today))) {
@@ -51,10 +51,10 @@ export async function assignCapturedPhoto(
   }
 
   const draftKey = buildDraftKey({ formName, projectId: photo.projectId, recordId: null })
-  if (draftAction === undefined && (await hasDraftContent(transaction.executor, draftKey))) {
-    return "needs_draft_action"
+  if (draftResolution === undefined && (await hasDraftContent(transaction.executor, draftKey))) {
+    return "needs_draft_resolution"
   }
-  if (draftAction === "discard") await deleteDraft(transaction, draftKey)
+  if (draftResolution === "discard") await deleteDraft(transaction, draftKey)
   await linkPhotoToDraft(transaction, formName, photo)
   return "linked_to_draft"
 }
