@@ -91,6 +91,22 @@ test("the form links a credit note to an invoice", async () => {
   expect(await screen.findByText("€1,071.00 open")).toBeOnTheScreen()
 })
 
+test("the unlinked cancellation of a paid progress invoice corrects its series", async () => {
+  await renderFinancesTab({ kind: "progress", payments: [buildPaymentFixture(119_000)] })
+  await startNewRecord("Invoice")
+  await pressButton("Type")
+  await selectOption("Credit note")
+  await pressButton("Credited invoice")
+  await selectOption(/R-1001/)
+  await fillField("Net amount", "1000")
+
+  await pressButton("Remove link")
+
+  expect(
+    await screen.findByRole("switch", { name: "Corrects the progress invoices" }),
+  ).toBeChecked()
+})
+
 async function enterNegativeDifference() {
   await renderFinancesTab({ kind: "progress" })
   await startNewRecord("Invoice")

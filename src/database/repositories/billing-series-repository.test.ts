@@ -246,6 +246,19 @@ describe("a series of 10,000, 25,000 and 40,000", () => {
   })
 })
 
+test("a credit note that corrects the progress invoices lowers the subtraction", async () => {
+  await saveCumulativeInvoice(1_000_000)
+  await createInvoiceFixture(context, projectId, {
+    companyId,
+    kind: "credit_note",
+    isProgressCredit: true,
+    netCents: 200_000,
+  })
+  await saveCumulativeInvoice(1_200_000)
+
+  expect(await listNetCents()).toEqual([1_000_000, -200_000, 400_000])
+})
+
 describe("a linked credit note", () => {
   function creditInvoice(creditedInvoiceId: string, netCents: number) {
     return createInvoiceFixture(context, projectId, {

@@ -72,9 +72,10 @@ export async function findDuplicateInvoiceDate(
 
 export interface CreditableInvoice extends Pick<
   Invoice,
-  "id" | "number" | "companyId" | "tradeId"
+  "id" | "kind" | "number" | "companyId" | "tradeId"
 > {
   companyName: string | null
+  grossCents: number
   paidCents: number
   openCents: number
 }
@@ -104,10 +105,12 @@ export function listCreditableInvoices(
       executor
         .select({
           id: invoices.id,
+          kind: invoices.kind,
           number: invoices.number,
           companyId: invoices.companyId,
           tradeId: invoices.tradeId,
           companyName: companies.name,
+          grossCents: invoices.grossCents,
           paidCents: invoices.paidCents,
           openCents: invoices.openCents,
         })

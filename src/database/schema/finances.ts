@@ -16,6 +16,7 @@ export const invoices = sqliteTable("invoices", {
   vatAdjustmentCents: integer().notNull(),
   cumulativeNetCents: integer(),
   billingSeriesId: text(),
+  isProgressCredit: integer({ mode: "boolean" }).notNull(),
   isFinalCredit: integer({ mode: "boolean" }).notNull(),
   creditedInvoiceId: text(),
   dueDate: text(),

@@ -32,6 +32,8 @@ export const invoiceSchema = z.object({
   cumulativeNetCents: amountCentsSchema.nullable(),
   /** Shared by the invoices that cumulative billing adds up. Assigned on save. */
   billingSeriesId: idSchema.nullable(),
+  /** A credit note that lowers the net which later cumulative invoices subtract. */
+  isProgressCredit: z.boolean(),
   /** A credit note that stands for a final invoice with a negative balance. */
   isFinalCredit: z.boolean(),
   creditedInvoiceId: idSchema.nullable(),

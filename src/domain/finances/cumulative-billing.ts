@@ -25,9 +25,10 @@ function isFinal(invoice: Pick<Invoice, "kind" | "isFinalCredit">): boolean {
   return invoice.kind === "final" || invoice.isFinalCredit
 }
 
-/** A credit note belongs to a series only when it stands for a progress or final invoice. */
+/** A credit note belongs to a series only when it corrects or stands for a progress or final invoice. */
 export function belongsToSeries(invoice: InvoiceInput): boolean {
-  return invoice.kind === "progress" || isFinal(invoice) || invoice.cumulativeNetCents !== null
+  const isProgress = invoice.kind === "progress" || invoice.isProgressCredit
+  return isProgress || isFinal(invoice) || invoice.cumulativeNetCents !== null
 }
 
 /** `creditedCents` is the gross of the linked credit notes that belong to no series. */

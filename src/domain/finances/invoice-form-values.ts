@@ -35,6 +35,7 @@ export type InvoiceFormValues = AmountFormValues & {
   tradeId: string
   number: string
   invoiceDate: string
+  isProgressCredit: boolean
   isFinalCredit: boolean
   creditedInvoiceId: string
   /** Keeps the saved net until the user changes the cumulative net, or recalculates. */
@@ -107,6 +108,7 @@ export function buildInvoiceFormValues(invoice: InvoiceInput, locale: string): I
     tradeId: invoice.tradeId ?? "",
     number: invoice.number,
     invoiceDate: invoice.invoiceDate,
+    isProgressCredit: invoice.isProgressCredit,
     isFinalCredit: invoice.isFinalCredit,
     creditedInvoiceId: invoice.creditedInvoiceId ?? "",
     ...(cumulativeNetCents !== null && {

@@ -29,6 +29,7 @@ export function buildInvoiceInput(
     vatAdjustmentCents: 0,
     furtherVatLines: [],
     cumulativeNetCents: null,
+    isProgressCredit: false,
     isFinalCredit: false,
     creditedInvoiceId: null,
     dueDate: null,

@@ -116,14 +116,19 @@ export function readInvoiceFields(
     payments: readPayments(values, reader),
     note: reader.readField("note", values.note, optionalLongTextField),
   })
-  const { savedSubtraction, isFinalCredit } = values
+  const { savedSubtraction, isProgressCredit, isFinalCredit } = values
   const billedNetCents =
     savedSubtraction?.cumulativeNetCents === typedInvoice.cumulativeNetCents
       ? savedSubtraction.billedNetCents
       : sumBilledNetCents(billedInvoices)
   const invoice = { ...typedInvoice, netCents: calculateNetCents(typedInvoice, billedNetCents) }
   if (values.kind === "credit_note") {
-    return { ...invoice, isFinalCredit, creditedInvoiceId: values.creditedInvoiceId || null }
+    return {
+      ...invoice,
+      isProgressCredit,
+      isFinalCredit,
+      creditedInvoiceId: values.creditedInvoiceId || null,
+    }
   }
   const invoiceWithTerms = {
     ...invoice,

@@ -27,7 +27,7 @@ interface InvoiceReferences extends Pick<
   Invoice,
   "projectId" | "companyId" | "tradeId" | "invoiceDate" | "creditedInvoiceId"
 > {
-  isCumulative: boolean
+  needsBilledInvoices: boolean
 }
 
 function pickReferences(projectId: string, values: InvoiceFormValues): InvoiceReferences {
@@ -37,7 +37,7 @@ function pickReferences(projectId: string, values: InvoiceFormValues): InvoiceRe
     tradeId: values.tradeId || null,
     invoiceDate: values.invoiceDate,
     creditedInvoiceId: values.creditedInvoiceId || null,
-    isCumulative: values.amountMode === "cumulative",
+    needsBilledInvoices: values.amountMode === "cumulative" || values.kind === "credit_note",
   }
 }
 
@@ -46,11 +46,13 @@ async function loadFormContext(
   invoiceId: string | null,
   references: InvoiceReferences,
 ): Promise<InvoiceFormContext> {
-  const { projectId, isCumulative } = references
+  const { projectId, needsBilledInvoices } = references
   return {
     ...(await getSaveContext(executor, invoiceId, references)),
     projectId,
-    billedInvoices: isCumulative ? await getBilledInvoices(executor, invoiceId, references) : [],
+    billedInvoices: needsBilledInvoices
+      ? await getBilledInvoices(executor, invoiceId, references)
+      : [],
   }
 }
 

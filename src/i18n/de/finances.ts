@@ -58,6 +58,7 @@ export const finances: typeof english = {
     number: "Rechnungsnummer",
     invoiceDate: "Rechnungsdatum",
     creditedInvoice: "Zugehörige Rechnung",
+    isProgressCredit: "Korrigiert die Abschläge",
     isFinalCredit: "Gilt als Schlussrechnung",
     netAmount: "Nettobetrag",
     grossAmount: "Bruttobetrag",
@@ -214,6 +215,8 @@ export const finances: typeof english = {
       "Das ist mehr, als auf dieser Rechnung offen ist; sie gilt dann als überzahlt. Bekommen Sie das Geld zurück, entfernen Sie die Zuordnung und erfassen Sie die Erstattung.",
     unlinkCreditNote: "Zuordnung entfernen",
     deletedInvoice: "Gelöschte Rechnung",
+    progressCreditHint:
+      "Die nächste kumulierte Rechnung zieht entsprechend weniger ab. Nicht für Nachlässe.",
     finalCreditHint: "Spätere Rechnungen dieser Firma und dieses Gewerks beginnen wieder bei null.",
     cumulativeHint: "Zieht die früheren Abschlagsrechnungen dieser Firma und dieses Gewerks ab.",
     cumulativeLinesHint:

@@ -56,6 +56,7 @@ export const finances = {
     number: "Invoice number",
     invoiceDate: "Invoice date",
     creditedInvoice: "Credited invoice",
+    isProgressCredit: "Corrects the progress invoices",
     isFinalCredit: "Counts as the final invoice",
     netAmount: "Net amount",
     grossAmount: "Gross amount",
@@ -211,6 +212,8 @@ export const finances = {
       "This is more than is open on that invoice, so it will show as overpaid. If the money comes back to you, remove the link and record the refund.",
     unlinkCreditNote: "Remove link",
     deletedInvoice: "Deleted invoice",
+    progressCreditHint:
+      "The next cumulative invoice subtracts that much less. Leave it off for a rebate.",
     finalCreditHint: "Later invoices of this company and trade start again from zero.",
     cumulativeHint: "Subtracts the earlier progress invoices of this company and trade.",
     cumulativeLinesHint:

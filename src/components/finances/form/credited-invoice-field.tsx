@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { PickerField } from "@/components/form/picker-field"
 import { Banner } from "@/components/ui/banner"
 import type { Option } from "@/components/ui/option"
+import { isInvoiceCancelled } from "@/domain/finances/cumulative-billing"
 import type { InvoiceFormValues } from "@/domain/finances/invoice-form-values"
 import { joinTexts } from "@/domain/join-texts"
 import { useCreditableInvoiceOptions } from "@/hooks/finances/use-invoice-form-queries"
@@ -18,7 +19,8 @@ export function CreditedInvoiceField(): ReactElement {
   const { project, invoiceId, invoice, creditableCents } = useInvoicePreview()
   const { creditedInvoiceId } = invoice
   const { rows: invoices, isCurrent, paging } = useCreditableInvoiceOptions(invoiceId, invoice)
-  const paidCents = invoices.find(({ id }) => id === creditedInvoiceId)?.paidCents ?? 0
+  const creditedInvoice = invoices.find(({ id }) => id === creditedInvoiceId)
+  const paidCents = creditedInvoice?.paidCents ?? 0
   const isOverpaidByLink =
     paidCents > 0 && creditableCents !== null && paidCents > creditableCents - invoice.grossCents
 
@@ -50,6 +52,15 @@ export function CreditedInvoiceField(): ReactElement {
     })
   }
 
+  /** Without its link, the cancellation of a progress invoice must count in the series instead. */
+  function unlinkCreditNote(): void {
+    const cancelsProgressInvoice =
+      creditedInvoice?.kind === "progress" &&
+      isInvoiceCancelled(creditedInvoice.grossCents, invoice.grossCents)
+    const isProgressCredit = invoice.isProgressCredit || cancelsProgressInvoice
+    setValues({ creditedInvoiceId: "", isProgressCredit })
+  }
+
   return (
     <>
       <PickerField
@@ -68,7 +79,7 @@ export function CreditedInvoiceField(): ReactElement {
           message={t("finances.form.creditOverpays")}
           action={{
             label: t("finances.form.unlinkCreditNote"),
-            onPress: () => setValues({ creditedInvoiceId: "" }),
+            onPress: unlinkCreditNote,
           }}
         />
       )}

@@ -20,8 +20,9 @@ export function InvoiceKindFields(): ReactElement {
   const { t } = useTranslation()
   const { locale } = useFormatters()
   const { control, getValues, setValues } = useFormContext<InvoiceFormValues>()
-  const { invoice } = useInvoicePreview()
+  const { invoice, billedInvoices } = useInvoicePreview()
   const isCumulative = useWatch({ control, name: "amountMode" }) === "cumulative"
+  const canCorrectSeries = !isCumulative && billedInvoices.length > 0
 
   /** Fills only an empty field, so that switching back and forth changes no amount. */
   function setCumulative(isEnabled: boolean): void {
@@ -54,6 +55,14 @@ export function InvoiceKindFields(): ReactElement {
       {invoice.kind === "credit_note" && (
         <>
           <CreditedInvoiceField />
+          {(canCorrectSeries || invoice.isProgressCredit) && (
+            <SwitchField
+              control={control}
+              name="isProgressCredit"
+              label={t("finances.fields.isProgressCredit")}
+              hint={t("finances.form.progressCreditHint")}
+            />
+          )}
           <SwitchField
             control={control}
             name="isFinalCredit"

@@ -12,6 +12,8 @@ CREATE TABLE invoices (
   vat_adjustment_cents INTEGER NOT NULL CHECK (vat_adjustment_cents BETWEEN -100 AND 100),
   cumulative_net_cents INTEGER CHECK (cumulative_net_cents BETWEEN 0 AND 100000000000),
   billing_series_id TEXT,
+  is_progress_credit INTEGER NOT NULL
+    CHECK (is_progress_credit = 0 OR (is_progress_credit = 1 AND kind = 'credit_note')),
   is_final_credit INTEGER NOT NULL
     CHECK (is_final_credit = 0 OR (is_final_credit = 1 AND kind = 'credit_note')),
   credited_invoice_id TEXT REFERENCES invoices (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
