@@ -1,8 +1,14 @@
 import type { TFunction } from "i18next"
 
-import type { InvoiceKind } from "@/domain/entities/invoice"
+import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
 import type { InvoiceState } from "@/domain/finances/invoice-state"
 
-export function formatInvoiceState(kind: InvoiceKind, state: InvoiceState, t: TFunction): string {
-  return t(`finances.states.${kind === "credit_note" && state === "paid" ? "settled" : state}`)
+/** Says "settled" instead of "paid" when the user transferred no money. */
+export function formatInvoiceState(
+  { kind, paidCents }: Pick<CalculatedInvoice, "kind" | "paidCents">,
+  state: InvoiceState,
+  t: TFunction,
+): string {
+  const isSettled = state === "paid" && (kind === "credit_note" || paidCents === 0)
+  return t(`finances.states.${isSettled ? "settled" : state}`)
 }

@@ -20,6 +20,12 @@ describe("the Finances tab", () => {
     expect(screen.getByRole("button", { name: "R-1001" })).toHaveTextContent(/Paid/)
   })
 
+  test("calls an invoice settled when nothing was due", async () => {
+    await renderFinancesTab({ deductionCents: 119_000, deductionReason: "Billed twice" })
+
+    expect(await screen.findByRole("button", { name: "R-1001" })).toHaveTextContent(/Settled/)
+  })
+
   test("warns that a late second payment loses the discount", async () => {
     await renderFinancesTab({
       discountBp: 300,

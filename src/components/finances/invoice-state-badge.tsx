@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Badge, type BadgeTone } from "@/components/ui/badge"
-import type { InvoiceKind } from "@/domain/entities/invoice"
+import type { CalculatedInvoice } from "@/domain/finances/calculated-invoice"
 import type { InvoiceState } from "@/domain/finances/invoice-state"
 import { formatInvoiceState } from "@/i18n/format-invoice-state"
 
@@ -13,11 +13,11 @@ const STATE_TONES: Record<InvoiceState, BadgeTone> = {
 }
 
 export interface InvoiceStateBadgeProps {
-  kind: InvoiceKind
+  invoice: Pick<CalculatedInvoice, "kind" | "paidCents">
   state: InvoiceState
 }
 
-export function InvoiceStateBadge({ kind, state }: InvoiceStateBadgeProps): ReactElement {
+export function InvoiceStateBadge({ invoice, state }: InvoiceStateBadgeProps): ReactElement {
   const { t } = useTranslation()
-  return <Badge label={formatInvoiceState(kind, state, t)} tone={STATE_TONES[state]} />
+  return <Badge label={formatInvoiceState(invoice, state, t)} tone={STATE_TONES[state]} />
 }

@@ -68,7 +68,7 @@ function buildInvoiceRow({ t, today }: DocumentContext, invoice: InvoiceRecord):
       openCents: invoice.openCents,
       overpaidCents: invoice.overpaidCents,
     },
-    status: formatInvoiceState(kind, getInvoiceState(invoice, today), t),
+    status: formatInvoiceState(invoice, getInvoiceState(invoice, today), t),
     roundingCents: applyInvoiceSign(kind, roundingCents),
     rateTotals: rateTotals.map(({ vatBp, netCents, vatCents }) => ({
       vatBp,

@@ -62,7 +62,7 @@ export function InvoiceDetails({ invoice, currency }: InvoiceDetailsProps): Reac
             <Badge label={t(`finances.kinds.${kind}`)} />
           )}
           {invoice.isFinalCredit && <Badge label={t("finances.kinds.final")} />}
-          <InvoiceStateBadge kind={kind} state={getInvoiceState(invoice, today)} />
+          <InvoiceStateBadge invoice={invoice} state={getInvoiceState(invoice, today)} />
         </View>
         <View className="flex-row flex-wrap justify-center gap-x-3">
           <InvoiceHintList hints={listInvoiceHints(invoice, today)} currency={currency} />

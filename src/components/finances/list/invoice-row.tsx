@@ -49,8 +49,8 @@ export function InvoiceRow({ invoice, currency, onRecordPayment }: InvoiceRowPro
         title={companyName ?? number}
         subtitle={joinTexts(subtitleParts)}
         amount={formatMoney(invoice.grossCents, currency)}
-        badge={<InvoiceStateBadge kind={kind} state={state} />}
-        stateText={formatInvoiceState(kind, state, t)}
+        badge={<InvoiceStateBadge invoice={invoice} state={state} />}
+        stateText={formatInvoiceState(invoice, state, t)}
         onPress={() => navigation.navigate("InvoiceDetail", { projectId, invoiceId })}
       />
       {(state !== "paid" || hints.length > 0) && (

@@ -37,7 +37,9 @@ function createInvoiceRow(context: DocumentContext, invoice: InvoiceRecord): Tab
       createDetailCell(joinTexts([invoice.number, invoice.companyName]), description, {
         font: "strong",
       }),
-      createDetailCell(formatInvoiceState(kind, state, t), dueText, { color: STATE_COLORS[state] }),
+      createDetailCell(formatInvoiceState(invoice, state, t), dueText, {
+        color: STATE_COLORS[state],
+      }),
       ...INVOICE_AMOUNT_NAMES.map((amountName) => formatAmount(invoice[amountName])),
     ],
     note: createInvoiceDetails(context, invoice),
