@@ -198,6 +198,7 @@ describe("import", () => {
 
   test.each([
     ["a newer", "2027-03-16"],
+    ["an equal", "2027-03-15"],
     ["an older", "2027-03-14"],
   ])("Replace asks before it deletes %s copy", async (_description, changeDate) => {
     await pickArchiveWithLocalChange(changeDate)
@@ -215,6 +216,7 @@ describe("import", () => {
 
     await pickArchive(source, await corruptEntry(bytes, DEFECT_PHOTO_PATH))
     await pressButton("Replace")
+    await pressButton("Replace anyway")
     await screen.findByText(/defects\/001-cracked-screed-1\.jpg/)
     await pressButton("Replace anyway")
 

@@ -94,12 +94,9 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
   const { t } = useTranslation()
   const [isConfirming, setIsConfirming] = useState(false)
   const projectIds = selectedProjects.map(({ id }) => id)
-  const conflictCount = selectedProjects.filter(({ localCopy }) => localCopy !== null).length
-  // An older copy can hold changes too, when the project was edited on two phones.
-  const differingNames = selectedProjects
-    .filter(({ localCopy }) => localCopy !== null && localCopy.age !== "equal")
+  const conflictingNames = selectedProjects
+    .filter(({ localCopy }) => localCopy !== null)
     .map(({ name }) => name)
-  const needsConfirmation = differingNames.length > 0
   const hasNewerCopy = selectedProjects.some(({ localCopy }) => localCopy?.age === "newer")
 
   function handleAdd(): void {
@@ -110,7 +107,7 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
     onSelect({ projectIds, conflictResolution: "replace" })
   }
 
-  if (conflictCount === 0) {
+  if (conflictingNames.length === 0) {
     return (
       <Button
         label={t("archive.import.confirm")}
@@ -119,13 +116,14 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
       />
     )
   }
-  if (isConfirming && needsConfirmation) {
+  // A copy of any age can hold what the archive lacks: drafts, or changes made on two phones.
+  if (isConfirming) {
     return (
       <>
         <Banner
           tone="destructive"
           title={t("archive.import.replaceTitle")}
-          message={t("archive.import.replaceMessage", { names: differingNames.join(", ") })}
+          message={t("archive.import.replaceMessage", { names: conflictingNames.join(", ") })}
         />
         {/* Cancel has the position of Replace, so that a double tap deletes nothing. */}
         <View className="gap-2">
@@ -147,7 +145,7 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
     <>
       <Banner
         tone={hasNewerCopy ? "warning" : "muted"}
-        title={t("archive.import.conflictTitle", { count: conflictCount })}
+        title={t("archive.import.conflictTitle", { count: conflictingNames.length })}
         message={t(
           hasNewerCopy ? "archive.import.conflictMessageNewer" : "archive.import.conflictMessage",
         )}
@@ -157,7 +155,7 @@ function ImportActions({ selectedProjects, onSelect }: ImportActionsProps): Reac
         <Button
           variant="destructive"
           label={t("archive.import.replace")}
-          onPress={needsConfirmation ? () => setIsConfirming(true) : handleReplace}
+          onPress={() => setIsConfirming(true)}
         />
       </View>
     </>

@@ -63,7 +63,7 @@ export const archive: typeof english = {
     replace: "Ersetzen",
     replaceTitle: "Stand dieses Geräts löschen?",
     replaceMessage:
-      "Alle Einträge, Fotos und Änderungen, die nicht im Archiv sind, gehen endgültig verloren in: {{names}}",
+      "Alle Einträge, Fotos, Entwürfe und Änderungen, die nicht im Archiv sind, gehen endgültig verloren in: {{names}}",
     skippedTitle_one: "{{count, number}} Datei fehlt oder ist beschädigt",
     skippedTitle_other: "{{count, number}} Dateien fehlen oder sind beschädigt",
     skippedMessage: "Alles andere lässt sich importieren. Ein Platzhalter erscheint für:",

@@ -58,7 +58,7 @@ export const archive = {
     replace: "Replace",
     replaceTitle: "Delete this phone’s version?",
     replaceMessage:
-      "Every record, photo and change that is not in the archive is lost for good in: {{names}}",
+      "Every record, photo, draft and change that is not in the archive is lost for good in: {{names}}",
     skippedTitle_one: "{{count, number}} file is missing or damaged",
     skippedTitle_other: "{{count, number}} files are missing or damaged",
     skippedMessage: "Everything else can be imported. A placeholder will stand in for:",
