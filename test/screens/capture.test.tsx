@@ -64,6 +64,28 @@ test.each([
   },
 )
 
+test("starting anew keeps the photo that was taken in the earlier draft", async () => {
+  await capturePhoto()
+  await pressButton("New defect")
+  context.adapters.photoPicker.queuePhoto()
+  await pressButton("Take photo")
+  await screen.findByRole("button", { name: "Photo 2" })
+  await pressButton("Back")
+  await pressButton("Keep as draft")
+  context.adapters.photoPicker.queuePhoto()
+  await pressButton("Open camera")
+  await pressButton("New defect")
+
+  await pressButton("Discard and start anew")
+
+  await screen.findByLabelText("Title")
+  expect(listAttachmentOwners()).toEqual([
+    ["project", "photo"],
+    ["project", "photo"],
+    ["project", "photo"],
+  ])
+})
+
 test("a captured photo becomes the receipt of a new cost", async () => {
   await capturePhoto()
 

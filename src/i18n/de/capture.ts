@@ -10,7 +10,7 @@ export const capture: typeof english = {
   document: "Als Dokument behalten",
   draftTitle: "Es gibt noch einen Entwurf",
   draftMessage:
-    "Gehört das Foto dazu? Wenn Sie neu beginnen, werden die Eingaben im Entwurf gelöscht.",
+    "Gehört das Foto dazu? Wenn Sie neu beginnen, wird der Text des Entwurfs gelöscht. Seine Fotos bleiben unter „Dokumente“.",
   replaceDraft: "Neu beginnen",
   addToDraft: "Zum Entwurf hinzufügen",
   keptAsDocument: "Das Foto liegt unter „Dokumente“",

@@ -8,7 +8,7 @@ export const capture = {
   document: "Keep as document",
   draftTitle: "You have an unsaved draft",
   draftMessage:
-    "Does this photo belong to it? Starting anew deletes what you entered in the draft.",
+    "Does this photo belong to it? Starting anew deletes the draft’s text and keeps its photos under Documents.",
   replaceDraft: "Discard and start anew",
   addToDraft: "Add photo to the draft",
   keptAsDocument: "The photo is under Documents",

@@ -1,5 +1,8 @@
 import type { Transaction } from "@/database/database"
-import { reassignAttachment } from "@/database/repositories/attachment-repository"
+import {
+  listDraftAttachments,
+  reassignAttachment,
+} from "@/database/repositories/attachment-repository"
 import { listDiaryEntries } from "@/database/repositories/diary-list-repository"
 import {
   deleteDraft,
@@ -9,6 +12,7 @@ import {
 import { buildDraftKey } from "@/domain/drafts"
 import type { Attachment } from "@/domain/entities/attachment"
 import type { PhotoFormName } from "@/domain/entities/draft"
+import { buildStandaloneTarget } from "@/domain/standalone-target"
 
 export interface PhotoAssignment {
   formName: PhotoFormName
@@ -39,6 +43,16 @@ async function addPhotoToDiaryEntry(
   return true
 }
 
+/** The user does not see the draft while discarding it, so its attachments become standalone. */
+async function discardDraftValues(transaction: Transaction, draftKey: string): Promise<void> {
+  const attachments = await listDraftAttachments(transaction.executor, draftKey)
+  for (const { id, projectId, kind } of attachments) {
+    const target = buildStandaloneTarget(projectId, kind === "photo" ? "photo" : "document")
+    await reassignAttachment(transaction, id, target)
+  }
+  await deleteDraft(transaction, draftKey)
+}
+
 /** Gives a standalone photo to today's diary entry or to the draft of a new record. */
 export async function assignCapturedPhoto(
   transaction: Transaction,
@@ -54,7 +68,7 @@ export async function assignCapturedPhoto(
   if (draftResolution === undefined && (await hasDraftContent(transaction.executor, draftKey))) {
     return "needs_draft_resolution"
   }
-  if (draftResolution === "discard") await deleteDraft(transaction, draftKey)
+  if (draftResolution === "discard") await discardDraftValues(transaction, draftKey)
   await linkPhotoToDraft(transaction, formName, photo)
   return "linked_to_draft"
 }
