@@ -91,14 +91,17 @@ test("a start after the end moves the end along", async () => {
   expect(screen.getByRole("button", { name: "End" })).toHaveTextContent("Jun 1, 2027")
 })
 
-test("a phase that is postponed beyond its end keeps its duration", async () => {
+test.each([
+  ["2027-03-08", "Mar 27, 2027"],
+  ["2027-06-01", "Jun 20, 2027"],
+])("a phase that is moved to %s keeps its duration", async (start, expectedEnd) => {
   await createPhaseFixture(context, projectId, { start: "2027-03-01", end: "2027-03-20" })
   await openScheduleTab()
   await pressButton("Roof")
 
-  await pickDate(context.adapters, "Start", "2027-06-01")
+  await pickDate(context.adapters, "Start", start)
 
-  expect(screen.getByRole("button", { name: "End" })).toHaveTextContent("Jun 20, 2027")
+  expect(screen.getByRole("button", { name: "End" })).toHaveTextContent(expectedEnd)
 })
 
 test("an end before the start is refused", async () => {

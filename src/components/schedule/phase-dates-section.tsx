@@ -20,7 +20,7 @@ export function PhaseDatesSection({
   const { t } = useTranslation()
   const [isMilestone, startDate] = useWatch({ control, name: ["milestone", "start"] })
 
-  function moveEndAfterStart(newStart: string): void {
+  function moveEndWithStart(newStart: string): void {
     const end = calculateEndDate({ start: startDate, end: getValues("end") }, newStart)
     setValue("end", end, { shouldValidate: true })
   }
@@ -31,7 +31,7 @@ export function PhaseDatesSection({
         control={control}
         name="start"
         label={isMilestone ? t("schedule.date") : t("schedule.start")}
-        onValueChange={moveEndAfterStart}
+        onValueChange={moveEndWithStart}
       />
       {!isMilestone && (
         <DateField

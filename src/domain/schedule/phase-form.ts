@@ -55,8 +55,7 @@ export function buildPhaseFormValues(phase: SchedulePhase | null, today: string)
   }
 }
 
-/** Returns the end for a new start. A phase that is postponed beyond its end keeps its duration. */
+/** Returns the end that keeps the phase's duration when it starts on `newStart`. */
 export function calculateEndDate({ start, end }: DateRange, newStart: string): string {
-  if (newStart <= end) return end
   return addCalendarDays(newStart, Math.max(countDaysBetween(start, end), 0))
 }
