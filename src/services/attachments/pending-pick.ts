@@ -62,20 +62,16 @@ export async function startPick(context: ServiceContext, target: AttachmentTarge
   )
 }
 
-/** Keeps `target` pending while `callback` runs, then records the unsaved photos of its result. */
+/** Keeps `target` pending while `callback` runs. */
 export async function runWithPendingTarget<Result>(
   context: ServiceContext,
   target: AttachmentTarget,
   callback: () => Promise<Result>,
-  getUnsavedPhotos: (result: Result) => UnsavedPhoto[] = () => [],
 ): Promise<Result> {
   await startPick(context, target)
-  let unsavedPhotos: UnsavedPhoto[] = []
   try {
-    const result = await callback()
-    unsavedPhotos = getUnsavedPhotos(result)
-    return result
+    return await callback()
   } finally {
-    await ignoreFailure(finishPick(context, unsavedPhotos))
+    await ignoreFailure(finishPick(context, []))
   }
 }

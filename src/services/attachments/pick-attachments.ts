@@ -6,7 +6,7 @@ import {
   classifyAttachmentError,
   type AttachmentFailure,
 } from "@/services/attachments/attachment-error"
-import { runWithPendingTarget } from "@/services/attachments/pending-pick"
+import { finishPick, runWithPendingTarget, startPick } from "@/services/attachments/pending-pick"
 import { pickDocument, pickPhotos, type AttachmentSource } from "@/services/attachments/pickers"
 import { ignoreFailure } from "@/services/ignore-failure"
 import type { ServiceContext } from "@/services/service-context"
@@ -61,22 +61,20 @@ function pickAndAddDocument(
   })
 }
 
-async function pickAndAddPhotos(
+async function pickAndRecordPhotos(
   context: ServiceContext,
   target: AttachmentTarget,
   source: "camera" | "gallery",
-): Promise<PickResult> {
-  async function pickUnsavedPhotos(): Promise<UnsavedPhoto[]> {
+): Promise<UnsavedPhoto[]> {
+  await startPick(context, target)
+  let unsavedPhotos: UnsavedPhoto[] = []
+  try {
     const photos = await pickPhotos(context.adapters, source)
-    return photos.map((photo) => ({ ...photo, target }))
+    unsavedPhotos = photos.map((photo) => ({ ...photo, target }))
+  } finally {
+    await ignoreFailure(finishPick(context, unsavedPhotos))
   }
-  const unsavedPhotos = await runWithPendingTarget(
-    context,
-    target,
-    pickUnsavedPhotos,
-    (photos) => photos,
-  )
-  return addPhotos(context, unsavedPhotos)
+  return unsavedPhotos
 }
 
 /** Opens a picker and stores its result. Never rejects. */
@@ -87,7 +85,7 @@ export async function pickAttachments(
 ): Promise<PickResult> {
   try {
     if (source === "files") return await pickAndAddDocument(context, target)
-    return await pickAndAddPhotos(context, target, source)
+    return await addPhotos(context, await pickAndRecordPhotos(context, target, source))
   } catch (error) {
     return { attachments: [], failures: [{ reason: classifyAttachmentError(error) }] }
   }
