@@ -70,6 +70,12 @@ describe("the answer to the prepayment question", () => {
     expect(answerQuestion("billed_earlier", { payments }).payments).toEqual([typedRow])
   })
 
+  test("keeps a typed payment with the prepayment's date and amount", () => {
+    const payments = [{ ...typedRow, date: prepaymentRow.date, amount: prepaymentRow.amount }]
+
+    expect(answerQuestion("billed_earlier", { payments }).payments).toEqual(payments)
+  })
+
   test("keeps a typed discount", () => {
     expect(answerQuestion("payment", { discountRate: "3" }).discountRate).toBe("3")
   })
